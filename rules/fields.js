@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { COUNTRY_CODES, LANGUAGE_CODES, LEVELS } from './vocabulary.js';
+
+export const MAX_TAGS = 10;
+export const MAX_RICH_TEXT = 100_000;
+
+/** Counts as a reader does: 𠮷 is one character, although it takes two UTF-16 units. */
+export const countCharacters = (text) => Array.from(text).length;
+
+export const firstCharacters = (text, count) =>
+  Array.from(text.slice(0, count * 2))
+    .slice(0, count)
+    .join('');
+
+// PostgreSQL can store neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+/** A string in NFC with a length in characters. `tidy` runs before the length is counted. */
+export function characters({ min = 0, max }, tidy = (text) => text) {
+  return z
+    .string()
+    .overwrite((text) => tidy(text.normalize('NFC')))
+    .superRefine((text, context) => {
+      const problem = (message, limit) =>
+        context.addIssue({ code: 'custom', message, params: { limit } });
+      const length = countCharacters(text);
+      if (UNSTORABLE.test(text)) problem('bad_characters');
+      else if (length === 0 && min > 0) problem('required');
+      else if (length < min) problem('too_short', min);
+      else if (length > max) problem('too_long', max);
+    })
+    .meta({ minLength: min, maxLength: max });
+}
+
+/** Plain text on one line, such as a title or a name. */
+export const line = (bounds) => characters(bounds, (text) => text.replace(/\s+/g, ' ').trim());
+
+/** Plain text that keeps its line breaks. */
+export const paragraphs = (bounds) =>
+  characters(bounds, (text) => text.replace(/\r\n?/g, '\n').trim());
+
+/** HTML as the editor sends it. The server sanitises it before storing it. */
+export const richText = paragraphs({ min: 1, max: MAX_RICH_TEXT });
+
+export const searchText = line({ max: 200 });
+
+/** One of a fixed list, however it is cased or padded. */
+export function oneOf(values) {
+  const spellings = new Map(values.map((value) => [value.toLowerCase(), value]));
+  const respell = (input) =>
+    (typeof input === 'string' && spellings.get(input.trim().toLowerCase())) || input;
+  return z.preprocess(respell, z.enum(values));
+}
+
+/** A list of strings without repeats, whatever their case. The first spelling stays. */
+export function setOf(item, { min = 0, max }) {
+  const withoutRepeats = (items) => {
+    const seen = new Set();
+    return items.filter((entry) => {
+      const key = String(entry).toLowerCase();
+      return !seen.has(key) && seen.add(key);
+    });
+  };
+  return z.array(item).overwrite(withoutRepeats).min(min).max(max);
+}
+
+export const id = z.string().regex(/^[1-9]\d{0,17}$/);
+export const byId = z.object({ id });
+
+const STORABLE_YEAR = /^(19|2\d)\d\d-/;
+export const instant = z.iso
+  .datetime({ offset: true })
+  .regex(STORABLE_YEAR)
+  .transform((text) => new Date(text).toISOString());
+export const calendarDate = z.iso.date().regex(STORABLE_YEAR);
+
+/** A boolean in a query string. */
+export const flag = z.stringbool();
+
+export const language = oneOf(LANGUAGE_CODES);
+export const country = oneOf(COUNTRY_CODES);
+export const level = oneOf(LEVELS);
+export const levels = setOf(level, { max: LEVELS.length });
+export const tags = setOf(line({ min: 1, max: 40 }), { max: MAX_TAGS });
+
+export const timeZone = line({ min: 1, max: 64 }).refine((zone) => {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone: zone }));
+  } catch {
+    return false;
+  }
+}, 'invalid');

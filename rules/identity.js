@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { characters, oneOf, timeZone } from './fields.js';
+import { profileView } from './profiles.js';
+import { LOCALES } from './vocabulary.js';
+
+export const email = characters({ min: 1, max: 254 }, (text) =>
+  text.normalize('NFKC').trim().toLowerCase(),
+).pipe(z.email());
+export const newPassword = characters({ min: 8, max: 256 });
+export const currentPassword = characters({ min: 1, max: 256 });
+
+const device = { locale: oneOf(LOCALES).optional(), timeZone: timeZone.optional() };
+
+export const signUpInput = z.object({ email, password: newPassword, ...device });
+export const signInInput = z.object({ email, password: currentPassword, ...device });
+export const refreshInput = z.object({ refreshToken: z.string().max(200).optional() });
+export const accountChanges = z.object(device);
+
+export const accountView = z.object({
+  id: z.string(),
+  email: z.string(),
+  emailConfirmed: z.boolean(),
+  role: z.enum(['member', 'moderator']),
+  status: z.enum(['active', 'suspended']),
+  suspension: z.object({ reason: z.string().nullable(), until: z.string().nullable() }).nullable(),
+  locale: z.enum(LOCALES),
+  timeZone: z.string(),
+  createdAt: z.string(),
+  profile: profileView.nullable(),
+});
+
+export const signInView = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().optional(),
+  user: accountView,
+});

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { country, language, levels, line, oneOf, paragraphs, setOf, tags } from './fields.js';
+
+export const ACCOUNT_TYPES = ['teacher', 'student', 'organisation', 'enthusiast'];
+export const VISIBILITIES = ['public', 'connections'];
+
+export const profileChanges = z
+  .object({
+    accountType: oneOf(ACCOUNT_TYPES),
+    displayName: line({ min: 1, max: 80 }),
+    country,
+    languages: setOf(language, { min: 1, max: 20 }),
+    levels,
+    expertise: tags,
+    bio: paragraphs({ max: 1000 }),
+    studyProgramme: line({ max: 150 }).nullable(),
+    visibility: oneOf(VISIBILITIES),
+  })
+  .partial();
+
+export const profileInput = profileChanges.required({
+  accountType: true,
+  displayName: true,
+  country: true,
+  languages: true,
+});
+
+/** A member wherever they appear beside their content. Every member may see these fields. */
+export const personView = z.object({
+  userId: z.string(),
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+});
+
+export const profileView = personView.extend({
+  photoKey: z.string().nullable(),
+  accountType: z.enum(ACCOUNT_TYPES),
+  country: z.string(),
+  languages: z.array(z.string()),
+  levels: z.array(z.string()),
+  expertise: z.array(z.string()),
+  bio: z.string(),
+  studyProgramme: z.string().nullable(),
+  visibility: z.enum(VISIBILITIES),
+});

@@ -1,0 +1,15 @@
+export default {
+  invalid_input: [400, 'Some fields are not valid.'],
+  malformed_request: [400, 'The request could not be read.'],
+  bad_cursor: [400, 'That cursor does not belong to this list.'],
+  unauthenticated: [401, 'Sign in to continue.'],
+  forbidden: [403, 'This account may not do that.'],
+  suspended: [403, 'This account is suspended: it can read but not write.'],
+  profile_required: [403, 'Create a profile first.'],
+  not_found: [404, 'There is no such thing, or it is not visible to this account.'],
+  idempotency_key_reused: [409, 'That Idempotency-Key was used for another route.'],
+  body_too_large: [413, 'A JSON body may be 512 KB at most.'],
+  too_many_writes: [429, 'A member may write 120 times a minute.'],
+  server_error: [500, 'The server failed. Try again.'],
+  unavailable: [503, 'The server cannot reach its storage. Try again.'],
+};
