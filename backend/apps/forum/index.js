@@ -1,0 +1,14 @@
+import { notificationKinds } from './notificationKinds.js';
+import { createForumPresenter } from './presenter.js';
+import { createReplyService } from './replyService.js';
+import { replyRoutes, threadRoutes } from './routes.js';
+import { createThreadService } from './threadService.js';
+
+export function createForum(context) {
+  const presenter = createForumPresenter(context);
+  const threads = createThreadService(context, presenter);
+  const replies = createReplyService(context, presenter);
+  threadRoutes(context.routes, threads);
+  replyRoutes(context.routes, replies);
+  return { service: { threads, replies }, notificationKinds };
+}

@@ -1,0 +1,49 @@
+import { fetchPage, ordering } from '../../platform/database/paging.js';
+import { assignments, columnValues, sql } from '../../platform/database/sql.js';
+import { person } from '../profiles/index.js';
+import { visibleTo } from '../visibility/index.js';
+
+const OLDEST = ordering('asc', ['r.id', 'id', 'bigint']);
+
+const REPLY = sql`
+  r.id, r.thread_id, r.author_id, ${person('r.author_id')} as author, r.body_html, r.hidden,
+  r.created_at, r.edited_at`;
+
+/** A reply is visible only inside a visible thread. */
+export const visibleReplies = (viewer) => sql`
+  replies r join threads t on t.id = r.thread_id
+  where ${visibleTo(viewer, 'r.author_id')} and ${visibleTo(viewer, 't.author_id')}`;
+
+export const pageReplies = (db, viewer, threadId, query) =>
+  fetchPage(
+    db,
+    OLDEST,
+    query,
+    sql`
+    select ${REPLY} from replies r
+    where r.thread_id = ${threadId} and ${visibleTo(viewer, 'r.author_id')}`,
+  );
+
+export const findReply = (db, viewer, replyId) =>
+  db.row(sql`select ${REPLY} from ${visibleReplies(viewer)} and r.id = ${replyId}`);
+
+export const insertReply = (db, reply) =>
+  db.row(sql`
+    with counted as (
+      update threads set reply_count = reply_count + 1, last_activity_at = now()
+      where id = ${reply.threadId})
+    insert into replies as r ${columnValues(reply)} returning ${REPLY}`);
+
+export const updateReply = (db, replyId, changes) =>
+  db.row(
+    sql`update replies r set ${assignments(changes)} where r.id = ${replyId} returning ${REPLY}`,
+  );
+
+export const deleteReply = (db, replyId) => db.run(sql`delete from replies where id = ${replyId}`);
+
+export const recountReplies = (db, threadId) =>
+  db.run(sql`
+    update threads t set (reply_count, last_activity_at) = (
+      select count(*), coalesce(max(r.created_at), t.created_at)
+      from replies r where r.thread_id = t.id and not r.hidden)
+    where t.id = ${threadId}`);

@@ -1,0 +1,48 @@
+import { mapPage } from '../../platform/database/paging.js';
+import { found } from '../../platform/refusal.js';
+import { cleanRichText } from '../../platform/richText.js';
+import { openThread, ownPost } from './guards.js';
+import * as queries from './replyQueries.js';
+import { canSeeThread, dropThreadIfEmptied, lockThread } from './threadQueries.js';
+
+export function createReplyService({ db, notifications }, { presentPost }) {
+  async function list(member, threadId, query) {
+    found(await canSeeThread(db, member, threadId));
+    return mapPage(await queries.pageReplies(db, member, threadId, query), presentPost);
+  }
+
+  function add(member, threadId, input) {
+    const { bodyHtml } = cleanRichText(input.bodyHtml);
+    return db.transaction(async (tx) => {
+      const thread = openThread(await lockThread(tx, member, threadId));
+      const reply = await queries.insertReply(tx, { threadId, bodyHtml, authorId: member.id });
+      await notifications.notify([thread.authorId], {
+        type: 'reply',
+        refId: threadId,
+        sourceId: reply.id,
+        actorId: member.id,
+      });
+      return presentPost(reply);
+    });
+  }
+
+  async function edit(member, replyId, input) {
+    const { bodyHtml } = cleanRichText(input.bodyHtml);
+    ownPost(member, await queries.findReply(db, member, replyId));
+    return presentPost(
+      found(await queries.updateReply(db, replyId, { bodyHtml, editedAt: new Date() })),
+    );
+  }
+
+  function remove(member, replyId) {
+    return db.transaction(async (tx) => {
+      const { threadId } = ownPost(member, await queries.findReply(tx, member, replyId));
+      await lockThread(tx, member, threadId);
+      await queries.deleteReply(tx, replyId);
+      await queries.recountReplies(tx, threadId);
+      await dropThreadIfEmptied(tx, threadId);
+    });
+  }
+
+  return { list, add, edit, remove };
+}

@@ -1,0 +1,62 @@
+import { mapPage } from '../../platform/database/paging.js';
+import { found, Refusal } from '../../platform/refusal.js';
+import { cleanRichText } from '../../platform/richText.js';
+import { openThread, ownPost } from './guards.js';
+import * as queries from './threadQueries.js';
+
+const ERASED = { deleted: true, authorId: null, title: '', bodyHtml: '', excerpt: '', tags: [] };
+
+export function createThreadService({ db }, { presentPost }) {
+  const list = async (member, query) =>
+    mapPage(await queries.pageThreads(db, member, query), presentPost);
+
+  const read = async (member, threadId) =>
+    presentPost(found(await queries.findThread(db, member, threadId)));
+
+  function start(member, input) {
+    const { bodyHtml, excerpt } = cleanRichText(input.bodyHtml);
+    return db.transaction(async (tx) => {
+      const { id } = await queries.insertThread(tx, {
+        ...input,
+        bodyHtml,
+        excerpt,
+        authorId: member.id,
+      });
+      return read(member, id);
+    });
+  }
+
+  function edit(member, threadId, changes) {
+    const { bodyHtml, excerpt } = changes.bodyHtml ? cleanRichText(changes.bodyHtml) : {};
+    return db.transaction(async (tx) => {
+      ownPost(member, await queries.lockThread(tx, member, threadId));
+      await queries.updateThread(tx, threadId, {
+        ...changes,
+        bodyHtml,
+        excerpt,
+        editedAt: new Date(),
+      });
+      return read(member, threadId);
+    });
+  }
+
+  function remove(member, threadId) {
+    return db.transaction(async (tx) => {
+      ownPost(member, await queries.lockThread(tx, member, threadId));
+      // Replies belong to those who wrote them, so an emptied thread stays to hold them.
+      await queries.updateThread(tx, threadId, ERASED);
+      await queries.dropThreadIfEmptied(tx, threadId);
+    });
+  }
+
+  function setUpvote(member, threadId, upvoted) {
+    return db.transaction(async (tx) => {
+      const thread = openThread(await queries.lockThread(tx, member, threadId));
+      if (thread.authorId === member.id) throw new Refusal('own_post');
+      const { upvotes } = await queries.setThreadVote(tx, threadId, member.id, upvoted);
+      return { upvotes, upvoted };
+    });
+  }
+
+  return { list, read, start, edit, remove, setUpvote };
+}

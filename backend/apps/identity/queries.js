@@ -1,0 +1,14 @@
+import { assignments, columnValues, sql } from '../../platform/database/sql.js';
+
+export const insertUser = (db, user) =>
+  db.row(sql`insert into users ${columnValues(user)} on conflict (email) do nothing returning id`);
+
+export const findUser = (db, userId) => db.row(sql`select * from users where id = ${userId}`);
+
+export const findUserByEmail = (db, email) =>
+  db.row(sql`select * from users where email = ${email}`);
+
+export const updateUser = (db, userId, changes) =>
+  db.row(
+    sql`update users set ${assignments({ ...changes, editedAt: new Date() })} where id = ${userId} returning *`,
+  );

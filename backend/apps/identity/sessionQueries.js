@@ -1,0 +1,31 @@
+import { columnValues, sql } from '../../platform/database/sql.js';
+
+export const findSignedInMember = (db, sessionId) =>
+  db.row(sql`
+    select u.id, s.id as session_id, u.role, u.status, u.suspended_until, p.account_type
+    from sessions s
+    join users u on u.id = s.user_id
+    left join profiles p on p.user_id = u.id
+    where s.id = ${sessionId}`);
+
+export const insertSession = (db, userId) =>
+  db.row(
+    sql`insert into sessions ${columnValues({ userId, usedAt: new Date() })} returning id, user_id`,
+  );
+
+export const insertRefreshToken = (db, token) =>
+  db.run(sql`insert into refresh_tokens ${columnValues(token)} on conflict do nothing`);
+
+export const lockSessionOfToken = (db, hash) =>
+  db.row(sql`
+    select s.id, s.user_id, s.used_generation, s.used_at, t.generation
+    from refresh_tokens t join sessions s on s.id = t.session_id
+    where t.hash = ${hash} for update of s`);
+
+export const markTokenUsed = (db, sessionId, generation) =>
+  db.run(
+    sql`update sessions set used_generation = ${generation}, used_at = ${new Date()} where id = ${sessionId}`,
+  );
+
+export const deleteSession = (db, sessionId) =>
+  db.run(sql`delete from sessions where id = ${sessionId}`);

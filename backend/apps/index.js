@@ -1,0 +1,31 @@
+import { createForum } from './forum/index.js';
+import { createIdentity } from './identity/index.js';
+import { createNotifications } from './notifications/index.js';
+import { createProfiles } from './profiles/index.js';
+
+// Each domain is handed the services of those above it, which rules out cycles.
+const DOMAINS = {
+  profiles: createProfiles,
+  identity: createIdentity,
+  notifications: createNotifications,
+  forum: createForum,
+};
+
+/**
+ * A domain gives back its `service` and its declarations, such as `tasks` or `notificationKinds`.
+ * `declared(name)` merges one declaration across all domains. That is how a shared mechanism learns
+ * of the domains below it, so it is called while serving, not while the domains are being made.
+ */
+export function createDomains(platform) {
+  const services = {};
+  const declarations = {};
+  const declared = (name) => declarations[name] ?? {};
+
+  for (const [name, create] of Object.entries(DOMAINS)) {
+    const { service, ...own } = create({ ...platform, ...services, declared });
+    services[name] = service;
+    for (const [kind, entries] of Object.entries(own))
+      declarations[kind] = { ...declared(kind), ...entries };
+  }
+  return { services, declared };
+}

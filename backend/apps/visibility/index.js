@@ -1,0 +1,23 @@
+import { isModerator } from '@chalkbridge/rules/permissions';
+import { raw, sql } from '../../platform/database/sql.js';
+
+/** Who can see a thing, as SQL conditions. Every read of members' content goes through these. */
+
+export const notBlockedBy = (viewer, memberColumn) => sql`not exists (
+  select from blocks where blocker_id = ${viewer.id} and blocked_id = ${raw(memberColumn)})`;
+
+/** Each side is an id or an SQL fragment. */
+export const blockedEitherWay = (one, other) => sql`exists (
+  select from blocks where (blocker_id = ${one} and blocked_id = ${other})
+    or (blocker_id = ${other} and blocked_id = ${one}))`;
+
+/**
+ * Hidden content is for its author and moderators, and a blocked member's is not for the blocker.
+ * `authorColumn` is qualified, such as `t.author_id`, and its table has a `hidden` column.
+ */
+export function visibleTo(viewer, authorColumn) {
+  const unblocked = notBlockedBy(viewer, authorColumn);
+  if (isModerator(viewer)) return unblocked;
+  const table = raw(authorColumn.split('.')[0]);
+  return sql`((not ${table}.hidden or ${raw(authorColumn)} = ${viewer.id}) and ${unblocked})`;
+}

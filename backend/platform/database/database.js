@@ -1,0 +1,95 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { apiTypes, createPool } from './pool.js';
+
+// Each prepared statement costs memory on every connection.
+const MAX_PREPARED = 1000;
+
+const camelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+function toObject(fields, values) {
+  const row = {};
+  for (let index = 0; index < fields.length; index += 1) row[fields[index]] = values[index];
+  return row;
+}
+
+/**
+ * Runs `sql` templates as named statements and gives rows with camelCase keys.
+ * Whatever runs inside `transaction` joins it, other domains and nested transactions included.
+ */
+export function createDatabase({ settings, log }) {
+  const pool = createPool(
+    { settings, log },
+    { max: 10, types: apiTypes, options: '-c jit=off -c timezone=UTC' },
+  );
+  const transactions = new AsyncLocalStorage();
+  const prepared = new Map();
+
+  function prepare(text) {
+    if (!prepared.has(text) && prepared.size < MAX_PREPARED)
+      prepared.set(text, { name: `s${prepared.size}` });
+    return prepared.get(text) ?? {};
+  }
+
+  async function execute({ text, values }, { planEachTime = false } = {}) {
+    const statement = planEachTime ? {} : prepare(text);
+    const connection = transactions.getStore()?.client ?? pool;
+    const result = await connection.query({ name: statement.name, text, values, rowMode: 'array' });
+    statement.fields ??= result.fields.map((field) => camelCase(field.name));
+    return {
+      count: result.rowCount,
+      rows: result.rows.map((row) => toObject(statement.fields, row)),
+    };
+  }
+
+  async function commit(transaction, work) {
+    const { client } = transaction;
+    let connectionError;
+    try {
+      await client.query('begin');
+      const result = await transactions.run(transaction, work, db);
+      const { command } = await client.query('commit');
+      if (command !== 'COMMIT')
+        throw new Error('A statement failed, so the transaction was rolled back.');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch((failure) => (connectionError = failure));
+      throw error;
+    } finally {
+      transaction.client = null;
+      client.release(connectionError);
+    }
+  }
+
+  async function runEffect(effect) {
+    try {
+      await effect();
+    } catch (err) {
+      log.error({ err }, 'work after a commit failed');
+    }
+  }
+
+  const db = {
+    rows: async (statement, options) => (await execute(statement, options)).rows,
+    row: async (statement, options) => (await execute(statement, options)).rows[0],
+    /** Gives the number of rows changed. */
+    run: async (statement, options) => (await execute(statement, options)).count,
+
+    async transaction(work) {
+      if (transactions.getStore()?.client) return work(db);
+      const transaction = { client: await pool.connect(), effects: [] };
+      const result = await commit(transaction, work);
+      transaction.effects.forEach(runEffect);
+      return result;
+    },
+
+    /** For what cannot be rolled back, such as a socket event. It is not awaited. */
+    afterCommit(effect) {
+      const transaction = transactions.getStore();
+      if (transaction?.client) transaction.effects.push(effect);
+      else runEffect(effect);
+    },
+
+    close: () => pool.end(),
+  };
+  return db;
+}

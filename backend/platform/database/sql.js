@@ -1,0 +1,23 @@
+import sql, { empty, join, raw } from 'sql-template-tag';
+
+export { sql, empty, join, raw };
+
+const column = (field) => raw(field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
+const given = (values) => Object.entries(values).filter(([, value]) => value !== undefined);
+const equalities = (values) =>
+  given(values).map(([field, value]) => sql`${column(field)} = ${value}`);
+
+// Keys below become column names, so they come from code or from a schema's output, never raw input.
+// Undefined values are left out.
+
+/** `t.language = $1 and t.level = $2`, from `{ 't.language': …, 't.level': … }`. */
+export const matching = (filters) => join([sql`true`, ...equalities(filters)], ' and ');
+
+/** `title = $1, body_html = $2`, for an update. */
+export const assignments = (changes) => join(equalities(changes), ', ');
+
+/** `(title, body_html) values ($1, $2)`, for an insert. */
+export function columnValues(record) {
+  const entries = given(record);
+  return sql`(${join(entries.map(([field]) => column(field)))}) values (${join(entries.map(([, value]) => value))})`;
+}

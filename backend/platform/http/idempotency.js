@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { sql } from '../database/sql.js';
+import { Refusal, validated } from '../refusal.js';
+
+const header = z.object({ 'Idempotency-Key': z.string().max(200) });
+
+/**
+ * Runs `create` once for a member's key, and gives a repeat the first answer.
+ * The key commits with the write, so a crash keeps both or neither, and a concurrent repeat waits
+ * on the key's row.
+ */
+export function answerOnce(db, { memberId, key, path }, create) {
+  validated(header, { 'Idempotency-Key': key });
+  const thisKey = sql`user_id = ${memberId} and key = ${key}`;
+  return db.transaction(async (tx) => {
+    const isFirst = await tx.run(sql`
+      insert into idempotency_keys (user_id, key, path) values (${memberId}, ${key}, ${path})
+      on conflict do nothing`);
+    if (!isFirst) {
+      const first = await tx.row(sql`select path, answer from idempotency_keys where ${thisKey}`);
+      if (first.path !== path) throw new Refusal('idempotency_key_reused');
+      return first.answer;
+    }
+    const answer = await create();
+    await tx.run(sql`update idempotency_keys set answer = ${answer} where ${thisKey}`);
+    return answer;
+  });
+}
+
+export const forgetOldAnswers = (db) =>
+  db.run(
+    sql`delete from idempotency_keys where created_at < ${new Date()}::timestamptz - interval '1 day'`,
+  );

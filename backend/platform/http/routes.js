@@ -1,0 +1,63 @@
+import express from 'express';
+import { found, validated } from '../refusal.js';
+import { answerOnce } from './idempotency.js';
+
+const METHODS = ['get', 'post', 'put', 'patch', 'delete'];
+const readJson = express.json({ limit: '512kb' });
+
+const bearerToken = (request) => request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+
+// `?level=` means the same as no level.
+const withoutBlanks = (query) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+/**
+ * `routes.post(path, contract, handler)` turns a contract into checks and an OpenAPI entry.
+ *
+ * A contract holds a `summary`; zod schemas for `params`, `query`, `body` and `returns`; a `status`;
+ * and what the gate reads. With no `returns` the answer is 204. A 201 honours `Idempotency-Key`.
+ * A route that names the media type that it `produces` writes the response itself.
+ */
+export function createRoutes({ db, admit }) {
+  const router = express.Router();
+  const declared = [];
+
+  const serve = (route, handler) => async (request, response) => {
+    const member = await admit(bearerToken(request), route);
+    const input = {
+      member,
+      params: route.params && found(route.params.safeParse(request.params).data),
+      query: route.query && validated(route.query, withoutBlanks(request.query)),
+      body: route.body && validated(route.body, request.body ?? {}),
+      request,
+      response,
+    };
+    response.setHeader('Cache-Control', 'no-store');
+    if (route.produces) return handler(input);
+
+    async function answer() {
+      const result = await handler(input);
+      // Parsing drops every field that the contract does not name.
+      return route.returns && JSON.stringify(route.returns.parse(result));
+    }
+    const key = member && route.status === 201 && request.headers['idempotency-key'];
+    const json = await (key
+      ? answerOnce(db, { memberId: member.id, key, path: request.path }, answer)
+      : answer());
+    if (json) response.setHeader('Content-Type', 'application/json; charset=utf-8');
+    response.status(route.status).end(json);
+  };
+
+  const declare = (method) => (path, contract, handler) => {
+    const status = contract.returns || contract.produces ? 200 : 204;
+    const route = { method, path, status, writes: method !== 'get', ...contract };
+    declared.push(route);
+    router[method](path, route.body ? [readJson] : [], serve(route, handler));
+  };
+
+  return {
+    router,
+    declared,
+    ...Object.fromEntries(METHODS.map((method) => [method, declare(method)])),
+  };
+}

@@ -1,0 +1,41 @@
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { createPool } from './database/pool.js';
+import { Refusal } from './refusal.js';
+
+/** A rule is `{ code, times, seconds }`: past it, the refusal `code` is thrown. */
+export function createRateLimits(platform) {
+  // Its own connections, so that a count survives the rollback of the request that it counted.
+  const pool = createPool(platform, { max: 3 });
+  const limiters = new Map();
+
+  function limiterFor(rule) {
+    if (!limiters.has(rule)) {
+      const limiter = new RateLimiterPostgres({
+        storeClient: pool,
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        keyPrefix: rule.code,
+        points: rule.times,
+        duration: rule.seconds,
+      });
+      limiters.set(rule, limiter);
+    }
+    return limiters.get(rule);
+  }
+
+  return {
+    async spend(rule, key) {
+      try {
+        await limiterFor(rule).consume(key);
+      } catch (rejection) {
+        if (rejection instanceof Error) throw rejection;
+        throw new Refusal(rule.code, {
+          retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000),
+        });
+      }
+    },
+    refund: (rule, key) => limiterFor(rule).reward(key),
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,45 @@
+import { Logger, parseCronItems, run } from 'graphile-worker';
+import { createPool } from './database/pool.js';
+import { sql } from './database/sql.js';
+
+/**
+ * Timed and retried work, queued in PostgreSQL. A task joins the transaction that adds it and may
+ * run again after a failure, so each one checks that its work is still due.
+ */
+export function createScheduler({ settings, log, db }) {
+  const pool = createPool({ settings, log }, { max: 4 });
+  let runner;
+
+  return {
+    /** A later task with the same `key` replaces this one, unless it says `keepEarlier`. */
+    enqueue: (task, payload, { runAt = new Date(), key = null, keepEarlier = false } = {}) =>
+      db.run(sql`
+        select from graphile_worker.add_job(${task}, ${JSON.stringify(payload)}::json,
+          run_at => ${runAt}, job_key => ${key},
+          job_key_mode => ${keepEarlier ? 'preserve_run_at' : 'replace'})`),
+
+    cancel: (key) => db.run(sql`select from graphile_worker.remove_job(${key})`),
+
+    /** `recurring` gives a cron pattern for a task's name. */
+    async start({ tasks, recurring }) {
+      runner = await run({
+        pgPool: pool,
+        concurrency: 4,
+        noHandleSignals: true,
+        useNodeTime: true,
+        taskList: tasks,
+        parsedCronItems: parseCronItems(
+          Object.entries(recurring).map(([task, match]) => ({ task, match })),
+        ),
+        logger: new Logger(
+          () => (level, message) => log[level === 'error' ? 'warn' : 'debug'](message),
+        ),
+      });
+    },
+
+    async close() {
+      await runner?.stop();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import { createDomains } from './apps/index.js';
+import { createDatabase } from './platform/database/database.js';
+import { prepareDatabase } from './platform/database/migrate.js';
+import { createGate } from './platform/gate.js';
+import { createHttpApp } from './platform/http/httpApp.js';
+import { forgetOldAnswers } from './platform/http/idempotency.js';
+import { operationRoutes } from './platform/http/operationRoutes.js';
+import { createRoutes } from './platform/http/routes.js';
+import { createLog } from './platform/log.js';
+import { createRateLimits } from './platform/rateLimits.js';
+import { createRealtime } from './platform/realtime/realtime.js';
+import { createScheduler } from './platform/scheduler.js';
+import { createSigner } from './platform/signing.js';
+
+/**
+ * Puts the platform and the domains together. `purpose` is `production` or `development`;
+ * `extraOrigins` are where the web app is served from besides PUBLIC_URL.
+ */
+export function createServer({
+  settings,
+  purpose,
+  mailer,
+  fileStore,
+  extraOrigins = [],
+  log = createLog(settings.logLevel),
+}) {
+  const db = createDatabase({ settings, log });
+  const rateLimits = createRateLimits({ settings, log });
+  const scheduler = createScheduler({ settings, log, db });
+  const admit = createGate({
+    rateLimits,
+    authenticate: (token) => domains.services.identity.authenticate(token),
+  });
+  const routes = createRoutes({ db, admit });
+  const realtime = createRealtime({ settings, db, log, admit });
+  const signer = createSigner(settings.tokenSecret);
+  const platform = {
+    settings,
+    log,
+    db,
+    rateLimits,
+    scheduler,
+    routes,
+    realtime,
+    signer,
+    mailer,
+    fileStore,
+    extraOrigins,
+  };
+
+  const domains = createDomains(platform);
+  operationRoutes(routes, platform);
+  const httpServer = http.createServer(createHttpApp(platform, routes.router));
+  realtime.attach(httpServer);
+
+  return {
+    db,
+    services: domains.services,
+    routes: routes.declared,
+    socketEvents: realtime.declared,
+
+    async start() {
+      await prepareDatabase(platform, purpose);
+      await scheduler.start({
+        tasks: { ...domains.declared('tasks'), forgetOldAnswers: () => forgetOldAnswers(db) },
+        recurring: { ...domains.declared('recurring'), forgetOldAnswers: '7 * * * *' },
+      });
+      await once(httpServer.listen(settings.port, settings.host), 'listening');
+    },
+
+    async stop() {
+      await realtime.close();
+      await scheduler.close();
+      await Promise.all([rateLimits.close(), db.close()]);
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { eventually } from './eventually.js';
+
+/** A real SMTP listener that keeps what it receives. */
+export async function startSmtpInbox(port = 0) {
+  const received = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    async onData(stream, session, done) {
+      received.push(await simpleParser(stream));
+      done();
+    },
+  });
+  // A server that is stopped in mid-letter resets its connection.
+  smtp.on('error', () => {});
+  await once(smtp.listen(port, '127.0.0.1'), 'listening');
+
+  const to = (address) => received.filter((mail) => mail.to.value[0].address === address);
+  return {
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    to,
+    waitFor: (address, subject = /./) =>
+      eventually(
+        () => to(address).findLast((mail) => subject.test(mail.subject)),
+        `mail ${subject} to ${address}`,
+      ),
+    stop: () => new Promise((resolve) => smtp.close(resolve)),
+  };
+}
