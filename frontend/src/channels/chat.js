@@ -1,0 +1,52 @@
+import { io } from 'socket.io-client';
+
+const ACKNOWLEDGEMENT_MS = 15_000;
+const REFUSED_RETRY_MS = 2000;
+
+/**
+ * The live link to the server: `open()`, `close()`, `isOpen()`, `on(event, handler)`, which gives
+ * a function that stops listening, and `send(event, payload)`, which gives the acknowledgement.
+ * `connect` fires each time that the link comes up.
+ */
+export function createChatChannel({ serverUrl, accessToken, renewToken }) {
+  let retry;
+  // WebSocket only: polling would need a load balancer with sticky sessions.
+  const socket = io(serverUrl, {
+    autoConnect: false,
+    forceNew: true,
+    transports: ['websocket'],
+    auth: (give) =>
+      accessToken().then(
+        (token) => give({ token }),
+        () => give({}),
+      ),
+  });
+  let isWanted = false;
+
+  // Socket.IO retries a lost link by itself, but not one that the server refused or ended.
+  async function comeBack(error) {
+    if (socket.active || !isWanted) return;
+    if (error.data?.code === 'unauthenticated') await renewToken().catch(() => {});
+    clearTimeout(retry);
+    if (isWanted) retry = setTimeout(() => socket.connect(), error.data ? REFUSED_RETRY_MS : 0);
+  }
+  socket.on('connect_error', comeBack).on('disconnect', comeBack);
+
+  return {
+    open() {
+      isWanted = true;
+      if (!socket.active) socket.connect();
+    },
+    close() {
+      isWanted = false;
+      clearTimeout(retry);
+      socket.disconnect();
+    },
+    isOpen: () => socket.connected,
+    on(event, handler) {
+      socket.on(event, handler);
+      return () => socket.off(event, handler);
+    },
+    send: (event, payload) => socket.timeout(ACKNOWLEDGEMENT_MS).emitWithAck(event, payload),
+  };
+}

@@ -1,0 +1,20 @@
+import useField from '../../hooks/useField';
+import Input from '../ui/Input';
+import Field from './Field';
+
+export default function TextField({ form, name, label, hint, ...props }) {
+  const { value, onChange, onBlur, ref, error } = useField(form, name);
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <Input
+        ref={ref}
+        label={label}
+        invalid={error}
+        value={value ?? ''}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        {...props}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,28 @@
+import { themedStyles } from '../../context/ThemeContext';
+import { space } from '../../styles/tokens';
+import { personName } from '../../utils/names';
+import { timeAgo } from '../../utils/time';
+import Avatar from '../ui/Avatar';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+
+export default function CardFooter({ person, time }) {
+  const styles = useStyles();
+  return (
+    <Row spread style={styles.footer}>
+      <Row grow>
+        <Avatar person={person} size={24} />
+        <Text variant="meta" tone="secondary" numberOfLines={1}>
+          {personName(person)}
+        </Text>
+      </Row>
+      <Text variant="meta" tone="secondary">
+        {timeAgo(time)}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  footer: { paddingTop: space.s, borderTopWidth: 1, borderTopColor: colors.hairline },
+}));

@@ -1,0 +1,79 @@
+import { useMemo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import useRefresh from '../../hooks/useRefresh';
+import { readableWidth, space } from '../../styles/tokens';
+import Spinner from '../ui/Spinner';
+import { AwaitingData, StaleNotice, usableData } from './queryState';
+
+const CLEAR_OF_CREATE_BUTTON = 80;
+const idOf = (item) => item.id ?? item.userId;
+
+/** Every list: loading, failure with retry, empty, the saved copy, refresh and the next page. */
+export default function PagedList({
+  query,
+  renderItem,
+  header,
+  footer,
+  empty,
+  keyOf = idOf,
+  ...props
+}) {
+  const refreshControl = useRefresh(query);
+  const data = usableData(query);
+  const items = useMemo(() => {
+    // An item that moved between two pages' fetches comes twice.
+    const byKey = new Map(
+      data?.pages.flatMap((page) => page.items).map((item) => [keyOf(item), item]),
+    );
+    return [...byKey.values()];
+  }, [data, keyOf]);
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetching && !query.error) query.fetchNextPage();
+  }
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      ListHeaderComponent={
+        <View style={[styles.part, header && styles.item]}>
+          {header}
+          {data && !query.isFetchNextPageError && (
+            <StaleNotice query={query} onRetry={query.refetch} />
+          )}
+        </View>
+      }
+      ListEmptyComponent={data ? empty : <AwaitingData query={query} />}
+      ListFooterComponent={
+        <View style={styles.part}>
+          {/* Also while renewing: the list asks for more again only when its height has changed. */}
+          {data && query.hasNextPage && query.isFetching && <Spinner size="small" />}
+          {query.isFetchNextPageError && (
+            <StaleNotice query={query} onRetry={query.fetchNextPage} />
+          )}
+          {footer}
+        </View>
+      }
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      windowSize={9}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    ...readableWidth,
+    flexGrow: 1,
+    padding: space.m,
+    paddingBottom: CLEAR_OF_CREATE_BUTTON,
+  },
+  item: { paddingBottom: space.m },
+  part: { gap: space.s },
+});

@@ -1,0 +1,19 @@
+import useRefresh from '../../hooks/useRefresh';
+import Screen from '../ui/Screen';
+import { AwaitingData, StaleNotice, usableData } from './queryState';
+
+/** A screen about one thing. It handles loading, failure, refresh and the saved copy, and calls `children` with the thing. */
+export default function QueryScreen({ query, children, ...props }) {
+  const refreshControl = useRefresh(query);
+  const data = usableData(query);
+  return (
+    <Screen refreshControl={refreshControl} {...props}>
+      {data ? (
+        <StaleNotice query={query} onRetry={query.refetch} />
+      ) : (
+        <AwaitingData query={query} />
+      )}
+      {data && children(data)}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { dotted, languageName } from '../../utils/names';
+import Badge from '../ui/Badge';
+import Card from '../ui/Card';
+import Column from '../ui/Column';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import CardFooter from './CardFooter';
+
+export default function ThreadCard({ thread }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('Thread', { id: thread.id })}>
+      {thread.hidden && <Badge tone="warning" icon="eye-off-outline" label={t('common.hidden')} />}
+      <Row top>
+        <Column grow gap="xs">
+          <Text variant="title" numberOfLines={3}>
+            {thread.title}
+          </Text>
+          <Text variant="meta" tone="secondary">
+            {dotted(languageName(thread.language), t(`forum.topics.${thread.topic}`))}
+          </Text>
+        </Column>
+        <Row gap="xs" role="img" aria-label={t('forum.replies', { count: thread.replyCount })}>
+          <Icon name="chatbubble-outline" size={16} />
+          <Text tone="secondary">{thread.replyCount}</Text>
+        </Row>
+      </Row>
+      <Text numberOfLines={2}>{thread.excerpt}</Text>
+      {thread.tags.length > 0 && (
+        <Row wrap gap="xs">
+          {thread.tags.slice(0, 3).map((tag) => (
+            <Badge key={tag} label={tag} />
+          ))}
+        </Row>
+      )}
+      <CardFooter person={thread.author} time={thread.lastActivityAt} />
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../utils/describeError';
+import ErrorState from '../ui/ErrorState';
+import Notice from '../ui/Notice';
+import Spinner from '../ui/Spinner';
+
+const WITHDRAWN = [403, 404];
+
+/** What can be shown: the last known answer, unless the server has since withdrawn it. */
+export const usableData = ({ currentData, error }) =>
+  WITHDRAWN.includes(error?.status) ? undefined : currentData;
+
+export function AwaitingData({ query }) {
+  return query.error && !query.isFetching ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <Spinner />
+  );
+}
+
+/** Says that what is shown could not be renewed. Being offline is already said under the header. */
+export function StaleNotice({ query: { error, isFetching }, onRetry }) {
+  const { t } = useTranslation();
+  if (!error || isFetching || error.code === 'unreachable') return null;
+  return (
+    <Notice
+      tone="warning"
+      message={describeError(error)}
+      action={{ title: t('common.retry'), onPress: () => onRetry() }}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../../context/ThemeContext';
+import useWideScreen from '../../hooks/useWideScreen';
+import { radius, space } from '../../styles/tokens';
+import IconButton from '../ui/IconButton';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+
+/** A panel at the foot of a phone, and in the middle of a wide screen. It shows while it is mounted. */
+export default function Sheet({ title, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useWideScreen();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + space.xl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.panel, isWide && styles.floating, { paddingBottom: insets.bottom }]}>
+          <Row spread style={styles.heading}>
+            <Text variant="header" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  centred: { justifyContent: 'center' },
+  panel: {
+    width: '100%',
+    maxWidth: 520,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  floating: { borderRadius: radius.card, marginBottom: space.xl },
+  heading: { paddingStart: space.l, paddingEnd: space.xs, paddingTop: space.s },
+  body: { gap: space.m, padding: space.l, paddingTop: space.s },
+}));

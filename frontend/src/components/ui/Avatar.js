@@ -1,0 +1,55 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { themedStyles } from '../../context/ThemeContext';
+import useServerLink from '../../hooks/useServerLink';
+import { radius } from '../../styles/tokens';
+import Icon from './Icon';
+import Text from './Text';
+
+function initialsOf(name) {
+  const letters = name
+    .split(' ')
+    .map((word) => Array.from(word)[0])
+    .filter((letter) => /[\p{L}\p{N}]/u.test(letter));
+  return (letters.length > 1 ? letters[0] + letters.at(-1) : letters.join('')).toUpperCase();
+}
+
+/** The initials stay under the photo, so they show while it loads and when it cannot. */
+export default function Avatar({ person, size = 50 }) {
+  const styles = useStyles();
+  const uri = useServerLink()(person?.photoUrl);
+  const initials = person && initialsOf(person.displayName);
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
+      {initials ? (
+        <Text
+          variant="label"
+          tone="primary"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}
+        >
+          {initials}
+        </Text>
+      ) : (
+        <Icon name="person-outline" size={size * 0.5} />
+      )}
+      {uri && (
+        <Image
+          source={{ uri, cacheKey: uri.split('?')[0] }}
+          alt=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: colors.tint,
+  },
+}));

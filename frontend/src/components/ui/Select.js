@@ -1,0 +1,66 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { themedStyles } from '../../context/ThemeContext';
+import { radius } from '../../styles/tokens';
+import Sheet from '../modals/Sheet';
+import Button from './Button';
+import Touchable from './Touchable';
+
+/** Opens the platform's picker when its children are tapped. `blank` labels the choice of nothing. */
+export default function Select({ label, value, options, blank, onChange, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [active, setActive] = useState(false);
+  const choices = blank ? [{ value: '', label: blank }, ...options] : options;
+
+  const picker = (props) => (
+    <Picker
+      aria-label={label}
+      prompt={label}
+      selectedValue={value ?? ''}
+      onValueChange={(chosen) => onChange(chosen || null)}
+      {...props}
+    >
+      {choices.map((choice) => (
+        <Picker.Item key={choice.value} value={choice.value} label={choice.label} />
+      ))}
+    </Picker>
+  );
+
+  // On iOS the picker is a wheel that needs a place to stand. Elsewhere it opens its own list.
+  if (Platform.OS === 'ios') {
+    const chosen = choices.find((choice) => choice.value === (value ?? ''));
+    return (
+      <>
+        <Touchable label={label} aria-valuetext={chosen?.label} onPress={() => setActive(true)}>
+          {children}
+        </Touchable>
+        {active && (
+          <Sheet title={label} onClose={() => setActive(false)}>
+            {picker({ itemStyle: styles.choice })}
+            <Button title={t('common.done')} onPress={() => setActive(false)} />
+          </Sheet>
+        )}
+      </>
+    );
+  }
+  return (
+    <View style={[styles.frame, active && styles.focused]}>
+      <View aria-hidden>{children}</View>
+      {picker({
+        style: [styles.cover, Platform.OS === 'web' && styles.choice],
+        onFocus: () => setActive(true),
+        onBlur: () => setActive(false),
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { maxWidth: '100%', borderRadius: radius.control },
+  focused: { boxShadow: `0 0 0 2px ${colors.primary}` },
+  cover: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  choice: { color: colors.text, backgroundColor: colors.card, fontSize: 16 },
+}));

@@ -1,0 +1,57 @@
+import { check } from '@chalkbridge/rules/problems';
+import { useEffect } from 'react';
+import { useForm as useHookForm } from 'react-hook-form';
+import { useStore } from 'react-redux';
+import { draftChanged, draftDropped } from '../store/drafts';
+
+const asFieldError = ({ code, limit }) => ({ type: code, limit });
+
+/**
+ * A form checked by the schema that the server uses. `onSubmit` gets the checked values; if it
+ * throws a refusal, that shows beside its field or above the button, and the typing stays.
+ * With a `draft` key the values outlive the screen and the app, until they are submitted.
+ * `toInput` turns the fields' values into the schema's input where the two differ.
+ */
+export default function useForm({
+  schema,
+  defaults,
+  onSubmit,
+  draft,
+  toInput = (values) => values,
+}) {
+  const store = useStore();
+  const form = useHookForm({
+    defaultValues: { ...defaults, ...store.getState().drafts[draft] },
+    resolver(values) {
+      const { value = {}, fields = {} } = check(schema, toInput(values));
+      const errors = Object.entries(fields).map(([name, problem]) => [name, asFieldError(problem)]);
+      return { values: value, errors: Object.fromEntries(errors) };
+    },
+  });
+
+  const { subscribe } = form;
+  useEffect(() => {
+    if (!draft) return undefined;
+    // A copy, because the store freezes what it is given and the form changes its values in place.
+    const keep = ({ values }) =>
+      store.dispatch(draftChanged({ key: draft, values: JSON.parse(JSON.stringify(values)) }));
+    return subscribe({
+      formState: { values: true },
+      callback: (change) => change.name && keep(change),
+    });
+  }, [draft, store, subscribe]);
+
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      await onSubmit(values);
+      if (draft) store.dispatch(draftDropped(draft));
+    } catch (refusal) {
+      const placed = Object.entries(refusal.fields ?? {}).filter(([name]) => name in defaults);
+      for (const [name, problem] of placed)
+        form.setError(name, asFieldError(problem), { shouldFocus: true });
+      if (placed.length === 0) form.setError('root.refusal', asFieldError(refusal));
+    }
+  });
+
+  return { ...form, submit };
+}

@@ -1,0 +1,6 @@
+import * as common from './common.js';
+import * as entry from './entry.js';
+import * as forum from './forum.js';
+
+/** Each area exports `en` and `vi`. They are merged deeply, so an area adds its own `errors`. */
+export const areas = [common, entry, forum];

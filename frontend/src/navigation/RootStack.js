@@ -1,0 +1,41 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppTabs from './AppTabs';
+import Header from './Header';
+import ScreenFrame from './ScreenFrame';
+import { stackScreensAt } from './screens';
+
+const Stack = createStackNavigator();
+
+// Without the flex, a list inside a card does not scroll on the web.
+const SCREEN_OPTIONS = {
+  header: (props) => <Header {...props} />,
+  headerMode: 'screen',
+  cardStyle: { flex: 1 },
+};
+const framed = ({ children }) => <ScreenFrame clearOfHomeBar>{children}</ScreenFrame>;
+
+// Opening another thread from a thread adds a screen instead of replacing what is being read.
+const subjectOf = ({ params }) => params?.id;
+
+export default memo(function RootStack({ stage }) {
+  const { t } = useTranslation();
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      {stage === 'member' && (
+        <Stack.Screen name="Tabs" component={AppTabs} options={{ headerShown: false }} />
+      )}
+      {stackScreensAt(stage).map(({ name, component, title, headerShown }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          layout={framed}
+          getId={subjectOf}
+          options={{ title: t(title), headerShown }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+});

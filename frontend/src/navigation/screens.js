@@ -1,0 +1,24 @@
+import { lazy } from 'react';
+import entry from '../screens/entry';
+import forum from '../screens/forum';
+
+// Tabs appear in this order.
+const AREAS = [entry, forum];
+
+/**
+ * An area lists its screens as `{ name, path, title, load }`, where `title` is a string's key.
+ * It may add `tabIcon` and `useTabCount`; `headerShown: false`; or a `stage` other than `member`:
+ * `signedOut`, `onboarding` or `any`.
+ */
+export const screens = AREAS.flat().map((screen) => ({
+  stage: 'member',
+  ...screen,
+  component: lazy(screen.load),
+}));
+
+export const tabScreens = screens.filter((screen) => screen.tabIcon);
+
+export const stackScreensAt = (stage) =>
+  [stage, 'any'].flatMap((wanted) =>
+    screens.filter((screen) => !screen.tabIcon && screen.stage === wanted),
+  );

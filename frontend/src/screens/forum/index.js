@@ -1,0 +1,9 @@
+export default [
+  {
+    name: 'Forum',
+    path: 'forum',
+    title: 'forum.title',
+    tabIcon: 'chatbubbles',
+    load: () => import('./ForumScreen'),
+  },
+];

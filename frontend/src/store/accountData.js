@@ -1,0 +1,61 @@
+import { deviceStorage } from '../channels/deviceStorage';
+import { drafts } from './drafts';
+import { chooseListsToSave } from './savedLists';
+import { selectUser } from './session';
+import { watch } from './watch';
+
+const LAST_USER = 'lastUser';
+const SAVE_LISTS_AFTER_MS = 300;
+
+/** State that is stored per account. It outlives an expired sign-in, but not signing out. */
+export const accountSlices = { drafts };
+
+const sliceNames = Object.keys(accountSlices);
+const keyOf = (userId, name) => `account:${userId}:${name}`;
+
+export const loadLastUser = () => deviceStorage.read(LAST_USER);
+
+export async function loadAccountData(userId) {
+  const read = async (name) => [name, await deviceStorage.read(keyOf(userId, name))];
+  const { savedLists, ...kept } = Object.fromEntries(
+    await Promise.all([...sliceNames, 'savedLists'].map(read)),
+  );
+  return { kept, savedLists };
+}
+
+export async function forgetAccount(userId, { keepUnsent }) {
+  const keys = ['savedLists', ...(keepUnsent ? [] : sliceNames)].map((name) => keyOf(userId, name));
+  // Another browser tab may have signed a different member in.
+  if ((await loadLastUser())?.id === userId) keys.push(LAST_USER);
+  await deviceStorage.remove(...keys);
+}
+
+export function keepAccountData(store) {
+  let listTimer;
+
+  function write(name, value) {
+    const user = selectUser(store.getState());
+    if (user) deviceStorage.write(keyOf(user.id, name), value);
+  }
+
+  function saveListsSoon() {
+    listTimer ??= setTimeout(() => {
+      listTimer = undefined;
+      write('savedLists', chooseListsToSave(store.getState().api.queries));
+    }, SAVE_LISTS_AFTER_MS);
+  }
+
+  const stops = [
+    watch(store, selectUser, (user) => user && deviceStorage.write(LAST_USER, user)),
+    watch(store, (state) => state.api.queries, saveListsSoon),
+    ...sliceNames.map((name) =>
+      watch(
+        store,
+        (state) => state[name],
+        (value) => write(name, value),
+      ),
+    ),
+    () => clearTimeout(listTimer),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,57 @@
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { api } from '../api';
+import { createClient } from '../api/client';
+import { createChatChannel } from '../channels/chat';
+import { expireSession, restoreAccount } from './account';
+import { accountSlices, keepAccountData } from './accountData';
+import { connection, serverAnswered, watchConnection } from './connection';
+import { keepChatOpen } from './live';
+import { keepPreferences, loadPreferences, preferences } from './preferences';
+import { accountChanged, selectUser, session, signedIn, signedOut } from './session';
+
+const combined = combineReducers({
+  api: api.reducer,
+  connection,
+  preferences,
+  session,
+  ...accountSlices,
+});
+
+/** Only the device's own state outlives a change of account. */
+function reducer(state, action) {
+  if (!signedIn.match(action) && !signedOut.match(action)) return combined(state, action);
+  return combined(
+    {
+      api: state.api,
+      connection: state.connection,
+      preferences: state.preferences,
+      ...action.payload?.kept,
+    },
+    action,
+  );
+}
+
+// Each is called with the store and the services, and gives a function that stops it.
+const WATCHERS = [keepPreferences, keepAccountData, watchConnection, keepChatOpen];
+
+export async function openStore({ serverUrl }) {
+  const client = createClient({
+    serverUrl,
+    onReachable: (reachable) => store.dispatch(serverAnswered(reachable)),
+    onRenewed: (user) =>
+      user.id === selectUser(store.getState())?.id && store.dispatch(accountChanged(user)),
+    onExpired: () => store.dispatch(expireSession()),
+  });
+  const services = { serverUrl, client, chat: createChatChannel({ serverUrl, ...client }) };
+
+  const store = configureStore({
+    reducer,
+    preloadedState: { preferences: await loadPreferences() },
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: services } }).concat(api.middleware),
+  });
+  await store.dispatch(restoreAccount());
+
+  const stops = WATCHERS.map((start) => start(store, services));
+  return { ...store, services, close: () => stops.forEach((stop) => stop()) };
+}

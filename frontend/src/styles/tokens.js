@@ -1,0 +1,69 @@
+import { Platform } from 'react-native';
+
+export const palettes = {
+  light: {
+    background: '#f8f9fa',
+    card: '#ffffff',
+    chip: '#f0f0f0',
+    primary: '#006adb',
+    onPrimary: '#ffffff',
+    tint: '#e6f2ff',
+    text: '#333333',
+    secondary: '#666666',
+    success: '#1e7e34',
+    danger: '#d32535',
+    warning: '#8b6800',
+    info: '#117889',
+    border: '#909090',
+    hairline: '#e6e6e6',
+    scrim: '#00000080',
+  },
+  dark: {
+    background: '#121212',
+    card: '#1e1e1e',
+    chip: '#2a2a2a',
+    primary: '#2a91ff',
+    onPrimary: '#121212',
+    tint: '#14283f',
+    text: '#e6e6e6',
+    secondary: '#b3b3b3',
+    success: '#28a745',
+    danger: '#e56975',
+    warning: '#ffc107',
+    info: '#17a2b8',
+    border: '#696969',
+    hairline: '#333333',
+    scrim: '#000000b3',
+  },
+};
+
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 20 };
+export const radius = { control: 8, card: 12, pill: 999 };
+export const shadow = {
+  card: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.1)' },
+  floating: { boxShadow: '0 3px 8px rgba(0, 0, 0, 0.25)' },
+};
+
+export const TOUCH_SIZE = 44;
+export const WIDE_SCREEN = 900;
+export const readableWidth = { width: '100%', maxWidth: 760, alignSelf: 'center' };
+
+const family = (name) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
+export const fonts = {
+  regular: family('Inter_400Regular'),
+  semibold: family('Inter_600SemiBold'),
+  bold: family('Inter_700Bold'),
+};
+
+// Lines are at least 1.3 times the size, or stacked Vietnamese marks are cut off.
+const type = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+export const typography = {
+  meta: type(fonts.regular, 12, 17),
+  metaStrong: type(fonts.semibold, 12, 17),
+  body: type(fonts.regular, 14, 21),
+  label: type(fonts.semibold, 14, 21),
+  reading: type(fonts.regular, 16, 24),
+  title: type(fonts.semibold, 16, 23),
+  header: type(fonts.bold, 18, 26),
+  figure: type(fonts.bold, 24, 32),
+};

@@ -1,0 +1,50 @@
+import { test as base, expect } from '@playwright/test';
+import { startTestServer } from '../support/testServer.js';
+
+export { expect };
+
+/** Screens under the top one stay in the page, so text is looked for among what is visible. */
+export const shown = (page, text, options) =>
+  page.getByText(text, options).filter({ visible: true });
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const field = (page, label) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+async function signInWithoutScreens(page, server, { email, password }) {
+  const answer = await page.request.post('/auth/signin', {
+    data: { email, password },
+    headers: { 'X-Client': 'web', Origin: server.url },
+  });
+  await page.goto('/health');
+  await page.evaluate(
+    (user) => localStorage.setItem('lastUser', JSON.stringify(user)),
+    (await answer.json()).user,
+  );
+}
+
+export const test = base.extend({
+  /** Each test has an empty production server of its own. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async server({}, use) {
+    const server = await startTestServer();
+    await use(server);
+    await server.stop();
+  },
+
+  /** `open('forum', member, contextOptions)` opens a screen in a browser of its own. An uncaught error fails the test. */
+  async open({ browser, server }, use) {
+    const contexts = [];
+    const errors = [];
+    await use(async (path, member, contextOptions) => {
+      const context = await browser.newContext({ baseURL: server.url, ...contextOptions });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => errors.push(error.stack ?? error));
+      if (member) await signInWithoutScreens(page, server, member);
+      await page.goto(`/app/${path}`);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors).toEqual([]);
+  },
+});
