@@ -1,3 +1,4 @@
+import { createFeed } from './feed/index.js';
 import { createForum } from './forum/index.js';
 import { createIdentity } from './identity/index.js';
 import { createNotifications } from './notifications/index.js';
@@ -8,6 +9,7 @@ const DOMAINS = {
   profiles: createProfiles,
   identity: createIdentity,
   notifications: createNotifications,
+  feed: createFeed,
   forum: createForum,
 };
 

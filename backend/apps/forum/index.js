@@ -1,3 +1,4 @@
+import { feedSections } from './feedSections.js';
 import { notificationKinds } from './notificationKinds.js';
 import { createForumPresenter } from './presenter.js';
 import { createReplyService } from './replyService.js';
@@ -10,5 +11,9 @@ export function createForum(context) {
   const replies = createReplyService(context, presenter);
   threadRoutes(context.routes, threads);
   replyRoutes(context.routes, replies);
-  return { service: { threads, replies }, notificationKinds };
+  return {
+    service: { threads, replies },
+    feedSections: feedSections(context, presenter),
+    notificationKinds,
+  };
 }

@@ -1,5 +1,6 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { assignments, columnValues, matching, sql } from '../../platform/database/sql.js';
+import { newestInOwnLanguages } from '../feed/index.js';
 import { person } from '../profiles/index.js';
 import { visibleTo } from '../visibility/index.js';
 
@@ -38,6 +39,13 @@ export const findThread = (db, viewer, threadId) =>
     select ${CARD}, t.body_html, t.edited_at, t.deleted,
       exists (select from thread_votes where thread_id = t.id and user_id = ${viewer.id}) as upvoted
     from ${visibleThread(viewer, threadId)}`);
+
+export const newestThreadsFor = (db, viewer) =>
+  newestInOwnLanguages(db, viewer, {
+    columns: CARD,
+    from: 'threads t',
+    where: sql`not t.deleted and ${visibleTo(viewer, 't.author_id')}`,
+  });
 
 export const canSeeThread = (db, viewer, threadId) =>
   db.row(sql`select from ${visibleThread(viewer, threadId)}`);

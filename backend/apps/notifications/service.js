@@ -25,11 +25,16 @@ export function createNotificationService({ db, realtime, profiles, declared }) 
     }
   }
 
+  async function markRead(member, ids) {
+    const changed = await queries.markRead(db, member.id, ids);
+    if (changed > 0) realtime.tell([member.id], 'notification:read', { ids });
+  }
+
   return {
     notify,
     list: async (member, query) =>
       mapPage(await queries.pageNotifications(db, kinds(), member, query), present),
     countUnread: (member) => queries.countUnread(db, kinds(), member),
-    markRead: (member, ids) => queries.markRead(db, member.id, ids),
+    markRead,
   };
 }
