@@ -1,26 +1,34 @@
-import { firstCharacters } from '@chalkbridge/rules/fields';
+import { countCharacters, firstCharacters, MAX_RICH_TEXT } from '@chalkbridge/rules/fields';
+import { isSafeLink, MAX_CELL_SPAN } from '@chalkbridge/rules/richText';
 import { Parser } from 'htmlparser2';
 import sanitizeHtml from 'sanitize-html';
+import { asParagraphs } from './paragraphs.js';
 import { Refusal } from './refusal.js';
 
 const MAX_DEPTH = 50;
+const MAX_LIST_START = 9999;
 const EXCERPT_LENGTH = 160;
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}]/u;
 
 const INLINE_TAGS = ['strong', 'em', 'a'];
-const BLOCK_TAGS = [
-  'p',
-  'br',
-  'ul',
-  'ol',
-  'li',
-  'blockquote',
-  'table',
-  'thead',
-  'tbody',
-  'tr',
-  'th',
-  'td',
-];
+const TABLE_TAGS = ['table', 'thead', 'tbody', 'tr', 'th', 'td'];
+const BLOCK_TAGS = ['p', 'br', 'ul', 'ol', 'li', 'blockquote', ...TABLE_TAGS];
+
+/** Keeps a tag's attributes only as whole numbers from 2 to `max`; 1 is what their absence means. */
+const withCounts = (max) => (tagName, attributes) => ({
+  tagName,
+  attribs: Object.fromEntries(
+    Object.entries(attributes)
+      .filter(([, value]) => /^\s*\d+\s*$/.test(value) && Number(value) > 1)
+      .map(([name, value]) => [name, String(Math.min(Number(value), max))]),
+  ),
+});
+
+// A span is not allowed, so a link that leads nowhere safe leaves only its words.
+function linkOrWords(tagName, attributes) {
+  const href = attributes.href?.trim();
+  return isSafeLink(href) ? { tagName, attribs: { href } } : { tagName: 'span', attribs: {} };
+}
 
 const ALLOW_LIST = {
   allowedTags: [...INLINE_TAGS, ...BLOCK_TAGS],
@@ -32,7 +40,14 @@ const ALLOW_LIST = {
   },
   allowedSchemes: ['http', 'https', 'mailto'],
   allowProtocolRelative: false,
-  transformTags: { b: 'strong', i: 'em', h1: 'p', h2: 'p', h3: 'p', h4: 'p', h5: 'p', h6: 'p' },
+  transformTags: {
+    b: 'strong',
+    i: 'em',
+    a: linkOrWords,
+    ol: withCounts(MAX_LIST_START),
+    th: withCounts(MAX_CELL_SPAN),
+    td: withCounts(MAX_CELL_SPAN),
+  },
 };
 
 const refuseBody = (problem) => new Refusal('invalid_input', { fields: { bodyHtml: problem } });
@@ -60,9 +75,18 @@ export function plainTextOf(html) {
 /** The only way in for a member's HTML. */
 export function cleanRichText(html) {
   refuseDeepNesting(html);
-  // Entities can spell decomposed letters, so the result is normalised again.
-  const bodyHtml = sanitizeHtml(html, ALLOW_LIST).normalize('NFC');
+  // Entities can spell decomposed letters, so the text is normalised again. Between the tags only:
+  // ">" and a combining slash would join into one sign, and leave the tag open.
+  const bodyHtml = sanitizeHtml(asParagraphs(html), ALLOW_LIST).replace(/[^<>]+/g, (part) =>
+    part.normalize('NFC'),
+  );
+
+  // Cleaning can lengthen and deepen HTML, and what is stored must be accepted again when edited.
+  if (countCharacters(bodyHtml) > MAX_RICH_TEXT)
+    throw refuseBody({ code: 'too_long', limit: MAX_RICH_TEXT });
+  refuseDeepNesting(bodyHtml);
+
   const text = plainTextOf(bodyHtml);
-  if (!text) throw refuseBody({ code: 'required' });
+  if (!VISIBLE.test(text)) throw refuseBody({ code: 'required' });
   return { bodyHtml, text, excerpt: firstCharacters(text, EXCERPT_LENGTH) };
 }

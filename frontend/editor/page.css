@@ -1,0 +1,82 @@
+html {
+  height: 100%;
+  background: var(--card);
+  color: var(--text);
+  color-scheme: var(--scheme);
+  font:
+    var(--size) / 1.5 Inter,
+    system-ui,
+    sans-serif;
+  -webkit-text-size-adjust: 100%;
+  cursor: text;
+}
+
+body,
+p,
+ul,
+ol,
+blockquote {
+  margin: 0;
+}
+
+.ProseMirror {
+  padding: 12px;
+  outline: none;
+  caret-color: var(--primary);
+}
+
+:is(.ProseMirror, blockquote) > * + * {
+  margin-top: 8px;
+}
+
+p {
+  unicode-bidi: plaintext;
+}
+
+ul,
+ol {
+  padding-inline-start: 1.75em;
+}
+
+blockquote {
+  padding-inline-start: 12px;
+  border-inline-start: 3px solid var(--border);
+}
+
+a {
+  color: var(--primary);
+}
+
+.tableWrapper {
+  overflow-x: auto;
+}
+
+table {
+  width: 100%;
+  border-collapse: collapse;
+  table-layout: fixed;
+}
+
+th,
+td {
+  padding: 8px;
+  border: 1px solid var(--border);
+  text-align: start;
+  vertical-align: top;
+}
+
+th {
+  background: var(--background);
+}
+
+.selectedCell {
+  background: var(--tint);
+}
+
+p.is-editor-empty:only-child::before {
+  content: attr(data-placeholder);
+  float: left;
+  height: 0;
+  color: var(--secondary);
+  pointer-events: none;
+}

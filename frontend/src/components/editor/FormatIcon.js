@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { fonts } from '../../styles/tokens';
+import Icon from '../ui/Icon';
+import Text from '../ui/Text';
+
+const ICONS = { bulletList: 'list-outline', link: 'link-outline', table: 'grid-outline' };
+
+// Ionicons has no pictures for these, so they are set in type, as word processors show them.
+const GLYPHS = { bold: 'B', italic: 'I', orderedList: '1.', blockquote: '“' };
+
+export default function FormatIcon({ format, tone }) {
+  if (ICONS[format]) return <Icon name={ICONS[format]} tone={tone} />;
+  return (
+    <Text aria-hidden variant="header" tone={tone} allowFontScaling={false} style={styles[format]}>
+      {GLYPHS[format]}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  italic: { fontFamily: fonts.regular, fontStyle: 'italic', paddingHorizontal: 4 },
+  orderedList: { fontFamily: fonts.semibold, fontSize: 16 },
+  blockquote: { fontSize: 30, lineHeight: 36, marginTop: 8 },
+});

@@ -1,0 +1,4 @@
+/** A browser slants the upright face itself, which saves downloading two more. */
+export default function Italic({ children }) {
+  return <em>{children}</em>;
+}

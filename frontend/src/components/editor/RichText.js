@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../../context/ThemeContext';
+import { space } from '../../styles/tokens';
+import Column from '../ui/Column';
+import Text from '../ui/Text';
+import Paragraph from './Paragraph';
+import { parseRichText } from './parseRichText';
+import Table from './Table';
+
+const BULLETS = ['•', '◦'];
+const MARKER_WIDTH = 24;
+// Any deeper, and a phone would have no width left for the words.
+const MAX_INDENTS = 6;
+
+function Quote({ blocks, depth }) {
+  const styles = useStyles();
+  return <Blocks blocks={blocks} depth={depth + 1} style={depth < MAX_INDENTS && styles.quote} />;
+}
+
+function List({ items, start, depth }) {
+  const styles = useStyles();
+  return (
+    <Column role="list" gap="xs">
+      {items.map((blocks, index) => (
+        <View key={index} role="listitem" style={depth < MAX_INDENTS && styles.item}>
+          <Text variant="reading" style={styles.marker}>
+            {start === undefined ? BULLETS[depth % BULLETS.length] : `${start + index}.`}
+          </Text>
+          <Blocks blocks={blocks} depth={depth + 1} gap="xs" grow={depth < MAX_INDENTS} />
+        </View>
+      ))}
+    </Column>
+  );
+}
+
+const Grid = ({ depth, ...table }) => (
+  <Table {...table} renderCell={({ blocks }) => <Blocks blocks={blocks} depth={depth} />} />
+);
+
+const VIEWS = { paragraph: Paragraph, quote: Quote, list: List, table: Grid };
+
+function Blocks({ blocks, depth, ...props }) {
+  return (
+    <Column {...props}>
+      {blocks.map(({ type, ...block }, index) => {
+        const Block = VIEWS[type];
+        return <Block key={index} depth={depth} {...block} />;
+      })}
+    </Column>
+  );
+}
+
+/** Draws the server's sanitised HTML with native views, so a long thread needs no WebView. */
+export default memo(function RichText({ html }) {
+  return <Blocks blocks={parseRichText(html)} depth={0} />;
+});
+
+const useStyles = themedStyles((colors) => ({
+  quote: { paddingStart: space.m, borderStartWidth: 3, borderStartColor: colors.border },
+  item: { flexDirection: 'row' },
+  marker: { minWidth: MARKER_WIDTH, flexShrink: 0, paddingHorizontal: space.xs },
+}));

@@ -1,0 +1,63 @@
+export const en = {
+  editor: {
+    toolbar: 'Formatting',
+    address: 'Web or e-mail address',
+    notLoaded: 'The editor could not be loaded.',
+    linkNotOpened: 'No app on this device can open that link.',
+    deleteTableWarning: 'The table and everything typed in it will be removed.',
+    tools: {
+      bold: 'Bold',
+      italic: 'Italic',
+      bulletList: 'Bulleted list',
+      orderedList: 'Numbered list',
+      blockquote: 'Quote',
+      link: 'Link',
+      unlink: 'Remove link',
+      table: 'Table',
+      addRow: 'Add row',
+      addColumn: 'Add column',
+      deleteRow: 'Delete row',
+      deleteColumn: 'Delete column',
+      deleteTable: 'Delete table',
+    },
+    draft: {
+      discard: 'Discard draft',
+      warning: 'What you have typed here will be lost.',
+      confirm: 'Discard',
+      keep: 'Keep writing',
+    },
+  },
+  errors: { bad_link_address: 'Enter an address such as example.com/page or lan@example.com.' },
+};
+
+export const vi = {
+  editor: {
+    toolbar: 'Định dạng',
+    address: 'Địa chỉ trang web hoặc email',
+    notLoaded: 'Không tải được khung soạn thảo.',
+    linkNotOpened: 'Thiết bị chưa có ứng dụng để mở liên kết này.',
+    deleteTableWarning: 'Bảng và toàn bộ nội dung trong bảng sẽ bị xóa.',
+    tools: {
+      bold: 'In đậm',
+      italic: 'In nghiêng',
+      bulletList: 'Gạch đầu dòng',
+      orderedList: 'Đánh số thứ tự',
+      blockquote: 'Trích dẫn',
+      link: 'Liên kết',
+      unlink: 'Gỡ liên kết',
+      table: 'Bảng',
+      addRow: 'Thêm hàng',
+      addColumn: 'Thêm cột',
+      deleteRow: 'Xóa hàng',
+      deleteColumn: 'Xóa cột',
+      deleteTable: 'Xóa bảng',
+    },
+    draft: {
+      discard: 'Bỏ bản nháp',
+      warning: 'Nội dung bạn vừa soạn sẽ bị mất.',
+      confirm: 'Bỏ',
+      keep: 'Viết tiếp',
+    },
+  },
+  errors: { bad_link_address: 'Hãy nhập địa chỉ có dạng example.com/trang hoặc lan@example.com.' },
+};
