@@ -9,12 +9,30 @@ export const email = characters({ min: 1, max: 254 }, (text) =>
 export const newPassword = characters({ min: 8, max: 256 });
 export const currentPassword = characters({ min: 1, max: 256 });
 
+export const CODE_DIGITS = 8;
+export const CODE_MINUTES = 15;
+
+// A pasted code brings spaces, and a Japanese keyboard types full-width digits.
+const code = characters({ min: 1, max: 64 }, (text) =>
+  text.normalize('NFKC').replace(/[\s-]/g, ''),
+).refine((text) => text.length === CODE_DIGITS && /^\d+$/.test(text), 'bad_code');
+
 const device = { locale: oneOf(LOCALES).optional(), timeZone: timeZone.optional() };
 
 export const signUpInput = z.object({ email, password: newPassword, ...device });
 export const signInInput = z.object({ email, password: currentPassword, ...device });
 export const refreshInput = z.object({ refreshToken: z.string().max(200).optional() });
 export const accountChanges = z.object(device);
+export const resetInput = z.object({ email });
+export const resetConfirmInput = z.object({ email, code, password: newPassword });
+export const passwordChangeInput = z.object({ currentPassword, newPassword });
+export const addressChangeInput = z.object({ email, password: currentPassword });
+export const codeInput = z.object({ code });
+
+/** The server takes signing up as acceptance; the form asks for it first. */
+export const signUpForm = signUpInput.extend({
+  accepted: z.boolean().refine(Boolean, 'rules_not_accepted'),
+});
 
 export const accountView = z.object({
   id: z.string(),

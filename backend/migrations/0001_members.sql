@@ -39,7 +39,8 @@ create index on sessions (user_id);
 create table refresh_tokens (
   hash bytea primary key,
   session_id uuid not null references sessions on delete cascade,
-  generation integer not null
+  generation integer not null,
+  created_at timestamptz(3) not null default now()
 );
 create index on refresh_tokens (session_id);
 

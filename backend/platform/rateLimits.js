@@ -36,6 +36,7 @@ export function createRateLimits(platform) {
       }
     },
     refund: (rule, key) => limiterFor(rule).reward(key),
+    clear: (rule, key) => limiterFor(rule).delete(key),
     close: () => pool.end(),
   };
 }

@@ -1,10 +1,34 @@
+import { createAddressService } from './addressService.js';
+import { createCodes } from './codes.js';
+import { identityLetters } from './letters.js';
+import { createPasswordCheck } from './passwordCheck.js';
+import { createPasswordService } from './passwordService.js';
 import { identityRoutes } from './routes.js';
+import { securityRoutes } from './securityRoutes.js';
 import { createAccountService } from './service.js';
 import { createSessions } from './sessions.js';
+import { termsRoutes } from './termsRoutes.js';
+import { createTokenCarrier } from './tokenCarrier.js';
+
+export { grantModerator, revokeModerator, RoleError } from './roleService.js';
 
 export function createIdentity(context) {
   const sessions = createSessions(context);
-  const accounts = createAccountService(context, sessions);
-  identityRoutes(context, accounts);
-  return { service: { ...accounts, authenticate: sessions.authenticate } };
+  const codes = createCodes(context);
+  const parts = { sessions, codes, passwordCheck: createPasswordCheck(context) };
+  const accounts = createAccountService(context, parts);
+  const passwords = createPasswordService(context, { ...parts, accounts });
+  const addresses = createAddressService(context, { ...parts, accounts });
+  const carrier = createTokenCarrier(context, sessions);
+
+  identityRoutes(context.routes, { accounts, carrier });
+  securityRoutes(context.routes, { passwords, addresses, carrier });
+  termsRoutes(context);
+
+  return {
+    service: { ...accounts, authenticate: sessions.authenticate },
+    letters: identityLetters(context, codes),
+    tasks: { sweepSessions: sessions.sweep, sweepCodes: codes.sweep },
+    recurring: { sweepSessions: '23 20 * * *', sweepCodes: '23 * * * *' },
+  };
 }

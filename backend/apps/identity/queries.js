@@ -12,3 +12,7 @@ export const updateUser = (db, userId, changes) =>
   db.row(
     sql`update users set ${assignments({ ...changes, editedAt: new Date() })} where id = ${userId} returning *`,
   );
+
+/** Changes to one account's password, address, codes and sign-ins take turns on this lock. */
+export const lockUserByEmail = (db, email) =>
+  db.row(sql`select * from users where email = ${email} for no key update`);

@@ -6,12 +6,8 @@ import {
   signInView,
   signUpInput,
 } from '@chalkbridge/rules/identity';
-import { createTokenCarrier } from './tokenCarrier.js';
 
-export function identityRoutes(context, accounts) {
-  const { routes } = context;
-  const carryToken = createTokenCarrier(context);
-
+export function identityRoutes(routes, { accounts, carrier }) {
   routes.post(
     '/auth/signup',
     {
@@ -21,13 +17,13 @@ export function identityRoutes(context, accounts) {
       status: 201,
       returns: signInView,
     },
-    carryToken(({ body, request }) => accounts.signUp(body, request.ip)),
+    carrier.carryNew(accounts.signUp),
   );
 
   routes.post(
     '/auth/signin',
     { summary: 'Sign in', access: 'public', body: signInInput, returns: signInView },
-    carryToken(({ body, request }) => accounts.signIn(body, request.ip)),
+    carrier.carryNew(accounts.signIn),
   );
 
   routes.post(
@@ -38,13 +34,13 @@ export function identityRoutes(context, accounts) {
       body: refreshInput,
       returns: signInView,
     },
-    carryToken(({ refreshToken }) => accounts.refresh(refreshToken)),
+    carrier.carry(({ refreshToken }) => accounts.refresh(refreshToken)),
   );
 
   routes.post(
     '/auth/signout',
     { summary: 'End this sign-in', access: 'public', body: refreshInput },
-    carryToken(({ refreshToken }) => accounts.signOut(refreshToken)),
+    carrier.carry(({ refreshToken }) => accounts.signOut(refreshToken)),
   );
 
   routes.get('/me', { summary: 'My account and profile', returns: accountView }, ({ member }) =>

@@ -1,16 +1,16 @@
-import { hash, verify } from '@node-rs/argon2';
+import { hash } from '@node-rs/argon2';
 import { Refusal } from '../../platform/refusal.js';
+import { SIGN_UPS } from './limits.js';
 import { presentAccount } from './presenter.js';
-import { findUser, findUserByEmail, insertUser, updateUser } from './queries.js';
+import { findUser, insertUser, lockUserByEmail, updateUser } from './queries.js';
 
-// A whole school shares one address.
-const SIGN_UPS = { code: 'too_many_signups', times: 300, seconds: 3600 };
-
-export function createAccountService({ db, rateLimits, profiles }, sessions) {
+export function createAccountService(context, { sessions, codes, passwordCheck }) {
+  const { db, rateLimits, profiles } = context;
   const present = async (user) => presentAccount(user, await profiles.findOwn(user.id));
   const readAccount = async (userId) => present(await findUser(db, userId));
   const changeAccount = async (userId, changes) => present(await updateUser(db, userId, changes));
   const withAccount = async (tokens) => ({ ...tokens, user: await readAccount(tokens.userId) });
+  const enter = async (userId) => withAccount(await sessions.open(userId));
 
   async function signUp({ password, ...account }, ipAddress) {
     await rateLimits.spend(SIGN_UPS, ipAddress);
@@ -18,19 +18,45 @@ export function createAccountService({ db, rateLimits, profiles }, sessions) {
     return db.transaction(async (tx) => {
       const user = await insertUser(tx, { ...account, passwordHash, termsAcceptedAt: new Date() });
       if (!user) throw Refusal.about('email', 'email_taken');
-      return withAccount(await sessions.open(user.id));
+      await codes.send('confirmAddress', account.email);
+      return enter(user.id);
     });
   }
 
-  async function signIn({ email, password, ...device }) {
-    const user = await findUserByEmail(db, email);
-    if (!user || !(await verify(user.passwordHash, password)))
-      throw new Refusal('wrong_credentials');
-    await updateUser(db, user.id, device);
-    return withAccount(await sessions.open(user.id));
+  async function asOwnerOf(login, { ipAddress, refusal }, act) {
+    const user = await passwordCheck.ownerOf(login, ipAddress);
+    if (!user) throw refusal;
+    return db.transaction(async (tx) => {
+      // The password may have been replaced while it was being checked.
+      const current = await lockUserByEmail(tx, login.email);
+      if (current?.passwordHash !== user.passwordHash) throw refusal;
+      return act(current);
+    });
   }
 
-  const refresh = async (refreshToken) => withAccount(await sessions.rotate(refreshToken));
+  function signIn({ email, password, ...device }, ipAddress) {
+    const refusal = new Refusal('wrong_credentials');
+    return asOwnerOf({ email, password }, { ipAddress, refusal }, async (user) => {
+      await updateUser(db, user.id, device);
+      return enter(user.id);
+    });
+  }
 
-  return { signUp, signIn, refresh, signOut: sessions.close, readAccount, changeAccount };
+  /** Runs `act(user)` in a transaction if a signed-in member typed their password into `field`. */
+  async function withPassword(member, { password, ipAddress, field = 'password' }, act) {
+    const { email } = await findUser(db, member.id);
+    const refusal = Refusal.about(field, 'wrong_password');
+    return asOwnerOf({ email, password }, { ipAddress, refusal }, act);
+  }
+
+  return {
+    signUp,
+    signIn,
+    enter,
+    withPassword,
+    refresh: async (refreshToken) => withAccount(await sessions.rotate(refreshToken)),
+    signOut: sessions.close,
+    readAccount,
+    changeAccount,
+  };
 }

@@ -29,3 +29,16 @@ export const markTokenUsed = (db, sessionId, generation) =>
 
 export const deleteSession = (db, sessionId) =>
   db.run(sql`delete from sessions where id = ${sessionId}`);
+
+export const deleteSessionsOf = (db, userId, keptSessionId) =>
+  db.rows(sql`
+    delete from sessions where user_id = ${userId} and id is distinct from ${keptSessionId}
+    returning id`);
+
+export const deleteSessionsIdleSince = (db, moment) =>
+  db.run(sql`delete from sessions where used_at < ${moment}`);
+
+export const deleteTokensSpentBefore = (db, moment) =>
+  db.run(sql`
+    delete from refresh_tokens t using sessions s
+    where s.id = t.session_id and t.generation < s.used_generation and t.created_at < ${moment}`);

@@ -1,9 +1,13 @@
 import { hash, randomBytes } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { Refusal } from '../../platform/refusal.js';
+import { REFRESHES } from './limits.js';
 import { isSuspended } from './presenter.js';
 import {
   deleteSession,
+  deleteSessionsIdleSince,
+  deleteSessionsOf,
+  deleteTokensSpentBefore,
   findSignedInMember,
   insertRefreshToken,
   insertSession,
@@ -16,7 +20,7 @@ export const IDLE_SESSION_MS = 90 * 24 * 3_600_000;
 
 const digest = (token) => hash('sha256', token, 'buffer');
 
-export function createSessions({ db, settings, signer, realtime }) {
+export function createSessions({ db, settings, signer, realtime, rateLimits }) {
   const signAccessToken = createSigner({ key: settings.tokenSecret, expiresIn: ACCESS_TOKEN_MS });
   const verifyAccessToken = createVerifier({ key: settings.tokenSecret, algorithms: ['HS256'] });
 
@@ -65,6 +69,7 @@ export function createSessions({ db, settings, signer, realtime }) {
       const successorWasUsed = session.generation < session.usedGeneration;
       if (successorWasUsed || Date.now() - Date.parse(session.usedAt) > IDLE_SESSION_MS)
         return end(tx, session);
+      await rateLimits.spend(REFRESHES, session.id);
       await markTokenUsed(tx, session.id, session.generation);
       // A token always has the same successor, so a second tab or a retry gets what the first got.
       return issue(tx, session, session.generation + 1, signer.sign('refresh', refreshToken));
@@ -79,5 +84,16 @@ export function createSessions({ db, settings, signer, realtime }) {
       if (session) await end(tx, session);
     });
 
-  return { authenticate, open, rotate, close };
+  async function endAll(userId, keptSessionId = null) {
+    const ended = await deleteSessionsOf(db, userId, keptSessionId);
+    realtime.endSessions(ended.map((session) => session.id));
+  }
+
+  async function sweep() {
+    const longAgo = new Date(Date.now() - IDLE_SESSION_MS);
+    await deleteSessionsIdleSince(db, longAgo);
+    await deleteTokensSpentBefore(db, longAgo);
+  }
+
+  return { authenticate, open, rotate, close, endAll, sweep };
 }

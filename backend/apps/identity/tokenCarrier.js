@@ -5,10 +5,10 @@ import { IDLE_SESSION_MS } from './sessions.js';
 const COOKIE = 'chalkbridge_refresh';
 
 /**
- * Wraps a handler that takes or gives a `refreshToken`. Phones and programs carry it in JSON;
+ * Wraps handlers that take or give a `refreshToken`. Phones and programs carry it in JSON;
  * the web app carries it in a cookie that its scripts cannot read.
  */
-export function createTokenCarrier({ settings, extraOrigins }) {
+export function createTokenCarrier({ settings, extraOrigins }, sessions) {
   const origins = [settings.publicUrl, ...extraOrigins];
   const cookie = {
     httpOnly: true,
@@ -17,7 +17,7 @@ export function createTokenCarrier({ settings, extraOrigins }) {
     path: '/auth',
   };
 
-  return (handler) => async (input) => {
+  const carry = (handler) => async (input) => {
     const { request, response, body } = input;
     if (request.headers['x-client'] !== 'web')
       return handler({ ...input, refreshToken: body.refreshToken ?? '' });
@@ -29,4 +29,14 @@ export function createTokenCarrier({ settings, extraOrigins }) {
     else response.clearCookie(COOKIE, cookie);
     return answer;
   };
+
+  /** For a new sign-in. It ends the one whose cookie it overwrites, which nobody could end afterwards. */
+  const carryNew = (open) =>
+    carry(async ({ body, request, refreshToken }) => {
+      const answer = await open(body, request.ip);
+      if (refreshToken) await sessions.close(refreshToken);
+      return answer;
+    });
+
+  return { carry, carryNew };
 }

@@ -13,7 +13,7 @@ export function createProfileService({ db }, presenter) {
       if (!member.accountType) await insertProfile(tx, { userId: member.id, ...fields });
       const current = await findProfile(tx, member.id);
       if (!canChangeAccountType(current.accountType, fields.accountType ?? current.accountType)) {
-        throw Refusal.about('accountType', 'forbidden');
+        throw Refusal.about('accountType', 'account_type_fixed');
       }
       const visibility = isOrganisation(current) ? 'public' : fields.visibility;
       return presenter.presentProfile(
