@@ -5,6 +5,7 @@ html {
   color-scheme: var(--scheme);
   font:
     var(--size) / 1.5 Inter,
+    InterVietnamese,
     system-ui,
     sans-serif;
   -webkit-text-size-adjust: 100%;
