@@ -1,5 +1,6 @@
 import { createSmtpMailer } from './platform/mail/smtpMailer.js';
 import { readSettings, SettingsError } from './platform/settings.js';
+import { createFolderStore } from './platform/storage/folderStore.js';
 import { createServer } from './server.js';
 
 try {
@@ -8,6 +9,7 @@ try {
     settings,
     purpose: 'production',
     mailer: createSmtpMailer(settings),
+    fileStore: createFolderStore(settings),
   });
   await server.start();
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.stop());

@@ -14,6 +14,8 @@ import { createRealtime } from './platform/realtime/realtime.js';
 import { createScheduler } from './platform/scheduler.js';
 import { createSigner } from './platform/signing.js';
 
+const SILENCE_MS = 5 * 60_000;
+
 /**
  * Puts the platform and the domains together. `purpose` is `production` or `development`;
  * `extraOrigins` are where the web app is served from besides PUBLIC_URL.
@@ -53,6 +55,9 @@ export function createServer({
   const domains = createDomains(platform);
   operationRoutes(routes, platform);
   const httpServer = http.createServer(createHttpApp(platform, routes.router));
+  // A video may take hours on a weak signal, so only silence ends a request.
+  httpServer.requestTimeout = 0;
+  httpServer.timeout = SILENCE_MS;
   realtime.attach(httpServer);
 
   return {

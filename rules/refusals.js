@@ -1,10 +1,12 @@
 import common from './refusals/common.js';
+import files from './refusals/files.js';
 import forum from './refusals/forum.js';
 import identity from './refusals/identity.js';
 
 /** Every code that the server answers with, as `code: [status, message]`. The app translates the code. */
 export const REFUSALS = {
   ...common,
+  ...files,
   ...forum,
   ...identity,
 };

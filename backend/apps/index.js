@@ -1,18 +1,22 @@
 import { createFeed } from './feed/index.js';
+import { createFiles } from './files/index.js';
 import { createForum } from './forum/index.js';
 import { createIdentity } from './identity/index.js';
 import { createMail } from './mail/index.js';
+import { createLibrary } from './library/index.js';
 import { createNotifications } from './notifications/index.js';
 import { createProfiles } from './profiles/index.js';
 
 // Each domain is handed the services of those above it, which rules out cycles.
 const DOMAINS = {
   mail: createMail,
+  files: createFiles,
   profiles: createProfiles,
   identity: createIdentity,
   notifications: createNotifications,
   feed: createFeed,
   forum: createForum,
+  library: createLibrary,
 };
 
 /**

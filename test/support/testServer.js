@@ -5,6 +5,7 @@ import path from 'node:path';
 import { sql } from '../../backend/platform/database/sql.js';
 import { createSmtpMailer } from '../../backend/platform/mail/smtpMailer.js';
 import { readSettings } from '../../backend/platform/settings.js';
+import { createFolderStore } from '../../backend/platform/storage/folderStore.js';
 import { createServer } from '../../backend/server.js';
 import { createThrowAwayDatabase } from '../../dev/localDatabase.js';
 import { createApiClient } from './apiClient.js';
@@ -45,6 +46,7 @@ export async function startTestServer({ env, ...parts } = {}) {
     settings,
     purpose: 'production',
     mailer: createSmtpMailer(settings),
+    fileStore: createFolderStore(settings),
     ...parts,
   });
   await running.start();

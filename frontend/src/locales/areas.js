@@ -1,7 +1,8 @@
 import * as common from './common.js';
 import * as editor from './editor.js';
 import * as entry from './entry.js';
+import * as files from './files.js';
 import * as forum from './forum.js';
 
 /** Each area exports `en` and `vi`. They are merged deeply, so an area adds its own `errors`. */
-export const areas = [common, editor, entry, forum];
+export const areas = [common, editor, entry, files, forum];

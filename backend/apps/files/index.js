@@ -1,0 +1,21 @@
+import { createLinks } from './links.js';
+import { fileRoutes } from './routes.js';
+import { createFileService } from './service.js';
+import { createUploadService } from './uploadService.js';
+
+export function createFiles(context) {
+  const links = createLinks(context);
+  const { sweep, ...files } = createFileService(context, links);
+  const uploads = createUploadService(context, links, files);
+  fileRoutes(context.routes, files, uploads);
+  return {
+    service: { ...files, uploads, linkTo: links.linkTo },
+    tasks: {
+      sweepFiles: sweep,
+      async eraseFiles({ fileKeys }) {
+        for (const fileKey of fileKeys) await context.fileStore.removeFolder(fileKey);
+      },
+    },
+    recurring: { sweepFiles: '*/15 * * * *' },
+  };
+}

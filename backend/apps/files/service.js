@@ -1,0 +1,57 @@
+import { found, Refusal } from '../../platform/refusal.js';
+import { ORIGINAL, storeKey } from './links.js';
+import * as queries from './queries.js';
+
+const listOf = (fileKeys) => [fileKeys].flat().filter(Boolean).map(String);
+
+/** What other domains do with files. Each call joins the caller's transaction. */
+export function createFileService({ db, fileStore, scheduler }, links) {
+  /** Claims a member's confirmed upload, once. A refusal stands beside `field`. */
+  async function take(member, fileKey, purpose, field = `${purpose}Key`) {
+    const file = await queries.updateFile(
+      db,
+      { id: fileKey ?? null, ownerId: member.id, purpose, status: 'confirmed' },
+      { status: 'used', sweepAt: null },
+    );
+    if (!file) throw Refusal.about(field, 'file_unavailable');
+    return file;
+  }
+
+  /** Links die with the commit, and a task that commits with it erases the bytes. Gives a count. */
+  async function remove(oneOrMany) {
+    const fileKeys = listOf(oneOrMany);
+    if (fileKeys.length === 0) return 0;
+    return db.transaction(async (tx) => {
+      await scheduler.enqueue('eraseFiles', { fileKeys });
+      return queries.deleteFiles(tx, fileKeys);
+    });
+  }
+
+  const setHidden = (oneOrMany, hidden) => queries.setFilesHidden(db, listOf(oneOrMany), hidden);
+
+  const sweep = () =>
+    db.transaction(async (tx) =>
+      remove((await queries.lockAbandonedFiles(tx)).map(({ id }) => id)),
+    );
+
+  const read = (fileKey, { part, range } = {}) => fileStore.read(storeKey(fileKey, part), range);
+
+  /** Keeps something made from a file, such as a preview, that is hidden and removed with it. */
+  const addDerived = (fileKey, { name, mimeType, bytes }) =>
+    db.transaction(async (tx) => {
+      if (await queries.upsertDerived(tx, fileKey, { name, mimeType, sizeBytes: bytes.length }))
+        await fileStore.write(storeKey(fileKey, name), bytes);
+    });
+
+  async function followLink(link) {
+    links.checkDownload(link);
+    const { id, part } = link;
+    const file = await (part === ORIGINAL
+      ? queries.findFile(db, id)
+      : queries.findDerived(db, id, part));
+    found(file && (!file.hidden || link.evenHidden));
+    return { ...file, open: (range) => read(id, { part, range }) };
+  }
+
+  return { take, remove, setHidden, sweep, read, addDerived, followLink };
+}

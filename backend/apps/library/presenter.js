@@ -1,0 +1,21 @@
+function statusOf({ ready, hidden }) {
+  if (!ready) return 'uploading';
+  return hidden ? 'hidden' : 'ready';
+}
+
+export function createLibraryPresenter({ files, profiles }) {
+  const presentCard = (resource) => ({
+    ...resource,
+    fileKey: resource.id,
+    status: statusOf(resource),
+    owner: profiles.presentPerson(resource.owner),
+  });
+
+  // Whoever was shown a hidden resource is its owner or a moderator.
+  const presentResource = (resource) => ({
+    ...presentCard(resource),
+    downloadUrl: resource.ready ? files.linkTo(resource.id, { evenHidden: resource.hidden }) : null,
+  });
+
+  return { presentCard, presentResource };
+}

@@ -1,0 +1,41 @@
+import { byId } from '@chalkbridge/rules/fields';
+import { confirmedFile, uploadTicket } from '@chalkbridge/rules/files';
+import { resourceCard, resourceQuery, resourceView, uploadInput } from '@chalkbridge/rules/library';
+import { pageOf } from '@chalkbridge/rules/paging';
+
+export function resourceRoutes(routes, resources) {
+  routes.get(
+    '/resources',
+    { summary: 'List or search resources', query: resourceQuery, returns: pageOf(resourceCard) },
+    ({ member, query }) => resources.list(member, query),
+  );
+
+  routes.get(
+    '/resources/:id',
+    { summary: 'Read a resource, with a link to its file', params: byId, returns: resourceView },
+    ({ member, params }) => resources.read(member, params.id),
+  );
+
+  routes.post(
+    '/resources/upload-init',
+    {
+      summary: 'Announce an upload, for a resource or another purpose',
+      body: uploadInput,
+      status: 201,
+      returns: uploadTicket,
+    },
+    ({ member, body }) => resources.beginUpload(member, body),
+  );
+
+  routes.post(
+    '/resources/:id/confirm',
+    { summary: 'Confirm my upload', params: byId, returns: resourceView.or(confirmedFile) },
+    ({ member, params }) => resources.confirmUpload(member, params.id),
+  );
+
+  routes.delete(
+    '/resources/:id',
+    { summary: 'Cancel my upload, or delete my resource', params: byId },
+    ({ member, params }) => resources.remove(member, params.id),
+  );
+}

@@ -1,0 +1,15 @@
+export default {
+  file_empty: [400, 'The file is empty.'],
+  file_size_differs: [400, 'The bytes sent do not add up to the sizeBytes that was announced.'],
+  file_unavailable: [400, 'That is not a confirmed, unused upload of yours for this purpose.'],
+  upload_incomplete: [409, 'The file has not arrived yet.'],
+  upload_already_sent: [409, 'An upload address takes one file.'],
+  file_too_large: [413, 'A video may be 200 MB at most, and any other file 25 MB.'],
+  storage_full: [413, 'A member may store 5 GB.'],
+  storage_needs_confirmation: [413, 'A member may store 500 MB until their e-mail is confirmed.'],
+  file_type_not_allowed: [415, 'That type of file is not accepted for this purpose.'],
+  legacy_office_file: [415, 'This is an old or locked Office file: save it as .docx or PDF.'],
+  heic_picture: [415, 'This is a HEIC picture: save it as JPEG.'],
+  picture_unreadable: [415, 'The picture is damaged or has too many pixels.'],
+  range_not_satisfiable: [416, 'That range lies outside the file.'],
+};
