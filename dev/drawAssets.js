@@ -1,6 +1,6 @@
 // Draws the mark into frontend/assets: an arch bridge whose deck is a stick of chalk.
 // Run `node dev/drawAssets.js` after changing it.
-import { mkdir } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 
@@ -29,10 +29,12 @@ const PICTURES = {
   favicon: { size: 64, shapes: tile(23) + bridge({ scale: 1.15 }) },
 };
 
-await mkdir(ASSETS, { recursive: true });
+const svgOf = (size, shapes) =>
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" width="${size}" height="${size}">${shapes}</svg>`;
+
+await writeFile(path.join(ASSETS, '../public/logo.svg'), svgOf(100, PICTURES.logo.shapes));
 for (const [name, { size, shapes, opaque }] of Object.entries(PICTURES)) {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" width="${size}" height="${size}">${shapes}</svg>`;
-  const picture = sharp(Buffer.from(svg));
+  const picture = sharp(Buffer.from(svgOf(size, shapes)));
   // The App Store refuses an icon that has an alpha channel.
   if (opaque) picture.removeAlpha();
   await picture.png({ compressionLevel: 9 }).toFile(path.join(ASSETS, `${name}.png`));

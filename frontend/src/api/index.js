@@ -1,6 +1,9 @@
+import { createAction } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
 
-const DAY_SECONDS = 24 * 3600;
+const HOUR_SECONDS = 3600;
+
+export const savedListsRestored = createAction('savedLists/restored');
 
 async function baseQuery(request, { extra }) {
   try {
@@ -15,11 +18,13 @@ async function baseQuery(request, { extra }) {
 /** A screen shows what it last knew at once, and asks again each time that it opens. */
 export const api = createApi({
   baseQuery,
-  keepUnusedDataFor: DAY_SECONDS,
+  keepUnusedDataFor: HOUR_SECONDS,
+  // By default one slow request would hold back every list's renewal.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   refetchOnFocus: true,
-  // The action that opens an account carries the answers that were saved on the device.
+  // Opening an account, like `savedListsRestored`, carries answers that were saved on the device.
   extractRehydrationInfo: ({ payload }) =>
     payload?.savedLists && {
       queries: payload.savedLists,
@@ -29,9 +34,27 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+// A failed write changed nothing, unless only its answer was lost or it found our copy outdated.
+const mayHaveChanged = (error) =>
+  !error || error.code === 'timeout' || [404, 409].includes(error.status);
+
+const sparingly = (build) => ({
+  ...build,
+  mutation: ({ invalidatesTags: tags = [], ...definition }) =>
+    build.mutation({
+      ...definition,
+      invalidatesTags(result, error, ...rest) {
+        if (!mayHaveChanged(error)) return [];
+        return Array.isArray(tags) ? tags : tags(result, error, ...rest);
+      },
+    }),
+});
+
 /** Adds a domain's endpoints, with the tags that they provide or invalidate. */
 export const addEndpoints = (tags, endpoints) =>
-  api.enhanceEndpoints({ addTagTypes: tags }).injectEndpoints({ endpoints });
+  api
+    .enhanceEndpoints({ addTagTypes: tags })
+    .injectEndpoints({ endpoints: (build) => endpoints(sparingly(build)) });
 
 /** For `build.infiniteQuery`. `toRequest` turns the hook's argument into `{ url, params? }`. */
 export const paged = (toRequest, providesTags) => ({

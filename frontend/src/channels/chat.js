@@ -6,7 +6,7 @@ const REFUSED_RETRY_MS = 2000;
 /**
  * The live link to the server: `open()`, `close()`, `isOpen()`, `on(event, handler)`, which gives
  * a function that stops listening, and `send(event, payload)`, which gives the acknowledgement.
- * `connect` fires each time that the link comes up.
+ * `connect` fires each time that the link comes up. `onAny(handler)` hears it and every event.
  */
 export function createChatChannel({ serverUrl, accessToken, renewToken }) {
   let retry;
@@ -46,6 +46,11 @@ export function createChatChannel({ serverUrl, accessToken, renewToken }) {
     on(event, handler) {
       socket.on(event, handler);
       return () => socket.off(event, handler);
+    },
+    onAny(handler) {
+      const connected = () => handler('connect');
+      socket.onAny(handler).on('connect', connected);
+      return () => socket.offAny(handler).off('connect', connected);
     },
     send: (event, payload) => socket.timeout(ACKNOWLEDGEMENT_MS).emitWithAck(event, payload),
   };

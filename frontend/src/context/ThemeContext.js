@@ -1,7 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
+import { applyAppearance } from '../channels/appearance';
 import { palettes } from '../styles/tokens';
 
 const THEMES = {
@@ -11,11 +12,13 @@ const THEMES = {
 const ThemeContext = createContext(THEMES.light);
 
 export function ThemeProvider({ children }) {
-  const choice = useSelector((state) => state.preferences.theme);
+  const { theme: choice, locale } = useSelector((state) => state.preferences);
   const system = useColorScheme();
   const isDark = (choice === 'system' ? system : choice) === 'dark';
+  const theme = isDark ? THEMES.dark : THEMES.light;
+  useEffect(() => applyAppearance({ ...theme, choice, locale }), [theme, choice, locale]);
   return (
-    <ThemeContext value={isDark ? THEMES.dark : THEMES.light}>
+    <ThemeContext value={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {children}
     </ThemeContext>

@@ -1,5 +1,5 @@
 import { check } from '@chalkbridge/rules/problems';
-import { useEffect } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm as useHookForm } from 'react-hook-form';
 import { useStore } from 'react-redux';
 import { draftChanged, draftDropped } from '../store/drafts';
@@ -30,28 +30,40 @@ export default function useForm({
   });
 
   const { subscribe } = form;
+  const [untouched] = useState(() => JSON.stringify(defaults));
   useEffect(() => {
     if (!draft) return undefined;
-    // A copy, because the store freezes what it is given and the form changes its values in place.
-    const keep = ({ values }) =>
-      store.dispatch(draftChanged({ key: draft, values: JSON.parse(JSON.stringify(values)) }));
+    function keep({ values }) {
+      // A copy, because the store freezes what it is given and the form changes its values in place.
+      const copy = JSON.stringify(values);
+      store.dispatch(
+        copy === untouched
+          ? draftDropped(draft)
+          : draftChanged({ key: draft, values: JSON.parse(copy) }),
+      );
+    }
     return subscribe({
       formState: { values: true },
       callback: (change) => change.name && keep(change),
     });
-  }, [draft, store, subscribe]);
+  }, [draft, store, subscribe, untouched]);
 
-  const submit = form.handleSubmit(async (values) => {
+  const send = form.handleSubmit(async (values) => {
     try {
       await onSubmit(values);
       if (draft) store.dispatch(draftDropped(draft));
     } catch (refusal) {
+      if (!refusal.code) console.error(refusal);
       const placed = Object.entries(refusal.fields ?? {}).filter(([name]) => name in defaults);
       for (const [name, problem] of placed)
         form.setError(name, asFieldError(problem), { shouldFocus: true });
       if (placed.length === 0) form.setError('root.refusal', asFieldError(refusal));
     }
   });
+
+  // The button is disabled while sending, but the keyboard's Enter is not.
+  const sending = useRef();
+  const submit = () => (sending.current ??= send().finally(() => (sending.current = undefined)));
 
   return { ...form, submit };
 }

@@ -3,6 +3,7 @@ import * as editor from './editor.js';
 import * as entry from './entry.js';
 import * as files from './files.js';
 import * as forum from './forum.js';
+import * as shell from './shell.js';
 
 /** Each area exports `en` and `vi`. They are merged deeply, so an area adds its own `errors`. */
-export const areas = [common, editor, entry, files, forum];
+export const areas = [common, editor, entry, files, forum, shell];

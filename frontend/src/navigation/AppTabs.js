@@ -7,9 +7,16 @@ import Header from './Header';
 import ScreenFrame from './ScreenFrame';
 import { tabScreens } from './screens';
 import TabButton from './TabButton';
+import TabHeaderButtons from './TabHeaderButtons';
 
 const Tabs = createBottomTabNavigator();
-const SCREEN_OPTIONS = { header: (props) => <Header {...props} /> };
+const SCREEN_OPTIONS = {
+  header: (props) => (
+    <Header {...props}>
+      <TabHeaderButtons navigation={props.navigation} />
+    </Header>
+  ),
+};
 const framed = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
 
 function TabBar({ state, navigation, insets }) {

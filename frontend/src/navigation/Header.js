@@ -7,7 +7,12 @@ import { themedStyles } from '../context/ThemeContext';
 import { space } from '../styles/tokens';
 import StatusBanner from './StatusBanner';
 
-export default function Header({ navigation, back, options: { title, refresh, headerRight } }) {
+export default function Header({
+  navigation,
+  back,
+  options: { title, refresh, headerRight },
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -41,6 +46,7 @@ export default function Header({ navigation, back, options: { title, refresh, he
           />
         )}
         {headerRight?.()}
+        {children}
       </View>
       <StatusBanner />
     </View>

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Column from '../components/ui/Column';
+import Logo from '../components/ui/Logo';
+import Row from '../components/ui/Row';
 import Text from '../components/ui/Text';
 import { themedStyles } from '../context/ThemeContext';
 import { space } from '../styles/tokens';
@@ -14,9 +16,10 @@ export default function SideRail({ state, navigation }) {
   const current = tabs?.routes[tabs.index ?? 0].name ?? tabScreens[0].name;
   return (
     <View style={[styles.rail, { paddingTop: useSafeAreaInsets().top }]}>
-      <Text variant="header" tone="primary" style={styles.name}>
-        Chalkbridge
-      </Text>
+      <Row style={styles.name}>
+        <Logo size={28} />
+        <Text variant="header">Chalkbridge</Text>
+      </Row>
       <Column role="tablist" gap="xs">
         {tabScreens.map((screen) => (
           <TabButton

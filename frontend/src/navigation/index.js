@@ -4,6 +4,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'react-redux';
@@ -11,9 +12,13 @@ import { useMeQuery } from '../api/identity';
 import { themedStyles, useTheme } from '../context/ThemeContext';
 import useMember from '../hooks/useMember';
 import useWideScreen from '../hooks/useWideScreen';
-import { linkingAt } from './linking';
+import { linkingAt, startOf } from './linking';
 import RootStack from './RootStack';
 import SideRail from './SideRail';
+import usePreloadedScreens from './usePreloadedScreens';
+import useWaitingLink from './useWaitingLink';
+
+SplashScreen.preventAutoHideAsync();
 
 function stageOf(member) {
   if (!member.id) return 'signedOut';
@@ -39,16 +44,31 @@ export default function Navigation() {
   const [state, setState] = useState();
   const { serverUrl } = useStore().services;
   const stage = stageOf(member);
-  useMeQuery(undefined, { skip: !member.id });
+  usePreloadedScreens(stage);
+
+  // An account restored from the device may turn out to have expired, and the link must outlast that.
+  const me = useMeQuery(undefined, { skip: !member.id });
+  const waitingUrl = useWaitingLink(stage === 'member' && me.requestId && !me.isFetching);
+
+  // Only at launch does the address say where to start. Later it is where the last member left off.
+  const visit = `${stage} ${member.id}`;
+  const [launchVisit, setLaunchVisit] = useState(visit);
+  if (launchVisit && launchVisit !== visit) setLaunchVisit(null);
+
+  function showScreens() {
+    setState(navigation.getRootState());
+    SplashScreen.hide();
+  }
 
   return (
     <NavigationContainer
-      key={stage}
+      key={visit}
+      initialState={launchVisit ? undefined : startOf(stage, waitingUrl, serverUrl)}
       ref={navigation}
       theme={useMemo(() => navigationTheme(theme), [theme])}
       linking={useMemo(() => linkingAt(stage, serverUrl), [stage, serverUrl])}
       documentTitle={documentTitle}
-      onReady={() => setState(navigation.getRootState())}
+      onReady={showScreens}
       onStateChange={setState}
     >
       <View style={styles.frame}>

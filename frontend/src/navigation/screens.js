@@ -1,9 +1,11 @@
-import { lazy } from 'react';
 import entry from '../screens/entry';
 import forum from '../screens/forum';
+import home from '../screens/home';
+import notifications from '../screens/notifications';
+import { lazyScreen } from './lazyScreen';
 
 // Tabs appear in this order.
-const AREAS = [entry, forum];
+const AREAS = [entry, home, notifications, forum];
 
 /**
  * An area lists its screens as `{ name, path, title, load }`, where `title` is a string's key.
@@ -13,7 +15,7 @@ const AREAS = [entry, forum];
 export const screens = AREAS.flat().map((screen) => ({
   stage: 'member',
   ...screen,
-  component: lazy(screen.load),
+  ...lazyScreen(screen.load),
 }));
 
 export const tabScreens = screens.filter((screen) => screen.tabIcon);

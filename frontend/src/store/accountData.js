@@ -1,11 +1,9 @@
 import { deviceStorage } from '../channels/deviceStorage';
 import { drafts } from './drafts';
-import { chooseListsToSave } from './savedLists';
 import { selectUser } from './session';
 import { watch } from './watch';
 
 const LAST_USER = 'lastUser';
-const SAVE_LISTS_AFTER_MS = 300;
 
 /** State that is stored per account. It outlives an expired sign-in, but not signing out. */
 export const accountSlices = { drafts };
@@ -31,31 +29,20 @@ export async function forgetAccount(userId, { keepUnsent }) {
 }
 
 export function keepAccountData(store) {
-  let listTimer;
-
   function write(name, value) {
     const user = selectUser(store.getState());
     if (user) deviceStorage.write(keyOf(user.id, name), value);
   }
 
-  function saveListsSoon() {
-    listTimer ??= setTimeout(() => {
-      listTimer = undefined;
-      write('savedLists', chooseListsToSave(store.getState().api.queries));
-    }, SAVE_LISTS_AFTER_MS);
-  }
-
   const stops = [
     watch(store, selectUser, (user) => user && deviceStorage.write(LAST_USER, user)),
-    watch(store, (state) => state.api.queries, saveListsSoon),
-    ...sliceNames.map((name) =>
+    ...[...sliceNames, 'savedLists'].map((name) =>
       watch(
         store,
         (state) => state[name],
         (value) => write(name, value),
       ),
     ),
-    () => clearTimeout(listTimer),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,18 +1,21 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { api } from '../api';
 import { createClient } from '../api/client';
+import { deliverLiveEvents } from '../api/live';
 import { createChatChannel } from '../channels/chat';
 import { expireSession, restoreAccount } from './account';
 import { accountSlices, keepAccountData } from './accountData';
 import { connection, serverAnswered, watchConnection } from './connection';
 import { keepChatOpen } from './live';
 import { keepPreferences, loadPreferences, preferences } from './preferences';
+import { keepSavedLists, savedLists } from './savedLists';
 import { accountChanged, selectUser, session, signedIn, signedOut } from './session';
 
 const combined = combineReducers({
   api: api.reducer,
   connection,
   preferences,
+  savedLists,
   session,
   ...accountSlices,
 });
@@ -32,7 +35,14 @@ function reducer(state, action) {
 }
 
 // Each is called with the store and the services, and gives a function that stops it.
-const WATCHERS = [keepPreferences, keepAccountData, watchConnection, keepChatOpen];
+const WATCHERS = [
+  keepPreferences,
+  keepAccountData,
+  keepSavedLists,
+  watchConnection,
+  deliverLiveEvents,
+  keepChatOpen,
+];
 
 export async function openStore({ serverUrl }) {
   const client = createClient({

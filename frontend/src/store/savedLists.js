@@ -1,36 +1,58 @@
-// Android cannot read back a stored value of over 2 MB, and a browser shares 5 MB with the drafts.
-const MAX_CHARACTERS = 500_000;
+import { createSlice } from '@reduxjs/toolkit';
+import { savedListsRestored } from '../api';
+import { chooseListsToSave } from './chooseListsToSave';
+import { signedIn } from './session';
+import { watch } from './watch';
 
-const sizes = new WeakMap();
+const SAVE_AFTER_MS = 300;
 
-const firstPageOnly = (data) =>
-  data.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
+const slice = createSlice({
+  name: 'savedLists',
+  initialState: {},
+  reducers: { listsSaved: (state, { payload }) => payload },
+  extraReducers: (builder) =>
+    builder.addCase(signedIn, (state, { payload }) => payload.savedLists ?? {}),
+});
 
-function sizeOf(data) {
-  if (!sizes.has(data)) sizes.set(data, JSON.stringify(firstPageOnly(data)).length);
-  return sizes.get(data);
-}
+export const savedLists = slice.reducer;
 
-/** The most recently fetched answers that fit, shaped as the API cache holds them. */
-export function chooseListsToSave(queries) {
-  const isWorthSaving = ([, query]) =>
-    query.data && query.error?.status !== 404 && !query.originalArgs?.q;
-  const newestFirst = Object.entries(queries)
-    .filter(isWorthSaving)
-    .sort(([, one], [, other]) => other.fulfilledTimeStamp - one.fulfilledTimeStamp);
+const wentUnanswered = ({ status, data, error }) =>
+  status === 'rejected' && !data && !(error.status < 500);
 
-  const saved = {};
-  let room = MAX_CHARACTERS;
-  for (const [key, { endpointName, originalArgs, fulfilledTimeStamp, data }] of newestFirst) {
-    if (sizeOf(data) > room) continue;
-    room -= sizeOf(data);
-    saved[key] = {
-      status: 'fulfilled',
-      endpointName,
-      originalArgs,
-      fulfilledTimeStamp,
-      data: firstPageOnly(data),
-    };
+/**
+ * The cache forgets an answer that is off screen once it is old or outdated. The saved copy does
+ * not, and stands in whenever the server cannot give a new one.
+ */
+export function keepSavedLists(store) {
+  let timer;
+
+  function save() {
+    timer = undefined;
+    const state = store.getState();
+    store.dispatch(
+      slice.actions.listsSaved(chooseListsToSave(state.api.queries, state.savedLists)),
+    );
   }
-  return saved;
+
+  function standIn(queries) {
+    const saved = store.getState().savedLists;
+    const restored = Object.entries(queries)
+      .filter(([key, query]) => saved[key] && wentUnanswered(query))
+      .map(([key, query]) => [key, { ...saved[key], ...query, data: saved[key].data }]);
+    if (restored.length > 0)
+      store.dispatch(savedListsRestored({ savedLists: Object.fromEntries(restored) }));
+  }
+
+  const stop = watch(
+    store,
+    (state) => state.api.queries,
+    (queries) => {
+      timer ??= setTimeout(save, SAVE_AFTER_MS);
+      standIn(queries);
+    },
+  );
+  return () => {
+    stop();
+    clearTimeout(timer);
+  };
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import useRefresh from '../../hooks/useRefresh';
 import { readableWidth, space } from '../../styles/tokens';
@@ -7,6 +7,20 @@ import { AwaitingData, StaleNotice, usableData } from './queryState';
 
 const CLEAR_OF_CREATE_BUTTON = 80;
 const idOf = (item) => item.id ?? item.userId;
+
+/**
+ * A list reports its end only once, perhaps while it is being renewed or is offline. So the wish
+ * for more stands until the list has grown, which also carries it past a page with nothing new.
+ */
+function useNextPage({ hasNextPage, isFetching, isFetchNextPageError, fetchNextPage }, length) {
+  const [endSeenAt, setEndSeenAt] = useState(0);
+  if (endSeenAt !== 0 && endSeenAt !== length) setEndSeenAt(0);
+  const isDue = endSeenAt === length && hasNextPage && !isFetching && !isFetchNextPageError;
+  useEffect(() => {
+    if (isDue) fetchNextPage();
+  });
+  return () => setEndSeenAt(length);
+}
 
 /** Every list: loading, failure with retry, empty, the saved copy, refresh and the next page. */
 export default function PagedList({
@@ -28,9 +42,7 @@ export default function PagedList({
     return [...byKey.values()];
   }, [data, keyOf]);
 
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetching && !query.error) query.fetchNextPage();
-  }
+  const loadMore = useNextPage(query, items.length);
 
   return (
     <FlatList
@@ -48,7 +60,6 @@ export default function PagedList({
       ListEmptyComponent={data ? empty : <AwaitingData query={query} />}
       ListFooterComponent={
         <View style={styles.part}>
-          {/* Also while renewing: the list asks for more again only when its height has changed. */}
           {data && query.hasNextPage && query.isFetching && <Spinner size="small" />}
           {query.isFetchNextPageError && (
             <StaleNotice query={query} onRetry={query.fetchNextPage} />

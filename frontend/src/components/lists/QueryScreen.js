@@ -3,11 +3,12 @@ import Screen from '../ui/Screen';
 import { AwaitingData, StaleNotice, usableData } from './queryState';
 
 /** A screen about one thing. It handles loading, failure, refresh and the saved copy, and calls `children` with the thing. */
-export default function QueryScreen({ query, children, ...props }) {
-  const refreshControl = useRefresh(query);
+export default function QueryScreen({ query, header, freshForMs, children, ...props }) {
+  const refreshControl = useRefresh(query, freshForMs);
   const data = usableData(query);
   return (
     <Screen refreshControl={refreshControl} {...props}>
+      {header}
       {data ? (
         <StaleNotice query={query} onRetry={query.refetch} />
       ) : (

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { isWithdrawn } from '../../store/chooseListsToSave';
 import { describeError } from '../../utils/describeError';
 import ErrorState from '../ui/ErrorState';
 import Notice from '../ui/Notice';
 import Spinner from '../ui/Spinner';
 
-const WITHDRAWN = [403, 404];
-
 /** What can be shown: the last known answer, unless the server has since withdrawn it. */
-export const usableData = ({ currentData, error }) =>
-  WITHDRAWN.includes(error?.status) ? undefined : currentData;
+export const usableData = (query) => (isWithdrawn(query) ? undefined : query.currentData);
 
 export function AwaitingData({ query }) {
   return query.error && !query.isFetching ? (

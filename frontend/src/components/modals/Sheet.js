@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../context/ThemeContext';
 import useWideScreen from '../../hooks/useWideScreen';
@@ -7,6 +7,7 @@ import { radius, space } from '../../styles/tokens';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import Overlay from './Overlay';
 
 /** A panel at the foot of a phone, and in the middle of a wide screen. It shows while it is mounted. */
 export default function Sheet({ title, onClose, children }) {
@@ -15,13 +16,7 @@ export default function Sheet({ title, onClose, children }) {
   const isWide = useWideScreen();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + space.xl }]}
@@ -39,7 +34,7 @@ export default function Sheet({ title, onClose, children }) {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

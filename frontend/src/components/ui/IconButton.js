@@ -6,14 +6,14 @@ import Touchable from './Touchable';
 
 export default function IconButton({ icon, tone = 'text', size = 24, count, style, ...props }) {
   return (
-    <Touchable style={[styles.button, style]} {...props}>
+    <Touchable style={[iconButtonStyles.button, style]} {...props}>
       <Icon name={icon} tone={tone} size={size} />
-      <CountBadge count={count} style={styles.count} />
+      <CountBadge count={count} style={iconButtonStyles.count} />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+export const iconButtonStyles = StyleSheet.create({
   button: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   count: { position: 'absolute', top: 3, right: 1 },
 });

@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* The splash, while the scripts are on their way. */
+      #root:empty {
+        background: url('/app/logo.svg') center / 88px no-repeat;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Chalkbridge needs JavaScript. Chalkbridge cần JavaScript để hoạt động.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

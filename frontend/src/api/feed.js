@@ -1,0 +1,5 @@
+import { addEndpoints } from '.';
+
+export const { useFeedQuery } = addEndpoints([], (build) => ({
+  feed: build.query({ query: () => '/feed' }),
+}));

@@ -1,0 +1,22 @@
+import { api } from '.';
+
+const reactions = new Set();
+
+/**
+ * Calls `react(payload, store)` at each of these socket events, and gives a function that stops it.
+ * Events are lost while the link is down, so `connect` is the moment to catch up.
+ */
+export function onLive(events, react) {
+  const reaction = { events, react };
+  reactions.add(reaction);
+  return () => reactions.delete(reaction);
+}
+
+/** Fetches whatever provides `tags` again at each of these events, and whenever the link comes up. */
+export const renewOn = (events, tags) =>
+  onLive([...events, 'connect'], (_, { dispatch }) => dispatch(api.util.invalidateTags(tags)));
+
+export const deliverLiveEvents = (store, { chat }) =>
+  chat.onAny((event, payload) => {
+    for (const { events, react } of reactions) if (events.includes(event)) react(payload, store);
+  });

@@ -1,0 +1,8 @@
+/** Makes what the browser draws and reads aloud follow the app's theme and language. */
+export function applyAppearance({ name, colors, locale }) {
+  const page = document.documentElement;
+  page.lang = locale;
+  page.style.colorScheme = name;
+  page.style.backgroundColor = colors.background;
+  document.querySelector('meta[name="theme-color"]')?.setAttribute('content', colors.card);
+}

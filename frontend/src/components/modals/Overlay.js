@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { Modal, Platform, StyleSheet, TextInput, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+/**
+ * On iOS a Modal is a view controller, and is silently refused while another is showing or leaving.
+ * These are plain views, so they can stack and follow one another. They also stay above the
+ * system's own sheets: close one before opening a file picker or the share sheet.
+ */
+function WindowOverlay({ onClose, children }) {
+  // A keyboard that is already up would cover the panel. One that the panel raises must stay.
+  const [typingIn] = useState(TextInput.State.currentlyFocusedInput);
+  useEffect(() => {
+    typingIn?.blur();
+  }, [typingIn]);
+  return (
+    <FullWindowOverlay>
+      <View
+        aria-modal
+        onAccessibilityEscape={onClose}
+        onStartShouldSetResponder={() => true}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </View>
+    </FullWindowOverlay>
+  );
+}
+
+function ModalOverlay({ label, onClose, children }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+export default Platform.OS === 'ios' ? WindowOverlay : ModalOverlay;

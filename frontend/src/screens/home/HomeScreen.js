@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { useFeedQuery } from '../../api/feed';
+import QueryScreen from '../../components/lists/QueryScreen';
+import EmptyState from '../../components/ui/EmptyState';
+import AreaTiles from './AreaTiles';
+import FeedSection from './FeedSection';
+import GreetingCard from './GreetingCard';
+import { homeAreas } from './homeAreas';
+
+export default function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+
+  function renderFeed(feed) {
+    const filled = homeAreas.filter(({ section }) => section && feed[section.name].length > 0);
+    if (filled.length === 0) {
+      return (
+        <EmptyState
+          icon="language-outline"
+          message={t('home.empty')}
+          action={{
+            title: t('home.completeProfile'),
+            onPress: () => navigation.navigate('EditProfile'),
+          }}
+        />
+      );
+    }
+    return filled.map(({ screen, section }) => (
+      <FeedSection key={screen} screen={screen} items={feed[section.name]} {...section} />
+    ));
+  }
+
+  // Almost any change made elsewhere can show in the feed, so it is renewed at every return.
+  return (
+    <QueryScreen
+      query={useFeedQuery()}
+      freshForMs={0}
+      header={
+        <>
+          <GreetingCard />
+          <AreaTiles areas={homeAreas.filter(({ tile }) => tile)} />
+        </>
+      }
+    >
+      {renderFeed}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import ThreadCard from '../../components/lists/ThreadCard';
+
+/**
+ * What each area shows on Home, in order. Its `tile: { title, icon, tone }` and the "See all" of
+ * its `section: { name, title, renderItem }` lead to its `screen`. `name` is the feed's field.
+ */
+export const homeAreas = [
+  {
+    screen: 'Forum',
+    section: {
+      name: 'threads',
+      title: 'home.threads',
+      renderItem: (thread) => <ThreadCard thread={thread} />,
+    },
+  },
+];

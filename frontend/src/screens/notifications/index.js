@@ -1,0 +1,8 @@
+export default [
+  {
+    name: 'Notifications',
+    path: 'notifications',
+    title: 'notifications.title',
+    load: () => import('./NotificationsScreen'),
+  },
+];

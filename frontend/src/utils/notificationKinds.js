@@ -1,0 +1,25 @@
+import i18n from '../locales';
+import { personName } from './names';
+
+/**
+ * Each kind gives its filled `icon` and the screen and params that it `opens`. Its sentence is the
+ * string `notifications.kinds.<type>`, which is given the actor's `name` and the kind's `values`.
+ * The `detail` under the sentence is the subject's title, unless the kind gives another.
+ */
+const KINDS = {
+  reply: ({ refId, subject }) => ({
+    icon: 'chatbubble',
+    opens: ['Thread', { id: refId, replyId: subject.replyId }],
+  }),
+};
+
+/** An installed app can be older than the server, so a kind that it does not know still shows. */
+export function describeNotification(notification) {
+  const { type, actor, subject } = notification;
+  const { values, ...kind } = KINDS[type]?.(notification) ?? { icon: 'notifications' };
+  const sentence = i18n.t([`notifications.kinds.${type}`, 'notifications.otherKind'], {
+    name: personName(actor),
+    ...values,
+  });
+  return { sentence, detail: subject.title, ...kind };
+}
