@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { id, language, level, line, oneOf, richText, tags } from './fields.js';
+import { id, language, level, line, oneOf, richText, searchText, tags } from './fields.js';
 import { pageQuery } from './paging.js';
 import { personView } from './profiles.js';
+import { passageView } from './search.js';
 
 export const TOPICS = [
   'methods',
@@ -34,11 +35,13 @@ export const threadChanges = threadFields.partial();
 export const replyInput = z.object({ bodyHtml: richText });
 
 export const threadQuery = pageQuery.extend({
+  q: searchText.optional(),
   language: language.optional(),
   level: level.optional(),
   topic: topic.optional(),
   authorId: id.optional(),
-  sort: oneOf(THREAD_SORTS).default('newest'),
+  // Without keywords, relevance is newest first.
+  sort: oneOf(['relevance', ...THREAD_SORTS]).default('relevance'),
 });
 
 const post = z.object({
@@ -61,6 +64,7 @@ export const threadCard = post.extend({
   replyCount: z.number(),
   upvotes: z.number(),
   lastActivityAt: z.string(),
+  passage: passageView.nullish(),
 });
 
 export const threadView = threadCard.extend({

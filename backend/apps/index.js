@@ -6,9 +6,11 @@ import { createMail } from './mail/index.js';
 import { createLibrary } from './library/index.js';
 import { createNotifications } from './notifications/index.js';
 import { createProfiles } from './profiles/index.js';
+import { createSearch } from './search/index.js';
 
 // Each domain is handed the services of those above it, which rules out cycles.
 const DOMAINS = {
+  search: createSearch,
   mail: createMail,
   files: createFiles,
   profiles: createProfiles,

@@ -3,12 +3,14 @@ import { notificationKinds } from './notificationKinds.js';
 import { createForumPresenter } from './presenter.js';
 import { createReplyService } from './replyService.js';
 import { replyRoutes, threadRoutes } from './routes.js';
+import { createThreadSearch } from './threadSearch.js';
 import { createThreadService } from './threadService.js';
 
 export function createForum(context) {
   const presenter = createForumPresenter(context);
-  const threads = createThreadService(context, presenter);
-  const replies = createReplyService(context, presenter);
+  const threadSearch = createThreadSearch(context);
+  const threads = createThreadService(context, presenter, threadSearch);
+  const replies = createReplyService(context, presenter, threadSearch);
   threadRoutes(context.routes, threads);
   replyRoutes(context.routes, replies);
   return {

@@ -1,7 +1,7 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { assignments, columnValues, sql } from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
-import { visibleTo } from '../visibility/index.js';
+import { notBlockedBy, visibleTo } from '../visibility/index.js';
 
 const OLDEST = ordering('asc', ['r.id', 'id', 'bigint']);
 
@@ -13,6 +13,10 @@ const REPLY = sql`
 export const visibleReplies = (viewer) => sql`
   replies r join threads t on t.id = r.thread_id
   where ${visibleTo(viewer, 'r.author_id')} and ${visibleTo(viewer, 't.author_id')}`;
+
+/** A hidden reply leads nobody to its thread, not even its author. */
+export const isSearchableReply = (viewer, replyId) => sql`(
+  select not r.hidden and ${notBlockedBy(viewer, 'r.author_id')} from replies r where r.id = ${replyId})`;
 
 export const pageReplies = (db, viewer, threadId, query) =>
   fetchPage(

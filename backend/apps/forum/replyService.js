@@ -5,17 +5,18 @@ import { openThread, ownPost } from './guards.js';
 import * as queries from './replyQueries.js';
 import { canSeeThread, dropThreadIfEmptied, lockThread } from './threadQueries.js';
 
-export function createReplyService({ db, notifications }, { presentPost }) {
+export function createReplyService({ db, notifications }, { presentPost }, threadSearch) {
   async function list(member, threadId, query) {
     found(await canSeeThread(db, member, threadId));
     return mapPage(await queries.pageReplies(db, member, threadId, query), presentPost);
   }
 
   function add(member, threadId, input) {
-    const { bodyHtml } = cleanRichText(input.bodyHtml);
+    const { bodyHtml, text } = cleanRichText(input.bodyHtml);
     return db.transaction(async (tx) => {
       const thread = openThread(await lockThread(tx, member, threadId));
       const reply = await queries.insertReply(tx, { threadId, bodyHtml, authorId: member.id });
+      await threadSearch.indexReply(thread, reply.id, text);
       await notifications.notify([thread.authorId], {
         type: 'reply',
         refId: threadId,
@@ -26,12 +27,17 @@ export function createReplyService({ db, notifications }, { presentPost }) {
     });
   }
 
-  async function edit(member, replyId, input) {
-    const { bodyHtml } = cleanRichText(input.bodyHtml);
-    ownPost(member, await queries.findReply(db, member, replyId));
-    return presentPost(
-      found(await queries.updateReply(db, replyId, { bodyHtml, editedAt: new Date() })),
-    );
+  function edit(member, replyId, input) {
+    const { bodyHtml, text } = cleanRichText(input.bodyHtml);
+    return db.transaction(async (tx) => {
+      const { threadId } = ownPost(member, await queries.findReply(tx, member, replyId));
+      const thread = found(await lockThread(tx, member, threadId));
+      const reply = found(
+        await queries.updateReply(tx, replyId, { bodyHtml, editedAt: new Date() }),
+      );
+      if (!thread.deleted) await threadSearch.indexReply(thread, replyId, text);
+      return presentPost(reply);
+    });
   }
 
   function remove(member, replyId) {

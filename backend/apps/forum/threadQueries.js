@@ -5,7 +5,7 @@ import { person } from '../profiles/index.js';
 import { visibleTo } from '../visibility/index.js';
 
 const BY_ID = ['t.id', 'id', 'bigint'];
-const ORDERS = {
+export const ORDERS = {
   newest: ordering('desc', BY_ID),
   active: ordering('desc', ['t.last_activity_at', 'lastActivityAt', 'timestamptz'], BY_ID),
 };
@@ -17,22 +17,20 @@ const CARD = sql`
 const visibleThread = (viewer, threadId) =>
   sql`threads t where t.id = ${threadId} and ${visibleTo(viewer, 't.author_id')}`;
 
-export function pageThreads(db, viewer, query) {
+export function selectThreads(viewer, query) {
   const filters = matching({
     't.language': query.language,
     't.level': query.level,
     't.topic': query.topic,
     't.author_id': query.authorId,
   });
-  return fetchPage(
-    db,
-    ORDERS[query.sort],
-    query,
-    sql`
+  return sql`
     select ${CARD} from threads t
-    where ${filters} and not t.deleted and ${visibleTo(viewer, 't.author_id')}`,
-  );
+    where ${filters} and not t.deleted and ${visibleTo(viewer, 't.author_id')}`;
 }
+
+export const pageThreads = (db, viewer, query) =>
+  fetchPage(db, ORDERS[query.sort] ?? ORDERS.newest, query, selectThreads(viewer, query));
 
 export const findThread = (db, viewer, threadId) =>
   db.row(sql`
@@ -52,9 +50,9 @@ export const canSeeThread = (db, viewer, threadId) =>
 
 /** Everything that changes a thread or its counts takes this lock first. */
 export const lockThread = (db, viewer, threadId) =>
-  db.row(
-    sql`select t.id, t.author_id, t.deleted from ${visibleThread(viewer, threadId)} for no key update`,
-  );
+  db.row(sql`
+    select t.id, t.author_id, t.deleted, t.language, t.level, t.topic
+    from ${visibleThread(viewer, threadId)} for no key update`);
 
 export const insertThread = (db, thread) =>
   db.row(sql`insert into threads ${columnValues(thread)} returning id`);

@@ -6,9 +6,13 @@ import * as queries from './threadQueries.js';
 
 const ERASED = { deleted: true, authorId: null, title: '', bodyHtml: '', excerpt: '', tags: [] };
 
-export function createThreadService({ db }, { presentPost }) {
-  const list = async (member, query) =>
-    mapPage(await queries.pageThreads(db, member, query), presentPost);
+export function createThreadService({ db }, { presentPost }, threadSearch) {
+  async function list(member, query) {
+    const page = query.q
+      ? threadSearch.page(member, query)
+      : queries.pageThreads(db, member, query);
+    return mapPage(await page, presentPost);
+  }
 
   const read = async (member, threadId) =>
     presentPost(found(await queries.findThread(db, member, threadId)));
@@ -22,7 +26,9 @@ export function createThreadService({ db }, { presentPost }) {
         excerpt,
         authorId: member.id,
       });
-      return read(member, id);
+      const thread = await read(member, id);
+      await threadSearch.index(thread);
+      return thread;
     });
   }
 
@@ -36,7 +42,9 @@ export function createThreadService({ db }, { presentPost }) {
         excerpt,
         editedAt: new Date(),
       });
-      return read(member, threadId);
+      const thread = await read(member, threadId);
+      await threadSearch.reindex(thread);
+      return thread;
     });
   }
 
@@ -45,6 +53,7 @@ export function createThreadService({ db }, { presentPost }) {
       ownPost(member, await queries.lockThread(tx, member, threadId));
       // Replies belong to those who wrote them, so an emptied thread stays to hold them.
       await queries.updateThread(tx, threadId, ERASED);
+      await threadSearch.forget(threadId);
       await queries.dropThreadIfEmptied(tx, threadId);
     });
   }

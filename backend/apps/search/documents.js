@@ -1,0 +1,79 @@
+import * as terms from './terms.js';
+import { charactersOf, gramsOf, readWord, runsOf, stemOf } from './words.js';
+
+const { FIELD } = terms;
+
+// A tsvector holds under 1 MB of terms, with positions up to 16,383.
+const MAX_TERM_BYTES = 1_000_000;
+const BYTES_BESIDE_TERM = 6;
+const MAX_BODY_LENGTH = 1_000_000;
+
+/** A term's position is the stretch of this many characters in which the body first has it. */
+export const STRETCH = 64;
+
+/** Calls `add(sort, term, start)` for the terms of each word, the first time that it is met. */
+function readTerms(text, add, { everySpelling = false } = {}) {
+  const seen = new Set();
+  for (const { written, start, unspaced } of runsOf(text)) {
+    if (seen.has(written)) continue;
+    seen.add(written);
+    if (unspaced) {
+      for (const { gram, offset } of gramsOf(charactersOf(written)))
+        add('words', gram, start + offset);
+      continue;
+    }
+    const { spelling, folded } = readWord(written);
+    add('words', stemOf(folded), start);
+    if (everySpelling || spelling !== folded) add('spellings', terms.spellingTerm(spelling), start);
+    let prefix = '';
+    for (const letter of Array.from(folded).slice(0, -1).slice(0, terms.MAX_PREFIX_LENGTH))
+      add('prefixes', terms.prefixTerm((prefix += letter)), start);
+  }
+}
+
+function toRow({ kind, id, partId, labels, entries, body }) {
+  const vector = [terms.kindTerm(kind), ...terms.blockTerms(kind, id), ...labels].map(terms.quoted);
+  let bytes = 0;
+  for (const [term, { field, start }] of entries) {
+    bytes += Buffer.byteLength(term) + BYTES_BESIDE_TERM;
+    if (bytes > MAX_TERM_BYTES) break;
+    const position = start === undefined ? '' : `:${Math.floor(start / STRETCH) + 1}`;
+    vector.push(`'${field}${term}'${position}`);
+  }
+  return { kind, refId: id, partId, terms: vector.join(' '), body: Buffer.from(body, 'utf16le') };
+}
+
+const tidy = (text) => (text ?? '').slice(0, MAX_BODY_LENGTH).normalize('NFC').replace(/\s+/g, ' ');
+
+/** A row of `search_documents`. Each term is kept once, under the best field that has it. */
+export function documentRow(kind, id, { title, tags = [], description, contents, facets }) {
+  const summary = tidy(description);
+  const body = `${summary} ${tidy(contents)}`.trimEnd();
+  // In the order in which they are kept when a document has too many.
+  const found = { leading: new Map(), words: new Map(), spellings: new Map(), prefixes: new Map() };
+
+  const addLeading = (field) => (_sort, term) =>
+    found.leading.has(term) || found.leading.set(term, { field });
+  readTerms(title, addLeading(FIELD.title), { everySpelling: true });
+  readTerms(tags.join(' '), addLeading(FIELD.summary));
+  readTerms(summary, addLeading(FIELD.summary));
+  readTerms(body, (sort, term, start) => {
+    const known = found.leading.get(term) ?? found[sort].get(term);
+    if (known) known.start ??= start;
+    else found[sort].set(term, { field: FIELD.contents, start });
+  });
+
+  const labels = [terms.wholeTitleTerm(title), ...terms.facetTerms(facets)];
+  const entries = Object.values(found).flatMap((group) => [...group]);
+  return toRow({ kind, id, partId: 0, labels, entries, body });
+}
+
+/** Parts are written far more often than things, so they are indexed by whole words alone. */
+export function partRow(kind, id, partId, { text, facets }) {
+  const body = tidy(text);
+  const entries = new Map();
+  readTerms(body, (sort, term, start) => {
+    if (sort === 'words' && !entries.has(term)) entries.set(term, { field: FIELD.part, start });
+  });
+  return toRow({ kind, id, partId, labels: terms.facetTerms(facets), entries, body });
+}

@@ -1,0 +1,95 @@
+import { charactersOf, gramsOf, readWord, runsOf, stemOf } from './words.js';
+
+export const PASSAGE_LENGTH = 160;
+// A card shows two lines, so the first match has to come early.
+const LEAD_IN = 30;
+const LONGEST_CUT_WORD = 20;
+
+function isMatch(folded, { stem, prefix }) {
+  if (prefix && folded.startsWith(prefix)) return true;
+  // Stemming is the costly step, and changes no more than the end of a word.
+  return folded[0] === stem[0] && folded.startsWith(stem.slice(0, -2)) && stemOf(folded) === stem;
+}
+
+/** Where in a run, as written, its first `count` normalised characters end. */
+function writtenOffset(written, characters, count) {
+  if (characters.join('') === written) return characters.slice(0, count).join('').length;
+  let end = 0;
+  for (const character of written) {
+    if (charactersOf(written.slice(0, end + character.length)).length > count) break;
+    end += character.length;
+  }
+  return end;
+}
+
+function* matchesIn(text, keywords) {
+  const stems = new Set(keywords.map(({ stem }) => stem));
+  for (const { written, start, unspaced } of runsOf(text)) {
+    if (unspaced) {
+      const characters = charactersOf(written);
+      const at = (count) => start + writtenOffset(written, characters, count);
+      for (const { gram, offset, size } of gramsOf(characters))
+        if (stems.has(gram)) yield { start: at(offset), end: at(offset + size), merits: [gram] };
+      continue;
+    }
+    const { spelling, folded } = readWord(written);
+    const keyword = keywords.find((candidate) => isMatch(folded, candidate));
+    if (!keyword) continue;
+    const merits = spelling === keyword.spelling ? [keyword.stem, keyword] : [keyword.stem];
+    yield { start, end: start + written.length, merits };
+  }
+}
+
+/** Where the first match starts that is followed by most of the keywords, best in their spelling. */
+function bestStart(matches) {
+  let best = { start: 0, score: 0 };
+  matches.forEach(({ start }, index) => {
+    const near = matches
+      .slice(index, index + PASSAGE_LENGTH)
+      .filter(({ end }) => end <= start + PASSAGE_LENGTH - LEAD_IN);
+    const score = new Set(near.flatMap(({ merits }) => merits)).size;
+    if (score > best.score) best = { start, score };
+  });
+  return best.start;
+}
+
+const characterStart = (text, index) => (text.codePointAt(index - 1) > 0xffff ? index - 1 : index);
+
+function boundsAround(text, anchor) {
+  let from = Math.max(0, anchor - LEAD_IN);
+  if (from > 0) from += text.slice(from, anchor).indexOf(' ') + 1;
+  let to = Math.min(text.length, from + PASSAGE_LENGTH);
+  const lastSpace = text.lastIndexOf(' ', to);
+  if (to < text.length && lastSpace > to - LONGEST_CUT_WORD) to = lastSpace;
+  return [characterStart(text, from), characterStart(text, to)];
+}
+
+/**
+ * The passage of `text` that best matches, as written: `{ text, highlights: [[start, end], …] }`,
+ * in UTF-16 offsets as `slice` takes them. Null if nothing matches.
+ */
+export function findPassage(text, keywords) {
+  const matches = [...matchesIn(text, keywords)];
+  if (matches.length === 0) return null;
+  const [from, to] = boundsAround(text, bestStart(matches));
+  const opening = from > 0 ? '…' : '';
+
+  const highlights = [];
+  for (const match of matches.filter(({ start }) => start >= from && start < to)) {
+    const [start, end] = [match.start, Math.min(match.end, to)].map(
+      (offset) => offset - from + opening.length,
+    );
+    const previous = highlights.at(-1);
+    if (previous && start <= previous[1]) previous[1] = Math.max(previous[1], end);
+    else highlights.push([start, end]);
+  }
+  return { text: `${opening}${text.slice(from, to)}${to < text.length ? '…' : ''}`, highlights };
+}
+
+/** Marks the ends at which a piece was cut out of a longer text, and drops the words cut in two. */
+export function trimPiece(piece, { cutBefore, cutAfter }) {
+  let text = piece;
+  if (cutBefore) text = text.replace(/^(\S{0,20} |.)/u, '…');
+  if (cutAfter) text = text.replace(/( \S{0,20}|.)$/u, '…');
+  return text.trim();
+}

@@ -1,0 +1,50 @@
+import { mapPage } from '../../platform/database/paging.js';
+import { documentRow, partRow } from './documents.js';
+import { conditionsFor, placeTerms, readKeywords } from './keywords.js';
+import { pageByTier, pageInOrder } from './paging.js';
+import { findPassage, trimPiece } from './passages.js';
+import * as queries from './queries.js';
+import { facetTerms } from './terms.js';
+
+export function createSearchService({ db }) {
+  async function withPassages(page, source, keywords, { anywhere }) {
+    const ids = page.items.map(({ id }) => id);
+    const pieces = await queries.matchingPieces(db, source, ids, anywhere, placeTerms(keywords));
+    const passages = new Map(
+      pieces.map(({ id, piece, ...cuts }) => [
+        id,
+        findPassage(trimPiece(piece.toString('utf16le'), cuts), keywords),
+      ]),
+    );
+    return mapPage(page, (item) => ({ ...item, passage: passages.get(item.id) ?? null }));
+  }
+
+  /**
+   * One page of the rows of `source.select` that match `query.q`.
+   * - `kind`, `idColumn`: what was indexed, and the column with its id, which rows give as `id`.
+   * - `select`: ends inside its where clause, and alone decides what the viewer may see.
+   * - `facets`: those of the select's filters that were indexed too, which keeps a rare one fast.
+   * - `order`: `'relevance'` (the default), `'newest'`, or one of the domain's own orderings.
+   * - `visiblePart(idColumn)`: the condition on which a part leads to its thing.
+   * - `passages`: whether each row gets the `passage` that matched.
+   */
+  async function page(query, source) {
+    const keywords = readKeywords(query.q);
+    if (keywords.length === 0) return { items: [], nextCursor: null };
+    const conditions = conditionsFor(query.q, keywords, source);
+    const pageMatches = typeof source.order === 'object' ? pageInOrder : pageByTier;
+    const matches = await pageMatches(db, source, conditions, query);
+    if (!source.passages || matches.items.length === 0) return matches;
+    return withPassages(matches, source, keywords, conditions);
+  }
+
+  return {
+    page,
+    index: (kind, id, document) => queries.saveDocument(db, documentRow(kind, id, document)),
+    indexPart: (kind, id, partId, part) =>
+      queries.saveDocument(db, partRow(kind, id, partId, part)),
+    setPartFacets: (kind, id, facets) =>
+      queries.replacePartFacets(db, kind, id, facetTerms(facets)),
+    forget: (kind, id) => queries.deleteDocuments(db, kind, id),
+  };
+}

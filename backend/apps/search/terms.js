@@ -1,0 +1,33 @@
+import { hash } from 'node:crypto';
+import { charactersOf, readWord, runsOf } from './words.js';
+
+/**
+ * How documents and queries spell the index's terms. Fields and beginnings of words are terms of
+ * their own, as GIN answers a weight by reading each row, and a `:*` by reading every match.
+ */
+
+export const FIELD = { title: 'T', summary: 'S', contents: 'C', part: 'P' };
+export const MAX_PREFIX_LENGTH = 20;
+
+export const spellingTerm = (spelling) => `=${spelling}`;
+export const prefixTerm = (prefix) => `${prefix}-`;
+
+export function wholeTitleTerm(title) {
+  const words = Array.from(runsOf(title), ({ written, unspaced }) =>
+    unspaced ? charactersOf(written).join('') : readWord(written).folded,
+  );
+  return `~${hash('sha256', words.join(' '), 'base64url').slice(0, 10)}`;
+}
+
+export const facetTerms = (facets = {}) =>
+  Object.entries(facets).flatMap(([name, values]) =>
+    [values ?? []].flat().map((value) => `#${name}=${value}`),
+  );
+
+/** The blocks of ids that the `search_hits` function walks through. */
+export const blockTerms = (kind, id) =>
+  [8n, 12n, 16n, 20n].map((bits) => `@${kind}/${bits}/${BigInt(id) >> bits}`);
+
+export const kindTerm = (kind) => `@${kind}`;
+
+export const quoted = (term) => `'${term.replace(/['\\]/g, '$&$&')}'`;

@@ -1,0 +1,70 @@
+import { stemmer } from 'stemmer';
+
+const MAX_WORD_LENGTH = 64;
+
+const CJK = String.raw`\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Hangul}`;
+const SOUTH_EAST_ASIAN = String.raw`\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}`;
+// Han takes in the radicals, which PDFs give in place of the characters that they look like.
+const LETTER = String.raw`[\p{Alphabetic}\p{N}\p{sc=Han}]`;
+const MARK = String.raw`\p{M}\p{Join_Control}\u00ad\u2060`;
+const UNSPACED = `[[${LETTER}&&[${CJK}${SOUTH_EAST_ASIAN}]]--\\p{sc=Inherited}]`;
+const SPACED = `[${LETTER}--${UNSPACED}]`;
+const RUN = new RegExp(`(${UNSPACED}[${UNSPACED}${MARK}]*)|${SPACED}[${SPACED}${MARK}]*`, 'gv');
+const SMALL_ALPHABET = new RegExp(`[${SOUTH_EAST_ASIAN}]`, 'v');
+
+const PLAIN = /^[a-z\d]+$/i;
+const UNWRITTEN = /[^\p{L}\p{N}\p{M}\p{sc=Han}]|\p{Default_Ignorable_Code_Point}|\u0640/gu;
+// Marks that writers leave out at will. Those of Indic scripts are vowels, and stay.
+const ACCENT = /[\p{M}&&[\p{sc=Inherited}\p{sc=Hebrew}\p{sc=Arabic}]]/gv;
+const TONE_BEFORE_VOWELS =
+  /(\u0300|\u0301|\u0303|\u0309|\u0323)((?:[aeiouy]|\u0302|\u0306|\u031b)+)/g;
+const BASE_LETTERS = { đ: 'd', ð: 'd', ø: 'o', ł: 'l', ħ: 'h', æ: 'ae', œ: 'oe' };
+const WITH_BASE_LETTER = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+
+/** Each word of a text as written. In a script without spaces, each unbroken run of characters. */
+export function* runsOf(text) {
+  for (const match of text.matchAll(RUN))
+    yield { written: match[0], start: match.index, unspaced: match[1] !== undefined };
+}
+
+/** `spelling` keeps accents, but not where a tone mark sits (hoá, hóa). `folded` has none. */
+export function readWord(written) {
+  if (PLAIN.test(written)) {
+    const folded = written.slice(0, MAX_WORD_LENGTH).toLowerCase();
+    return { spelling: folded, folded };
+  }
+  // Going through upper case also joins ß with ss, and ı with i.
+  const caseless = written.normalize('NFKD').toLowerCase().toUpperCase().toLowerCase();
+  const spelling = caseless
+    .replace(UNWRITTEN, '')
+    .replaceAll('ς', 'σ')
+    .replace(TONE_BEFORE_VOWELS, '$2$1');
+  const folded = spelling
+    .replace(ACCENT, '')
+    .replace(WITH_BASE_LETTER, (letter) => BASE_LETTERS[letter]);
+  return { spelling: spelling.slice(0, MAX_WORD_LENGTH), folded: folded.slice(0, MAX_WORD_LENGTH) };
+}
+
+export function stemOf(folded) {
+  const stem = stemmer(folded);
+  // Porter's rules turn "day" into "dai", which in Vietnamese is another word, and miss "quizzes".
+  const unchanged = folded.slice(0, stem.length);
+  return /[aeou]y$/.test(unchanged) ? unchanged : stem.replace(/zz$/, 'z');
+}
+
+export const charactersOf = (run) => Array.from(run.normalize('NFKC').replace(UNWRITTEN, ''));
+
+/** Pairs tell Chinese words apart, but any long Thai text holds most pairs of Thai letters. */
+const gramSizeOf = (character) => (SMALL_ALPHABET.test(character) ? 3 : 2);
+
+/** Every group of neighbouring characters that the index holds, single ones included. */
+export function* gramsOf(characters) {
+  for (let offset = 0; offset < characters.length; offset += 1) {
+    const longest = Math.min(gramSizeOf(characters[offset]), characters.length - offset);
+    let gram = '';
+    for (let size = 1; size <= longest; size += 1) {
+      gram += characters[offset + size - 1];
+      yield { gram, offset, size };
+    }
+  }
+}
