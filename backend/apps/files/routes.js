@@ -15,7 +15,7 @@ export function fileRoutes(routes, files, uploads) {
       consumes: 'application/octet-stream',
     },
     ({ params, query, request }) =>
-      receiveBody(request, (body) => uploads.receive({ ...params, ...query }, body)),
+      receiveBody(request, (body) => uploads.receiveAt({ ...params, ...query }, body)),
   );
 
   routes.get(

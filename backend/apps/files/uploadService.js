@@ -31,9 +31,7 @@ export function createUploadService({ db, fileStore }, links, files) {
     });
   }
 
-  async function receive(link, body) {
-    links.checkUpload(link);
-    const { id } = link;
+  async function receive(id, body) {
     const upload = await queries.updateFile(db, { id, status: 'announced' }, atStep('arriving'));
     if (!upload && found(await queries.findFile(db, id))) throw new Refusal('upload_already_sent');
     try {
@@ -44,6 +42,11 @@ export function createUploadService({ db, fileStore }, links, files) {
       found(await files.remove(id));
       throw error;
     }
+  }
+
+  function receiveAt(link, body) {
+    links.checkUpload(link);
+    return receive(link.id, body);
   }
 
   const confirm = (member, id) =>
@@ -61,5 +64,5 @@ export function createUploadService({ db, fileStore }, links, files) {
       await files.remove(id);
     });
 
-  return { announce, receive, confirm, cancel };
+  return { announce, receive, receiveAt, confirm, cancel };
 }

@@ -1,5 +1,6 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { assignments, columnValues, empty, matching, sql } from '../../platform/database/sql.js';
+import { newestInOwnLanguages } from '../feed/index.js';
 import { person } from '../profiles/index.js';
 import { visibleTo } from '../visibility/index.js';
 
@@ -21,6 +22,13 @@ export const pageResources = (db, viewer, query) =>
     query,
     sql`select ${CARD} from resources r where ${listedFor(viewer, query)}`,
   );
+
+export const newestResourcesFor = (db, viewer) =>
+  newestInOwnLanguages(db, viewer, {
+    columns: CARD,
+    from: 'resources r',
+    where: listedFor(viewer, {}),
+  });
 
 export const findResource = (db, viewer, resourceId) =>
   db.row(sql`
