@@ -3,13 +3,18 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { eventually } from './eventually.js';
 
-/** A real SMTP listener that keeps what it receives. */
+/** A real SMTP listener that keeps what it receives. `refusals` maps an address to an SMTP error code. */
 export async function startSmtpInbox(port = 0) {
   const received = [];
+  const refusals = new Map();
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, session, done) {
+      const responseCode = refusals.get(address);
+      done(responseCode && Object.assign(new Error(`<${address}> refused`), { responseCode }));
+    },
     async onData(stream, session, done) {
       received.push(await simpleParser(stream));
       done();
@@ -23,6 +28,7 @@ export async function startSmtpInbox(port = 0) {
   return {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     to,
+    refusals,
     waitFor: (address, subject = /./) =>
       eventually(
         () => to(address).findLast((mail) => subject.test(mail.subject)),

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { tokenStorage } from '../channels/tokenStorage';
+import { createTokenKeeper } from './tokenKeeper';
 
 const TIMEOUT_MS = 15_000;
 
@@ -14,8 +15,8 @@ function describeFailure({ response, code }) {
 }
 
 /**
- * The one way to the server. A request is `{ url, method?, params?, data?, anonymous? }`, and
- * fails with `{ code, status?, fields? }`.
+ * The one way to the server. A request is `{ url, method?, params?, data?, anonymous?, opensSession? }`,
+ * and fails with `{ code, status?, fields? }`.
  */
 export function createClient({ serverUrl, onReachable, onRenewed, onExpired }) {
   const http = axios.create({
@@ -25,13 +26,8 @@ export function createClient({ serverUrl, onReachable, onRenewed, onExpired }) {
     ...tokenStorage.requestOptions,
   });
   const unansweredKeys = new Map();
-  let tokens = tokenStorage.load().catch(() => null);
-  let renewal;
-
-  function keepTokens(answer) {
-    tokens = answer && { accessToken: answer.accessToken, refreshToken: answer.refreshToken };
-    return tokens ? tokenStorage.save(tokens) : tokenStorage.clear();
-  }
+  const tokens = createTokenKeeper({ send, onRenewed, onExpired });
+  let signInCount = 0;
 
   async function send(config, token) {
     try {
@@ -48,34 +44,15 @@ export function createClient({ serverUrl, onReachable, onRenewed, onExpired }) {
     }
   }
 
-  const postRefreshToken = async (url) =>
-    send({ url, method: 'post', data: { refreshToken: (await tokens)?.refreshToken } });
-
-  async function refresh() {
-    const startedWith = tokens;
-    try {
-      const answer = await postRefreshToken('/auth/refresh');
-      // The member may have signed out meanwhile, or another tab may have signed someone else in.
-      if (tokens !== startedWith || !onRenewed(answer.user))
-        throw { status: 401, code: 'unauthenticated' };
-      await keepTokens(answer);
-      return answer.accessToken;
-    } catch (failure) {
-      if (failure.status === 401 && tokens === startedWith) onExpired();
-      throw failure;
-    }
-  }
-
-  const renewToken = () => (renewal ??= refresh().finally(() => (renewal = undefined)));
-  const accessToken = async () => (await tokens)?.accessToken ?? renewToken();
-
   async function sendSignedIn(config) {
-    const token = await accessToken();
+    const startedUnder = signInCount;
+    const token = await tokens.accessToken();
     try {
       return await send(config, token);
     } catch (failure) {
-      if (failure.code !== 'unauthenticated') throw failure;
-      return send(config, await renewToken());
+      // One account's request is never repeated in the name of the next.
+      if (failure.code !== 'unauthenticated' || startedUnder !== signInCount) throw failure;
+      return send(config, await tokens.renew());
     }
   }
 
@@ -89,16 +66,24 @@ export function createClient({ serverUrl, onReachable, onRenewed, onExpired }) {
     return answer;
   }
 
-  function request({ anonymous, ...config }) {
+  function request({ anonymous, opensSession, ...config }) {
+    if (opensSession) return tokens.inTurn(() => send(config));
     if (anonymous) return send(config);
     return config.method === 'post' ? postOnce(config) : sendSignedIn(config);
   }
 
+  function keepTokens(answer) {
+    signInCount += 1;
+    unansweredKeys.clear();
+    return tokens.keep(answer);
+  }
+
   return {
     request,
-    accessToken,
-    renewToken,
     keepTokens,
-    endSession: () => postRefreshToken('/auth/signout'),
+    accessToken: tokens.accessToken,
+    renewToken: tokens.renew,
+    abandonSession: tokens.abandon,
+    endAbandonedSession: () => tokens.inTurn(),
   };
 }

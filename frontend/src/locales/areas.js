@@ -4,6 +4,8 @@ import * as entry from './entry.js';
 import * as files from './files.js';
 import * as forum from './forum.js';
 import * as shell from './shell.js';
+import * as profile from './profile.js';
+import * as settings from './settings.js';
 
 /** Each area exports `en` and `vi`. They are merged deeply, so an area adds its own `errors`. */
-export const areas = [common, editor, entry, files, forum, shell];
+export const areas = [common, editor, entry, files, forum, shell, profile, settings];

@@ -32,8 +32,22 @@ export const en = {
     next: 'Continue',
     finish: 'Finish',
     type: { title: 'Which describes you?', hint: 'This decides what your profile shows.' },
-    name: { title: 'Introduce yourself', hint: 'Your name appears beside whatever you post.' },
-    teaching: { title: 'What do you teach?', hint: 'Home shows what is new in these languages.' },
+    types: {
+      teacher: 'I teach a language.',
+      student: 'I am training to teach.',
+      organisation: 'We are a school or a centre.',
+      enthusiast: 'I teach for the love of it.',
+    },
+    name: {
+      title: 'Introduce yourself',
+      title_organisation: 'Introduce your organisation',
+      hint: 'Your name appears beside whatever you post.',
+    },
+    teaching: {
+      title: 'What do you teach?',
+      title_student: 'What will you teach?',
+      hint: 'Home shows what is new in these languages.',
+    },
     privacy: {
       title: 'Your privacy',
       hint: 'Your e-mail address is never shown to other members.',
@@ -92,8 +106,22 @@ export const vi = {
     next: 'Tiếp tục',
     finish: 'Hoàn tất',
     type: { title: 'Bạn tham gia với vai trò nào?', hint: 'Hồ sơ sẽ hiển thị theo vai trò này.' },
-    name: { title: 'Giới thiệu về bạn', hint: 'Tên của bạn sẽ hiện bên cạnh những gì bạn đăng.' },
-    teaching: { title: 'Bạn dạy gì?', hint: 'Trang chủ sẽ hiện nội dung mới về các ngôn ngữ này.' },
+    types: {
+      teacher: 'Tôi đang dạy ngoại ngữ.',
+      student: 'Tôi đang học để đi dạy.',
+      organisation: 'Trường học hoặc trung tâm.',
+      enthusiast: 'Tôi dạy vì yêu thích.',
+    },
+    name: {
+      title: 'Giới thiệu về bạn',
+      title_organisation: 'Giới thiệu về tổ chức',
+      hint: 'Tên của bạn sẽ hiện bên cạnh những gì bạn đăng.',
+    },
+    teaching: {
+      title: 'Bạn dạy gì?',
+      title_student: 'Bạn sẽ dạy gì?',
+      hint: 'Trang chủ sẽ hiện nội dung mới về các ngôn ngữ này.',
+    },
     privacy: { title: 'Quyền riêng tư', hint: 'Thành viên khác không bao giờ thấy email của bạn.' },
   },
   errors: {

@@ -2,10 +2,12 @@ import entry from '../screens/entry';
 import forum from '../screens/forum';
 import home from '../screens/home';
 import notifications from '../screens/notifications';
+import profile from '../screens/profile';
+import settings from '../screens/settings';
 import { lazyScreen } from './lazyScreen';
 
 // Tabs appear in this order.
-const AREAS = [entry, home, notifications, forum];
+const AREAS = [entry, home, notifications, forum, profile, settings];
 
 /**
  * An area lists its screens as `{ name, path, title, load }`, where `title` is a string's key.

@@ -1,6 +1,11 @@
 import { api } from '../api';
 import { forgetAccount, loadAccountData, loadLastUser } from './accountData';
+import { adoptLocaleOf } from './accountLocale';
+import { selectOnline } from './connection';
 import { selectUser, signedIn, signedOut } from './session';
+import { watch } from './watch';
+
+const RETRY_SIGN_OUT_MS = 30_000;
 
 const openAccount = (user) => async (dispatch) => {
   const { kept, savedLists } = await loadAccountData(user.id);
@@ -29,15 +34,39 @@ export const enterAccount =
   (answer) =>
   async (dispatch, getState, { client }) => {
     await client.keepTokens(answer);
+    dispatch(adoptLocaleOf(answer.user));
     await dispatch(openAccount(answer.user));
   };
 
 export const expireSession = () => closeAccount({ keepUnsent: true });
 
+/** Leaves the device at once, network or not. `finishSignOuts` then tells the server. */
 export const signOut =
   () =>
   async (dispatch, getState, { client }) => {
-    // Leaving the device must work with no network too.
-    await client.endSession().catch(() => {});
+    await client.abandonSession();
     await dispatch(closeAccount({ keepUnsent: false }));
   };
+
+export function finishSignOuts(store, { client }) {
+  let retry;
+  let isStopped = false;
+
+  function finish() {
+    clearTimeout(retry);
+    client.endAbandonedSession().catch(() => {
+      if (!isStopped) retry = setTimeout(finish, RETRY_SIGN_OUT_MS);
+    });
+  }
+
+  const stop = watch(
+    store,
+    (state) => selectOnline(state) && (selectUser(state)?.id ?? 'nobody'),
+    (onlineAs) => onlineAs && finish(),
+  );
+  return () => {
+    isStopped = true;
+    clearTimeout(retry);
+    stop();
+  };
+}

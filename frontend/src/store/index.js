@@ -3,8 +3,9 @@ import { api } from '../api';
 import { createClient } from '../api/client';
 import { deliverLiveEvents } from '../api/live';
 import { createChatChannel } from '../channels/chat';
-import { expireSession, restoreAccount } from './account';
+import { expireSession, finishSignOuts, restoreAccount } from './account';
 import { accountSlices, keepAccountData } from './accountData';
+import { sendChosenLocale } from './accountLocale';
 import { connection, serverAnswered, watchConnection } from './connection';
 import { keepChatOpen } from './live';
 import { keepPreferences, loadPreferences, preferences } from './preferences';
@@ -38,6 +39,8 @@ function reducer(state, action) {
 const WATCHERS = [
   keepPreferences,
   keepAccountData,
+  finishSignOuts,
+  sendChosenLocale,
   keepSavedLists,
   watchConnection,
   deliverLiveEvents,

@@ -1,8 +1,18 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { identityApi } from '../api/identity';
+import { profilesApi } from '../api/profiles';
+
+const { me, changeAccount, confirmAddress, changeAddress } = identityApi.endpoints;
+const accountArrived = isAnyOf(
+  ...[me, changeAccount, confirmAddress, changeAddress].map((call) => call.matchFulfilled),
+);
 
 const replaceUser = (state, { payload }) =>
   state.user?.id === payload.id ? { user: payload } : state;
+
+function replaceProfile(state, { payload }) {
+  if (state.user?.id === payload.userId) state.user.profile = payload;
+}
 
 const slice = createSlice({
   name: 'session',
@@ -13,7 +23,9 @@ const slice = createSlice({
     accountChanged: replaceUser,
   },
   extraReducers: (builder) =>
-    builder.addMatcher(identityApi.endpoints.me.matchFulfilled, replaceUser),
+    builder
+      .addMatcher(accountArrived, replaceUser)
+      .addMatcher(profilesApi.endpoints.saveProfile.matchFulfilled, replaceProfile),
 });
 
 export const session = slice.reducer;

@@ -5,18 +5,19 @@ import CountBadge from './CountBadge';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** Two to four views of one screen. An option is `{ value, label, count? }`. */
-export default function Segments({ label, options, value, onChange }) {
+/** Two to four views of one screen, or values of one setting. An option is `{ value, label, count? }`. */
+export default function Segments({ label, options, value, onChange, isSetting }) {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View role={isSetting ? 'radiogroup' : 'tablist'} aria-label={label} style={styles.track}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
           <Touchable
             key={option.value}
-            role="tab"
-            aria-selected={selected}
+            {...(isSetting
+              ? { role: 'radio', 'aria-checked': selected }
+              : { role: 'tab', 'aria-selected': selected })}
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && styles.selected]}
           >

@@ -1,13 +1,51 @@
-import SignInForm from '../../components/forms/SignInForm';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import LocaleSwitch from '../../components/account/LocaleSwitch';
+import NarrowScreen from '../../components/account/NarrowScreen';
+import StepCard from '../../components/account/StepCard';
 import Card from '../../components/ui/Card';
-import Screen from '../../components/ui/Screen';
+import Logo from '../../components/ui/Logo';
+import Row from '../../components/ui/Row';
+import Segments from '../../components/ui/Segments';
+import Text from '../../components/ui/Text';
+import { space } from '../../styles/tokens';
+import { optionsOf } from '../../utils/names';
+import LoginForm from './LoginForm';
 
 export default function WelcomeScreen() {
+  const { t } = useTranslation();
+  const [purpose, setPurpose] = useState('signIn');
   return (
-    <Screen>
-      <Card>
-        <SignInForm />
+    <NarrowScreen>
+      <Card tinted style={styles.hero}>
+        <Row gap="m">
+          <Logo size={52} />
+          <Text variant="figure" role="heading">
+            Chalkbridge
+          </Text>
+        </Row>
+        <Text variant="reading" centred>
+          {t('entry.promise')}
+        </Text>
       </Card>
-    </Screen>
+      <StepCard>
+        <Segments
+          label={t('entry.chooseForm')}
+          options={optionsOf(['signIn', 'signUp'], 'entry')}
+          value={purpose}
+          onChange={setPurpose}
+        />
+        <LoginForm isNew={purpose === 'signUp'} />
+      </StepCard>
+      <View style={styles.locale}>
+        <LocaleSwitch />
+      </View>
+    </NarrowScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: space.m, paddingVertical: space.xl },
+  locale: { alignSelf: 'center', minWidth: 220 },
+});

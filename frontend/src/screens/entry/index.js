@@ -4,6 +4,28 @@ export default [
     path: 'welcome',
     title: 'entry.welcome',
     stage: 'signedOut',
+    headerShown: false,
     load: () => import('./WelcomeScreen'),
+  },
+  {
+    name: 'ResetPassword',
+    path: 'reset',
+    title: 'entry.reset',
+    stage: 'signedOut',
+    load: () => import('./ResetPasswordScreen'),
+  },
+  {
+    name: 'Onboarding',
+    path: 'onboarding',
+    title: 'onboarding.title',
+    stage: 'onboarding',
+    load: () => import('./OnboardingScreen'),
+  },
+  {
+    name: 'CommunityRules',
+    path: 'rules',
+    title: 'entry.rules',
+    stage: 'any',
+    load: () => import('./CommunityRulesScreen'),
   },
 ];

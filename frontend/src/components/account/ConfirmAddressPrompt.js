@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import useMember from '../../hooks/useMember';
+import { preferencesChanged } from '../../store/preferences';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import Column from '../ui/Column';
+import IconDisc from '../ui/IconDisc';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+
+const SNOOZE_MS = 7 * 24 * 3_600_000;
+
+export default function ConfirmAddressPrompt() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const member = useMember();
+  const snooze = useSelector((state) => state.preferences.addressPromptSnooze);
+  if (member.emailConfirmed || (snooze?.userId === member.id && snooze?.until > Date.now()))
+    return null;
+
+  const later = () =>
+    dispatch(
+      preferencesChanged({
+        addressPromptSnooze: { userId: member.id, until: Date.now() + SNOOZE_MS },
+      }),
+    );
+
+  return (
+    <Card>
+      <Row top gap="m">
+        <IconDisc name="mail-unread-outline" tone="info" />
+        <Column grow>
+          <Text>{t('settings.confirmPrompt')}</Text>
+          <Row wrap>
+            <Button
+              variant="tinted"
+              size="small"
+              title={t('settings.confirmAddress')}
+              onPress={() => navigation.navigate('ConfirmAddress')}
+            />
+            <Button variant="plain" size="small" title={t('settings.later')} onPress={later} />
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

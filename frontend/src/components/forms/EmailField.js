@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import TextField from './TextField';
+
+export default function EmailField(props) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      name="email"
+      label={t('entry.email')}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      onSubmitEditing={() => props.form.setFocus('password')}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useAskToConfirmAddressMutation, useConfirmAddressMutation } from '../../api/identity';
+import NarrowScreen from '../../components/account/NarrowScreen';
+import ResendCodeButton from '../../components/account/ResendCodeButton';
+import Button from '../../components/ui/Button';
+import Notice from '../../components/ui/Notice';
+import useMember from '../../hooks/useMember';
+import AddressCodeForm from './AddressCodeForm';
+
+export default function ConfirmAddressScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { email, emailConfirmed } = useMember();
+  const [askToConfirm] = useAskToConfirmAddressMutation();
+  const [confirmAddress] = useConfirmAddressMutation();
+
+  if (emailConfirmed) {
+    return (
+      <NarrowScreen>
+        <Notice tone="success" message={t('settings.addressConfirmed', { email })} />
+      </NarrowScreen>
+    );
+  }
+  return (
+    <NarrowScreen>
+      <AddressCodeForm email={email} onRedeem={(proof) => confirmAddress(proof).unwrap()} />
+      <ResendCodeButton onResend={() => askToConfirm().unwrap()} />
+      <Button
+        variant="plain"
+        size="small"
+        title={t('entry.otherAddress')}
+        onPress={() => navigation.replace('ChangeAddress')}
+      />
+    </NarrowScreen>
+  );
+}
