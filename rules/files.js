@@ -84,6 +84,9 @@ export const fileClaim = z.object({
 
 export const fileKey = id;
 
+/** In a form, a file on the device that is still to be sent. */
+export const chosenFile = z.custom(Boolean, 'file_required');
+
 export const uploadTicket = z.object({ id: z.string(), uploadUrl: z.string() });
 
 export const fileView = z.object({

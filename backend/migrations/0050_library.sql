@@ -21,3 +21,6 @@ create index on resources (language, id);
 create index on resources (type, id);
 create index on resources (language, type, id);
 create index on resources using gin (levels);
+
+create trigger forget_search after delete on resources
+  for each row execute function forget_search_document('resource', 'id');

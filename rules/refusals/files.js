@@ -11,5 +11,6 @@ export default {
   legacy_office_file: [415, 'This is an old or locked Office file: save it as .docx or PDF.'],
   heic_picture: [415, 'This is a HEIC picture: save it as JPEG.'],
   picture_unreadable: [415, 'The picture is damaged or has too many pixels.'],
+  video_unreadable: [415, 'The video is damaged, or has over 16 MB of metadata.'],
   range_not_satisfiable: [416, 'That range lies outside the file.'],
 };

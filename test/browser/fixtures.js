@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '../support/testServer.js';
 
@@ -9,6 +10,14 @@ export const shown = (page, text, options) =>
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const field = (page, label) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+/** Taps a control that opens the file picker, and picks a file with these bytes. */
+export async function chooseFile(control, fileName, bytes) {
+  const path = base.info().outputPath(fileName);
+  await writeFile(path, bytes);
+  const [picker] = await Promise.all([control.page().waitForEvent('filechooser'), control.click()]);
+  await picker.setFiles(path);
+}
 
 async function signInWithoutScreens(page, server, { email, password }) {
   const answer = await page.request.post('/auth/signin', {

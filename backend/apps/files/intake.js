@@ -5,8 +5,10 @@ import { Refusal } from '../../platform/refusal.js';
 import { formatOfHead, formatOfZip, isZip } from './formats.js';
 import { storeKey } from './links.js';
 import { cleanPicture } from './pictures.js';
+import { withoutLocation } from './videoLocation.js';
 
 const HEAD_BYTES = 4100;
+const MP4_FAMILY = ['mp4', 'mov', 'm4a'];
 
 export function refuseFor(problem) {
   if (problem) throw new Refusal(problem);
@@ -54,7 +56,11 @@ export async function storeUpload(fileStore, upload, { chunks, length }) {
   // The start of a zip does not say what it holds, so it passes as a DOCX until all of it is here.
   let format = isZip(head) ? 'docx' : await formatOfHead(head, upload);
   refuseFor(formatProblem(purpose, format, length || sizeBytes));
-  await fileStore.write(key, Readable.from(counted(head, chunks, upload, format)));
+  const content = counted(head, chunks, upload, format);
+  await fileStore.write(
+    key,
+    Readable.from(MP4_FAMILY.includes(format) ? withoutLocation(content) : content),
+  );
   if (isZip(head)) {
     format = formatOfZip(await readBack());
     refuseFor(formatProblem(purpose, format, sizeBytes));

@@ -15,13 +15,18 @@ const listedFor = (viewer, { type, language, level, ownerId }) => sql`
   ${level ? sql`and r.levels @> ${[level]}` : empty}
   and r.ready and ${visibleTo(viewer, 'r.owner_id')}`;
 
+const selectCards = (viewer, query) =>
+  sql`select ${CARD} from resources r where ${listedFor(viewer, query)}`;
+
 export const pageResources = (db, viewer, query) =>
-  fetchPage(
-    db,
-    NEWEST,
-    query,
-    sql`select ${CARD} from resources r where ${listedFor(viewer, query)}`,
-  );
+  fetchPage(db, NEWEST, query, selectCards(viewer, query));
+
+export const searchSource = (viewer, { q, cursor, limit, ...facets }) => ({
+  kind: 'resource',
+  idColumn: 'r.id',
+  select: selectCards(viewer, facets),
+  facets,
+});
 
 export const newestResourcesFor = (db, viewer) =>
   newestInOwnLanguages(db, viewer, {
@@ -40,4 +45,4 @@ export const insertResource = (db, resource) =>
   db.run(sql`insert into resources ${columnValues(resource)}`);
 
 export const updateResource = (db, resourceId, changes) =>
-  db.run(sql`update resources set ${assignments(changes)} where id = ${resourceId}`);
+  db.row(sql`update resources set ${assignments(changes)} where id = ${resourceId} returning *`);

@@ -4,9 +4,21 @@ import * as queries from './queries.js';
 
 const factsOf = ({ fileName, mimeType, sizeBytes }) => ({ fileName, mimeType, sizeBytes });
 
-export function createResourceService({ db, files }, { presentCard, presentResource }) {
-  const list = async (member, query) =>
-    mapPage(await queries.pageResources(db, member, query), presentCard);
+export function createResourceService({ db, files, search }, { presentCard, presentResource }) {
+  const index = ({ id, title, tags, description, type, language, levels, ownerId }) =>
+    search.index('resource', id, {
+      title,
+      tags,
+      description,
+      facets: { type, language, level: levels, ownerId },
+    });
+
+  async function list(member, query) {
+    const page = query.q
+      ? search.page(query, queries.searchSource(member, query))
+      : queries.pageResources(db, member, query);
+    return mapPage(await page, presentCard);
+  }
 
   const read = async (member, id) =>
     presentResource(found(await queries.findResource(db, member, id)));
@@ -27,7 +39,7 @@ export function createResourceService({ db, files }, { presentCard, presentResou
       if (file.purpose !== 'resource') return { ...file, url: files.linkTo(id) };
       if (file.status !== 'used') {
         await files.take(member, id, 'resource');
-        await queries.updateResource(tx, id, { ...factsOf(file), ready: true });
+        await index(await queries.updateResource(tx, id, { ...factsOf(file), ready: true }));
       }
       return read(member, id);
     });

@@ -4,6 +4,7 @@ export const en = {
     change: 'Change',
     changeFile: 'Change the file {{name}}',
     uploading: 'Uploading',
+    download: 'Download',
     downloading: 'Downloading',
     openSettings: 'Open Settings',
     accepts: {
@@ -32,6 +33,7 @@ export const en = {
       'This is an old or password-protected Office file. Please save it as .docx or PDF (slides as .pptx), with no password.',
     heic_picture: 'This is a HEIC picture. Save it as JPEG and try again.',
     picture_unreadable: 'This picture is damaged or too big to open. Choose another.',
+    video_unreadable: 'This video cannot be read. Export it again as MP4.',
     range_not_satisfiable: 'That part of the file does not exist.',
     photo_access_denied:
       'Chalkbridge has no access to your photos. Allow it in Settings to choose one.',
@@ -48,6 +50,7 @@ export const vi = {
     change: 'Đổi tệp',
     changeFile: 'Đổi tệp {{name}}',
     uploading: 'Đang tải lên',
+    download: 'Tải xuống',
     downloading: 'Đang tải xuống',
     openSettings: 'Mở Cài đặt',
     accepts: {
@@ -76,6 +79,7 @@ export const vi = {
       'Đây là tệp Office đời cũ hoặc có mật khẩu. Hãy lưu thành .docx hoặc PDF (bài trình chiếu thì .pptx) và bỏ mật khẩu.',
     heic_picture: 'Đây là ảnh HEIC. Hãy lưu thành JPEG rồi thử lại.',
     picture_unreadable: 'Ảnh bị hỏng hoặc quá lớn nên không mở được. Hãy chọn ảnh khác.',
+    video_unreadable: 'Không đọc được video này. Hãy xuất lại thành MP4.',
     range_not_satisfiable: 'Tệp không có phần này.',
     photo_access_denied:
       'Chalkbridge chưa có quyền truy cập ảnh. Hãy cấp quyền trong Cài đặt để chọn ảnh.',

@@ -1,0 +1,28 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+// A picker reports a picture's size from before it was converted.
+export const sizeOf = ({ uri }) => new File(uri).size;
+
+/** Resolves to the server's `{ status, body }`, for a refusal too. */
+export const sendFile = (file, url, { onProgress, signal }) =>
+  new File(file.uri).upload(url, {
+    httpMethod: 'PUT',
+    signal,
+    onProgress: ({ bytesSent }) => onProgress(bytesSent / file.sizeBytes),
+  });
+
+/** Downloads a file and opens the phone's sheet for keeping, printing or sending it. */
+export async function saveFile(
+  { url, fileKey, fileName, mimeType, sizeBytes },
+  { onProgress, signal },
+) {
+  const folder = new Directory(Paths.cache, 'downloads', fileKey);
+  folder.create({ intermediates: true, idempotent: true });
+  const file = await File.downloadFileAsync(url, new File(folder, fileName), {
+    idempotent: true,
+    signal,
+    onProgress: ({ bytesWritten }) => onProgress(bytesWritten / sizeBytes),
+  });
+  await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+}

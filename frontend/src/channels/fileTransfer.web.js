@@ -1,0 +1,20 @@
+export const sizeOf = ({ file }) => file.size;
+
+/** `fetch` cannot report an upload's progress. */
+export const sendFile = ({ blob }, url, { onProgress, signal }) =>
+  new Promise((resolve, reject) => {
+    signal.throwIfAborted();
+    const request = new XMLHttpRequest();
+    request.upload.onprogress = ({ loaded }) => onProgress(loaded / blob.size);
+    request.onload = () => resolve({ status: request.status, body: request.responseText });
+    request.onerror = reject;
+    request.onabort = reject;
+    signal.addEventListener('abort', () => request.abort());
+    request.open('PUT', url);
+    request.send(blob);
+  });
+
+/** The browser takes the download over, and shows its progress. */
+export async function saveFile({ url, fileName }) {
+  Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
+}

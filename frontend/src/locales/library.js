@@ -1,0 +1,66 @@
+export const en = {
+  library: {
+    title: 'Resources',
+    resource: 'Resource',
+    search: 'Search resources',
+    empty: 'No resources yet. Share a lesson plan, slides or a video.',
+    share: 'Share a resource',
+    upload: 'Upload',
+    resourceTitle: 'Title',
+    description: 'Description',
+    descriptionHint: 'Optional. What it covers, how long it takes and how you use it.',
+    languageHint: 'The language that it teaches.',
+    type: 'Type',
+    types: {
+      lessonPlan: 'Lesson plan',
+      lecture: 'Lecture',
+      video: 'Video',
+      reference: 'Reference',
+    },
+    sharingRule: 'Every member can download it. Share only what you have the right to share.',
+    shared: 'Shared. Colleagues can find it now.',
+    ready: 'Ready',
+    deleted: 'Resource deleted.',
+    leaveUpload: {
+      title: 'Stop uploading?',
+      message: 'Leaving this screen stops the upload. What you typed is kept.',
+      confirmLabel: 'Stop and leave',
+    },
+    deleteQuestion: {
+      title: 'Delete this resource?',
+      message: 'Nobody will be able to find or download it. This cannot be undone.',
+      confirmLabel: 'Delete',
+    },
+  },
+};
+
+export const vi = {
+  library: {
+    title: 'Tài liệu',
+    resource: 'Chi tiết tài liệu',
+    search: 'Tìm tài liệu',
+    empty: 'Chưa có tài liệu nào. Hãy chia sẻ giáo án, bài giảng hoặc video của bạn.',
+    share: 'Chia sẻ tài liệu',
+    upload: 'Tải lên',
+    resourceTitle: 'Tiêu đề',
+    description: 'Mô tả',
+    descriptionHint: 'Không bắt buộc. Nội dung, thời lượng và cách bạn dùng trên lớp.',
+    languageHint: 'Tài liệu này dùng để dạy tiếng gì.',
+    type: 'Loại',
+    types: { lessonPlan: 'Giáo án', lecture: 'Bài giảng', video: 'Video', reference: 'Tham khảo' },
+    sharingRule: 'Mọi thành viên đều tải được. Chỉ đăng tài liệu mà bạn có quyền chia sẻ.',
+    shared: 'Đã chia sẻ. Đồng nghiệp có thể tìm thấy ngay.',
+    ready: 'Sẵn sàng',
+    deleted: 'Đã xóa tài liệu.',
+    leaveUpload: {
+      title: 'Dừng tải lên?',
+      message: 'Rời màn hình này sẽ dừng việc tải lên. Nội dung đã nhập vẫn được giữ lại.',
+      confirmLabel: 'Dừng và rời đi',
+    },
+    deleteQuestion: {
+      title: 'Xóa tài liệu này?',
+      message: 'Sẽ không ai tìm hay tải được tài liệu này nữa. Không thể hoàn tác.',
+      confirmLabel: 'Xóa',
+    },
+  },
+};

@@ -1,0 +1,16 @@
+import { formatOfType, MB } from '@chalkbridge/rules/files';
+import i18n from '../locales';
+import { dotted } from './names';
+
+const KB = 1024;
+
+/** Rounded up, so that a file just over a limit never reads as within it. */
+export function formatSize(bytes) {
+  const [amount, unit] =
+    bytes < 1000 * KB ? [Math.ceil(bytes / KB), 'KB'] : [Math.ceil((bytes * 10) / MB) / 10, 'MB'];
+  return `${amount.toLocaleString(i18n.language)}\u00a0${unit}`;
+}
+
+/** "PDF · 2.1 MB" */
+export const describeFile = ({ mimeType, sizeBytes }) =>
+  dotted(formatOfType(mimeType)?.toUpperCase(), formatSize(sizeBytes));
