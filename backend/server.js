@@ -8,6 +8,7 @@ import { createHttpApp } from './platform/http/httpApp.js';
 import { forgetOldAnswers } from './platform/http/idempotency.js';
 import { operationRoutes } from './platform/http/operationRoutes.js';
 import { createRoutes } from './platform/http/routes.js';
+import { serveWebExport } from './platform/http/webApp.js';
 import { createLog } from './platform/log.js';
 import { createRateLimits } from './platform/rateLimits.js';
 import { createRealtime } from './platform/realtime/realtime.js';
@@ -26,6 +27,7 @@ export function createServer({
   mailer,
   fileStore,
   extraOrigins = [],
+  webApp = serveWebExport(),
   log = createLog(settings.logLevel),
 }) {
   const db = createDatabase({ settings, log });
@@ -54,7 +56,7 @@ export function createServer({
 
   const domains = createDomains(platform);
   operationRoutes(routes, platform);
-  const httpServer = http.createServer(createHttpApp(platform, routes.router));
+  const httpServer = http.createServer(createHttpApp(platform, routes.router, webApp));
   // A video may take hours on a weak signal, so only silence ends a request.
   httpServer.requestTimeout = 0;
   httpServer.timeout = SILENCE_MS;

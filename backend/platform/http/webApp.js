@@ -13,7 +13,7 @@ function setHeaders(response, file) {
 }
 
 /** Serves the web export under /app. Each screen's address gets the same page. */
-export function webApp() {
+export function serveWebExport() {
   const files = serveCompressed(WEB_EXPORT, {
     enableBrotli: true,
     orderPreference: ['br'],

@@ -1,0 +1,33 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+// Packages that reach a phone as ES modules or JSX, which jest cannot load as they are.
+const UNCOMPILED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'htmlparser2',
+  'dom(elementtype|handler|utils|-serializer)',
+  'entities',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/test/frontend'],
+  testEnvironment: './test/frontend/support/serverEnvironment.mjs',
+  setupFilesAfterEnv: ['./test/frontend/support/nativeModules.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, '/babel-preset'],
+  // React Native's networking is native code, so requests go through Node's.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
+});
+
+export default {
+  projects: [project('ios'), project('android')],
+  maxWorkers: 2,
+  testTimeout: 240_000,
+};
