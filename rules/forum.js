@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, language, level, line, oneOf, richText, searchText, tags } from './fields.js';
-import { pageQuery } from './paging.js';
+import { pageOf, pageQuery } from './paging.js';
 import { personView } from './profiles.js';
 import { passageView } from './search.js';
 
@@ -44,6 +44,10 @@ export const threadQuery = pageQuery.extend({
   sort: oneOf(['relevance', ...THREAD_SORTS]).default('relevance'),
 });
 
+export const replyQuery = pageQuery.extend({
+  until: id.optional().describe('Without a cursor, gives the page that ends with this reply.'),
+});
+
 const post = z.object({
   id: z.string(),
   authorId: z.string().nullable(),
@@ -73,4 +77,5 @@ export const threadView = threadCard.extend({
   deleted: z.boolean(),
 });
 export const replyView = post.extend({ ...body, threadId: z.string() });
+export const replyPage = pageOf(replyView).extend({ hasEarlier: z.boolean().optional() });
 export const upvoteView = z.object({ upvotes: z.number(), upvoted: z.boolean() });

@@ -18,8 +18,12 @@ create table threads (
 );
 create index on threads (author_id, id);
 create index on threads (language, id);
+create index on threads (level, id);
+create index on threads (topic, id);
 create index on threads (last_activity_at, id);
 create index on threads (language, last_activity_at, id);
+create index on threads (level, last_activity_at, id);
+create index on threads (topic, last_activity_at, id);
 create trigger forget_search after delete on threads
   for each row execute function forget_search_document('thread', 'id');
 

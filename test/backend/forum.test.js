@@ -97,3 +97,70 @@ test('a deleted thread keeps its replies and nothing of its author', async () =>
   });
   assert.equal((await minh.get(`/threads/${thread.id}/replies`)).items.length, 1);
 });
+
+test('replies can be read from the middle, in both directions', async () => {
+  const thread = await ask();
+  const ids = [];
+  while (ids.length < 5) ids.push((await answer(thread)).id);
+  async function read(query) {
+    const { items, ...rest } = await lan.get(`/threads/${thread.id}/replies?limit=2&${query}`);
+    return { places: items.map(({ id }) => ids.indexOf(id)), ...rest };
+  }
+
+  const middle = await read(`until=${ids[2]}`);
+  assert.deepEqual([middle.places, middle.hasEarlier], [[1, 2], true]);
+  assert.deepEqual(await read(`cursor=${middle.nextCursor}`), { places: [3, 4], nextCursor: null });
+  assert.equal((await read(`until=${ids[1]}`)).hasEarlier, false);
+  assert.equal((await read(`until=${ids[4]}`)).nextCursor, null);
+
+  await minh.delete(`/replies/${ids[0]}`);
+  await minh.delete(`/replies/${ids[4]}`);
+  assert.deepEqual((await read(`until=${ids[0]}`)).places, [1, 2]);
+  assert.deepEqual((await read(`until=${ids[4]}`)).places, [2, 3]);
+});
+
+test("a hidden thread's replies are out of reach, even for those who wrote them", async () => {
+  const thread = await ask();
+  const reply = await answer(thread);
+  await server.db.run(sql`update threads set hidden = true where id = ${thread.id}`);
+  for (const query of ['', `?until=${reply.id}`])
+    assert.equal(
+      await minh.refusal('GET', `/threads/${thread.id}/replies${query}`),
+      '404 not_found',
+    );
+});
+
+test('an upvote counts once, can be taken back, and is not for the author', async () => {
+  const { id } = await ask();
+  const path = `/threads/${id}/upvote`;
+  await Promise.all([minh.put(path), minh.put(path), minh.put(path)]);
+  assert.partialDeepStrictEqual(await minh.get(`/threads/${id}`), { upvotes: 1, upvoted: true });
+  assert.equal(await lan.refusal('PUT', path), '403 own_post');
+  await minh.delete(path);
+  assert.deepEqual(await minh.delete(path), { upvotes: 0, upvoted: false });
+});
+
+test('an edit changes only what it names, is sanitised, and is for the author', async () => {
+  const { id } = await ask({ level: 'primary', topic: 'exams', tags: ['games'] });
+  const changes = { bodyHtml: '<div onclick="go()">New</div>', level: null };
+  assert.equal(await minh.refusal('PATCH', `/threads/${id}`, changes), '403 forbidden');
+
+  const edited = await lan.patch(`/threads/${id}`, changes);
+  assert.ok(edited.editedAt);
+  assert.partialDeepStrictEqual(edited, {
+    title: QUESTION.title,
+    bodyHtml: '<p>New</p>',
+    excerpt: 'New',
+    level: null,
+    topic: 'exams',
+    tags: ['games'],
+  });
+});
+
+test('the reply count holds when replies come and go at once', async () => {
+  const thread = await ask();
+  const [first] = await Promise.all([answer(thread), answer(thread)]);
+  assert.equal(await lan.refusal('DELETE', `/replies/${first.id}`), '403 forbidden');
+  await Promise.all([answer(thread), minh.delete(`/replies/${first.id}`), answer(thread)]);
+  assert.equal((await lan.get(`/threads/${thread.id}`)).replyCount, 3);
+});

@@ -3,7 +3,9 @@ import { assignments, columnValues, sql } from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
 import { notBlockedBy, visibleTo } from '../visibility/index.js';
 
-const OLDEST = ordering('asc', ['r.id', 'id', 'bigint']);
+const BY_ID = ['r.id', 'id', 'bigint'];
+const OLDEST = ordering('asc', BY_ID);
+const NEWEST = ordering('desc', BY_ID);
 
 const REPLY = sql`
   r.id, r.thread_id, r.author_id, ${person('r.author_id')} as author, r.body_html, r.hidden,
@@ -18,15 +20,33 @@ export const visibleReplies = (viewer) => sql`
 export const isSearchableReply = (viewer, replyId) => sql`(
   select not r.hidden and ${notBlockedBy(viewer, 'r.author_id')} from replies r where r.id = ${replyId})`;
 
-export const pageReplies = (db, viewer, threadId, query) =>
-  fetchPage(
+const repliesTo = (viewer, threadId) =>
+  sql`${visibleReplies(viewer)} and r.thread_id = ${threadId}`;
+
+async function pageEndingAt(db, replies, { until, limit }) {
+  const { items, nextCursor } = await fetchPage(
     db,
-    OLDEST,
-    query,
+    NEWEST,
+    { limit },
     sql`
-    select ${REPLY} from replies r
-    where r.thread_id = ${threadId} and ${visibleTo(viewer, 'r.author_id')}`,
+    select ${REPLY}, exists (select from ${replies} and r.id > ${until}) as has_later
+    from ${replies} and r.id <= ${until}`,
   );
+  const [last] = items;
+  return (
+    last && {
+      items: items.toReversed(),
+      nextCursor: last.hasLater ? OLDEST.cursorAt(last) : null,
+      hasEarlier: nextCursor !== null,
+    }
+  );
+}
+
+export async function pageReplies(db, viewer, threadId, query) {
+  const replies = repliesTo(viewer, threadId);
+  const asked = query.until && !query.cursor && (await pageEndingAt(db, replies, query));
+  return asked || fetchPage(db, OLDEST, query, sql`select ${REPLY} from ${replies}`);
+}
 
 export const findReply = (db, viewer, replyId) =>
   db.row(sql`select ${REPLY} from ${visibleReplies(viewer)} and r.id = ${replyId}`);

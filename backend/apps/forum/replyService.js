@@ -7,8 +7,9 @@ import { canSeeThread, dropThreadIfEmptied, lockThread } from './threadQueries.j
 
 export function createReplyService({ db, notifications }, { presentPost }, threadSearch) {
   async function list(member, threadId, query) {
-    found(await canSeeThread(db, member, threadId));
-    return mapPage(await queries.pageReplies(db, member, threadId, query), presentPost);
+    const page = await queries.pageReplies(db, member, threadId, query);
+    if (page.items.length === 0) found(await canSeeThread(db, member, threadId));
+    return mapPage(page, presentPost);
   }
 
   function add(member, threadId, input) {

@@ -1,6 +1,8 @@
 import { byId } from '@chalkbridge/rules/fields';
 import {
   replyInput,
+  replyPage,
+  replyQuery,
   replyView,
   threadCard,
   threadChanges,
@@ -9,7 +11,7 @@ import {
   threadView,
   upvoteView,
 } from '@chalkbridge/rules/forum';
-import { pageOf, pageQuery } from '@chalkbridge/rules/paging';
+import { pageOf } from '@chalkbridge/rules/paging';
 
 export function threadRoutes(routes, threads) {
   routes.get(
@@ -61,8 +63,8 @@ export function replyRoutes(routes, replies) {
     {
       summary: "List a thread's replies, oldest first",
       params: byId,
-      query: pageQuery,
-      returns: pageOf(replyView),
+      query: replyQuery,
+      returns: replyPage,
     },
     ({ member, params, query }) => replies.list(member, params.id, query),
   );

@@ -5,6 +5,7 @@ import Badge from '../ui/Badge';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
+import Passage from '../ui/Passage';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import CardFooter from './CardFooter';
@@ -29,7 +30,11 @@ export default function ThreadCard({ thread }) {
           <Text tone="secondary">{thread.replyCount}</Text>
         </Row>
       </Row>
-      <Text numberOfLines={2}>{thread.excerpt}</Text>
+      {thread.passage ? (
+        <Passage passage={thread.passage} numberOfLines={3} />
+      ) : (
+        <Text numberOfLines={2}>{thread.excerpt}</Text>
+      )}
       {thread.tags.length > 0 && (
         <Row wrap gap="xs">
           {thread.tags.slice(0, 3).map((tag) => (

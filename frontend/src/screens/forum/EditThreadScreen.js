@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { useEditThreadMutation, useThreadQuery } from '../../api/forum';
+import QueryScreen from '../../components/lists/QueryScreen';
+import EmptyState from '../../components/ui/EmptyState';
+import useMember from '../../hooks/useMember';
+import ThreadForm from './ThreadForm';
+
+export default function EditThreadScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const member = useMember();
+  const query = useThreadQuery(id);
+  const [editThread] = useEditThreadMutation();
+
+  async function save(changes) {
+    await editThread({ id, ...changes }).unwrap();
+    if (navigation.isFocused()) navigation.popTo('Thread', { id });
+  }
+
+  return (
+    <QueryScreen query={query}>
+      {(thread) =>
+        thread.authorId === member.id ? (
+          <ThreadForm
+            // The saved copy shows first, and may be older than an edit made on another device.
+            key={thread.editedAt}
+            thread={thread}
+            draft={`editThread:${id}`}
+            submitTitle={t('common.save')}
+            onSubmit={save}
+          />
+        ) : (
+          <EmptyState icon="lock-closed-outline" message={t('forum.onlyAuthorEdits')} />
+        )
+      }
+    </QueryScreen>
+  );
+}

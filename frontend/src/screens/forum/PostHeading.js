@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import ActionMenu from '../../components/modals/ActionMenu';
+import Avatar from '../../components/ui/Avatar';
+import Badge from '../../components/ui/Badge';
+import Column from '../../components/ui/Column';
+import Row from '../../components/ui/Row';
+import Text from '../../components/ui/Text';
+import { useFeedback } from '../../context/FeedbackContext';
+import useMember from '../../hooks/useMember';
+import { space } from '../../styles/tokens';
+import { dotted, personName } from '../../utils/names';
+import { timeAgo } from '../../utils/time';
+
+/** Who wrote a post and when, with its menu. `kind` is `thread` or `reply`. */
+export default function PostHeading({ kind, post, onEdit, onDelete }) {
+  const { t } = useTranslation();
+  const { confirm, toast } = useFeedback();
+  const isMine = useMember().id === post.authorId;
+
+  async function remove() {
+    const confirmed = await confirm({
+      title: t(`forum.posts.${kind}.deleteQuestion`),
+      message: t(`forum.posts.${kind}.deleteWarning`),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await onDelete();
+    toast(t(`forum.posts.${kind}.deleted`));
+  }
+
+  const actions = [
+    isMine && { title: t('common.edit'), icon: 'create-outline', onPress: onEdit },
+    isMine && {
+      title: t('common.delete'),
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: remove,
+    },
+  ];
+
+  return (
+    <>
+      <Row style={styles.byline}>
+        <Avatar person={post.author} size={36} />
+        <Column grow style={styles.words}>
+          <Text variant="label" tone={post.author ? 'text' : 'secondary'} numberOfLines={2}>
+            {personName(post.author)}
+          </Text>
+          <Text variant="meta" tone="secondary">
+            {dotted(timeAgo(post.createdAt), post.editedAt && t('forum.edited'))}
+          </Text>
+        </Column>
+        <ActionMenu label={t(`forum.posts.${kind}.actions`)} actions={actions} />
+      </Row>
+      {post.hidden && (
+        <Row wrap>
+          <Badge tone="warning" icon="eye-off-outline" label={t('common.hidden')} />
+          <Text variant="meta" tone="secondary">
+            {t('forum.hiddenMeaning')}
+          </Text>
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ byline: { marginEnd: -space.s }, words: { gap: 0 } });
