@@ -6,21 +6,22 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { pushChannel as devicePushChannel } from './src/channels/push';
 import { serverUrl as configuredServerUrl } from './src/config/server';
 import { FeedbackProvider } from './src/context/FeedbackContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import Navigation from './src/navigation';
 import { openStore } from './src/store';
 
-export default function App({ serverUrl = configuredServerUrl }) {
+export default function App({ serverUrl = configuredServerUrl, pushChannel = devicePushChannel }) {
   const [store, setStore] = useState();
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
 
   useEffect(() => {
-    const opening = openStore({ serverUrl });
+    const opening = openStore({ serverUrl, pushChannel });
     opening.then(setStore);
     return () => opening.then((opened) => opened.close());
-  }, [serverUrl]);
+  }, [serverUrl, pushChannel]);
 
   // A browser swaps the font in when it arrives, so a slow link does not hold the page back.
   const canDraw = fontsLoaded || fontError || Platform.OS === 'web';

@@ -47,7 +47,7 @@ const WATCHERS = [
   keepChatOpen,
 ];
 
-export async function openStore({ serverUrl }) {
+export async function openStore({ serverUrl, pushChannel }) {
   const client = createClient({
     serverUrl,
     onReachable: (reachable) => store.dispatch(serverAnswered(reachable)),
@@ -55,7 +55,12 @@ export async function openStore({ serverUrl }) {
       user.id === selectUser(store.getState())?.id && store.dispatch(accountChanged(user)),
     onExpired: () => store.dispatch(expireSession()),
   });
-  const services = { serverUrl, client, chat: createChatChannel({ serverUrl, ...client }) };
+  const services = {
+    serverUrl,
+    pushChannel,
+    client,
+    chat: createChatChannel({ serverUrl, ...client }),
+  };
 
   const store = configureStore({
     reducer,
