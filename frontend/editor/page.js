@@ -46,6 +46,7 @@ listenToApp({
   load: (html) =>
     editor.chain().setMeta('addToHistory', false).setContent(html, { emitUpdate: false }).run(),
   focus: () => editor.commands.focus(),
+  blur: () => editor.view.dom.blur(),
   run: ({ command, argument }) => COMMANDS[command](editor.chain().focus(), argument, editor).run(),
 });
 

@@ -29,7 +29,6 @@ export default function EditorFrame({ ref, html, onMessage }) {
       onRenderProcessGone={revive}
       keyboardDisplayRequiresUserAction={false}
       automaticallyAdjustContentInsets={false}
-      hideKeyboardAccessoryView
       nestedScrollEnabled
       bounces={false}
       textZoom={100}

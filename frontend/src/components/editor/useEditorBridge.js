@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { DeviceEventEmitter, useWindowDimensions } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import useField from '../../hooks/useField';
 import { typography } from '../../styles/tokens';
+import { OVERLAY_OPENED } from '../modals/Overlay';
 
 /** Keeps a form's field and the editor page in step. `frameProps` go to the `EditorFrame`. */
 export default function useEditorBridge({ form, name, label, placeholder, autoFocus }) {
@@ -46,6 +47,11 @@ export default function useEditorBridge({ form, name, label, placeholder, autoFo
   useEffect(() => {
     if (starts && autoFocus) focus();
   }, [starts, autoFocus, focus]);
+
+  useEffect(() => {
+    const listener = DeviceEventEmitter.addListener(OVERLAY_OPENED, () => send('blur'));
+    return () => listener.remove();
+  }, [send]);
 
   const handlers = {
     ready() {

@@ -1,6 +1,9 @@
 import { useEffect, useState } from 'react';
-import { Modal, Platform, StyleSheet, TextInput, View } from 'react-native';
+import { DeviceEventEmitter, Modal, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+
+/** Tells a WebView, whose keyboard React Native cannot close, to close it. */
+export const OVERLAY_OPENED = 'overlayOpened';
 
 /**
  * On iOS a Modal is a view controller, and is silently refused while another is showing or leaving.
@@ -12,6 +15,7 @@ function WindowOverlay({ onClose, children }) {
   const [typingIn] = useState(TextInput.State.currentlyFocusedInput);
   useEffect(() => {
     typingIn?.blur();
+    DeviceEventEmitter.emit(OVERLAY_OPENED);
   }, [typingIn]);
   return (
     <FullWindowOverlay>
