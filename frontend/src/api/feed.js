@@ -1,5 +1,7 @@
 import { addEndpoints } from '.';
 
-export const { useFeedQuery } = addEndpoints([], (build) => ({
-  feed: build.query({ query: () => '/feed' }),
+const TAGS = ['Threads', 'Resources'];
+
+export const { useFeedQuery } = addEndpoints(TAGS, (build) => ({
+  feed: build.query({ query: () => '/feed', providesTags: TAGS }),
 }));

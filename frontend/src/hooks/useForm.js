@@ -11,9 +11,11 @@ const asFieldError = ({ code, limit }) => ({ type: code, limit });
  * throws a refusal, that shows beside its field or above the button, and the typing stays.
  * With a `draft` key the values outlive the screen and the app, until they are submitted.
  * `toInput` turns the fields' values into the schema's input where the two differ.
+ * `loadSchema` replaces `schema` where the screen must show before zod has been downloaded.
  */
 export default function useForm({
   schema,
+  loadSchema,
   defaults,
   onSubmit,
   draft,
@@ -22,8 +24,11 @@ export default function useForm({
   const store = useStore();
   const form = useHookForm({
     defaultValues: { ...defaults, ...store.getState().drafts[draft] },
-    resolver(values) {
-      const { value = {}, fields = {} } = check(schema, toInput(values));
+    async resolver(values) {
+      const rules = schema ?? (await loadSchema().catch(console.error));
+      // The server makes the same check, so a failed download need not stop the member.
+      if (!rules) return { values: toInput(values), errors: {} };
+      const { value = {}, fields = {} } = check(rules, toInput(values));
       const errors = Object.entries(fields).map(([name, problem]) => [name, asFieldError(problem)]);
       return { values: value, errors: Object.fromEntries(errors) };
     },
@@ -47,6 +52,11 @@ export default function useForm({
       callback: (change) => change.name && keep(change),
     });
   }, [draft, store, subscribe, untouched]);
+
+  const isSchemaDue = Boolean(loadSchema) && form.formState.isDirty;
+  useEffect(() => {
+    if (isSchemaDue) loadSchema().catch(() => {});
+  }, [isSchemaDue, loadSchema]);
 
   const send = form.handleSubmit(async (values) => {
     try {

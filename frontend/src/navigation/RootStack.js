@@ -1,12 +1,13 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppTabs from './AppTabs';
 import Header from './Header';
+import { lazyScreen } from './lazyScreen';
 import ScreenFrame from './ScreenFrame';
 import { stackScreensAt } from './screens';
 
 const Stack = createStackNavigator();
+const AppTabs = lazyScreen(() => import('./AppTabs')).component;
 
 // Without the flex, a list inside a card does not scroll on the web.
 const SCREEN_OPTIONS = {

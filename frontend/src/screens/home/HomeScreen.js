@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedQuery } from '../../api/feed';
+import ConfirmAddressPrompt from '../../components/account/ConfirmAddressPrompt';
 import QueryScreen from '../../components/lists/QueryScreen';
 import EmptyState from '../../components/ui/EmptyState';
 import AreaTiles from './AreaTiles';
@@ -37,6 +38,7 @@ export default function HomeScreen({ navigation }) {
       header={
         <>
           <GreetingCard />
+          <ConfirmAddressPrompt />
           <AreaTiles areas={homeAreas.filter(({ tile }) => tile)} />
         </>
       }

@@ -1,3 +1,4 @@
+import ResourceCard from '../../components/lists/ResourceCard';
 import ThreadCard from '../../components/lists/ThreadCard';
 
 /**
@@ -11,6 +12,14 @@ export const homeAreas = [
       name: 'threads',
       title: 'home.threads',
       renderItem: (thread) => <ThreadCard thread={thread} />,
+    },
+  },
+  {
+    screen: 'Resources',
+    section: {
+      name: 'resources',
+      title: 'home.resources',
+      renderItem: (resource) => <ResourceCard resource={resource} />,
     },
   },
 ];
