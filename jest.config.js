@@ -16,11 +16,22 @@ const UNCOMPILED = [
   'entities',
 ];
 
+const SCRIPTS = '\\.[jt]sx?$';
+
+/** The preset's Babel set-up, and a plugin for `import()`, which Expo leaves to its bundler. */
+function transformFor(platform) {
+  const [babelJest, options] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS];
+  return {
+    [SCRIPTS]: [babelJest, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+  };
+}
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/frontend'],
   testEnvironment: './test/frontend/support/serverEnvironment.mjs',
   setupFilesAfterEnv: ['./test/frontend/support/nativeModules.js'],
+  transform: transformFor(platform),
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`, '/babel-preset'],
   // React Native's networking is native code, so requests go through Node's.
   moduleNameMapper: { '^axios$': require.resolve('axios') },

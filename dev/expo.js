@@ -22,6 +22,7 @@ export function startExpo({ port, serverPort, phoneAddress, hasTerminal }) {
       env: {
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
         EXPO_PUBLIC_FOLDER: PUBLIC_FOLDER,
         EXPO_UNSTABLE_BONJOUR: '0',
         EXPO_UNSTABLE_HEADLESS: hasTerminal ? '0' : '1',

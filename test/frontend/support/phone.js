@@ -10,7 +10,7 @@ export { keychain, screen };
 export const server = globalThis.testServer;
 
 // A screen is compiled when it is first opened.
-configure({ asyncUtilTimeout: 90_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 beforeEach(async () => {
   keychain.clear();
