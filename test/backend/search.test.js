@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import * as fc from 'fast-check';
 import { sql } from '../../backend/platform/database/sql.js';
 import { startTestServer } from '../support/testServer.js';
+import { upload } from '../support/uploads.js';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -66,18 +67,24 @@ const SPELLINGS = [
   ['Pro\u00adnunciation', ['pronunciation']],
 ];
 
-test('a title is found however its words are typed, and no other title is', async (t) => {
-  const author = await addAuthor();
-  const threads = await Promise.all(
-    SPELLINGS.map(([title]) => author.post('/threads', { title, bodyHtml: '…', language: 'en' })),
-  );
-  for (const [index, [title, queries]] of SPELLINGS.entries())
-    await t.test(title, async () => {
-      for (const q of queries) assert.deepEqual(ids(await author.find(q)), [threads[index].id], q);
-    });
-  for (const q of ['th de', 'de thi cuoi', '語敬', 'ヒシネス'])
-    assert.deepEqual(await author.find(q), [], q);
-});
+const POSTING = {
+  '/threads': (author, title) => author.post('/threads', { title, bodyHtml: '…', language: 'vi' }),
+  '/resources': (author, title) => upload(author, { title, language: 'vi' }),
+};
+
+for (const [path, post] of Object.entries(POSTING))
+  test(`${path} finds a title however its words are typed, and no other title`, async () => {
+    const author = await server.addMember();
+    const things = [];
+    for (const [title] of SPELLINGS) things.push(await post(author, title));
+    const find = async (q) =>
+      ids((await reader.get(`${path}?${new URLSearchParams({ q, language: 'vi' })}`)).items);
+
+    for (const [index, [, queries]] of SPELLINGS.entries())
+      for (const q of queries) assert.deepEqual(await find(q), [things[index].id], q);
+    for (const q of ['th de', 'de thi cuoi', '語敬', 'ヒシネス'])
+      assert.deepEqual(await find(q), [], q);
+  });
 
 test('a title is found by each of its own words, in any case and normal form', async () => {
   const author = await addAuthor();

@@ -1,11 +1,9 @@
 import * as terms from './terms.js';
 import { charactersOf, gramsOf, readWord, runsOf, stemOf } from './words.js';
 
-const { FIELD } = terms;
-
 // A tsvector holds under 1 MB of terms, with positions up to 16,383.
 const MAX_TERM_BYTES = 1_000_000;
-const BYTES_BESIDE_TERM = 6;
+const BYTES_BESIDE_TERM = 7;
 const MAX_BODY_LENGTH = 1_000_000;
 
 /** A term's position is the stretch of this many characters in which the body first has it. */
@@ -32,36 +30,43 @@ function readTerms(text, add, { everySpelling = false } = {}) {
 }
 
 function toRow({ kind, id, partId, labels, entries, body }) {
-  const vector = [terms.kindTerm(kind), ...terms.blockTerms(kind, id), ...labels].map(terms.quoted);
+  const vector = [...terms.blockTerms(kind, id), ...labels].map(terms.quoted);
   let bytes = 0;
-  for (const [term, { field, start }] of entries) {
-    bytes += Buffer.byteLength(term) + BYTES_BESIDE_TERM;
+  for (const [term, { fields, start }] of entries) {
+    bytes += (Buffer.byteLength(term) + BYTES_BESIDE_TERM) * fields.length;
     if (bytes > MAX_TERM_BYTES) break;
     const position = start === undefined ? '' : `:${Math.floor(start / STRETCH) + 1}`;
-    vector.push(`'${field}${term}'${position}`);
+    for (const field of fields) vector.push(`'${field}${term}'${position}`);
   }
   return { kind, refId: id, partId, terms: vector.join(' '), body: Buffer.from(body, 'utf16le') };
 }
 
 const tidy = (text) => (text ?? '').slice(0, MAX_BODY_LENGTH).normalize('NFC').replace(/\s+/g, ' ');
 
-/** A row of `search_documents`. Each term is kept once, under the best field that has it. */
+/**
+ * A row of `search_documents`. A word is also filed under each field below its own, because GIN is
+ * far slower with a choice of terms for every keyword. Prefixes are many, and are filed only once.
+ */
 export function documentRow(kind, id, { title, tags = [], description, contents, facets }) {
+  const field = terms.fieldsOf(kind);
   const summary = tidy(description);
-  const body = `${summary} ${tidy(contents)}`.trimEnd();
+  const body = `${summary} ${tidy(contents)}`.trim();
   // In the order in which they are kept when a document has too many.
   const found = { leading: new Map(), words: new Map(), spellings: new Map(), prefixes: new Map() };
 
-  const addLeading = (field) => (_sort, term) =>
-    found.leading.has(term) || found.leading.set(term, { field });
-  readTerms(title, addLeading(FIELD.title), { everySpelling: true });
-  readTerms(tags.join(' '), addLeading(FIELD.summary));
-  readTerms(summary, addLeading(FIELD.summary));
+  const addLeading = (fields) => (sort, term) => {
+    if (!found.leading.has(term))
+      found.leading.set(term, { fields: sort === 'prefixes' ? fields.slice(0, 1) : fields });
+  };
+  readTerms(title, addLeading([field.title, field.summary, field.contents]));
+  readTerms(`${tags.join(' ')} ${summary}`, addLeading([field.summary, field.contents]));
   readTerms(body, (sort, term, start) => {
     const known = found.leading.get(term) ?? found[sort].get(term);
     if (known) known.start ??= start;
-    else found[sort].set(term, { field: FIELD.contents, start });
+    else found[sort].set(term, { fields: [field.contents], start });
   });
+  // Only titles are told apart by spellings without accents too: "hoa" from "hóa", "test" from "tests".
+  readTerms(title, addLeading([field.title]), { everySpelling: true });
 
   const labels = [terms.wholeTitleTerm(title), ...terms.facetTerms(facets)];
   const entries = Object.values(found).flatMap((group) => [...group]);
@@ -71,9 +76,10 @@ export function documentRow(kind, id, { title, tags = [], description, contents,
 /** Parts are written far more often than things, so they are indexed by whole words alone. */
 export function partRow(kind, id, partId, { text, facets }) {
   const body = tidy(text);
+  const fields = [terms.fieldsOf(kind).part];
   const entries = new Map();
   readTerms(body, (sort, term, start) => {
-    if (sort === 'words' && !entries.has(term)) entries.set(term, { field: FIELD.part, start });
+    if (sort === 'words' && !entries.has(term)) entries.set(term, { fields, start });
   });
   return toRow({ kind, id, partId, labels: terms.facetTerms(facets), entries, body });
 }

@@ -2,10 +2,7 @@ import { firstCharacters } from '@chalkbridge/rules/fields';
 import * as terms from './terms.js';
 import { charactersOf, gramsOf, readWord, runsOf, stemOf } from './words.js';
 
-const { FIELD, quoted } = terms;
-const TITLE = [FIELD.title];
-const SUMMARY = [...TITLE, FIELD.summary];
-const CONTENTS = [...SUMMARY, FIELD.contents];
+const UNUSED_TERM = terms.quoted('~');
 
 const all = (conditions) => `(${[...new Set(conditions)].join(' & ')})`;
 const any = (conditions) => `(${conditions.join(' | ')})`;
@@ -34,50 +31,64 @@ export function readKeywords(text) {
   });
 }
 
-// The ways in which a keyword can match, each giving the terms of which one must be present.
-const whole = ({ stem }) => [stem];
-const asSpelled = (word) => (word.spelling ? [terms.spellingTerm(word.spelling)] : whole(word));
-const asAccented = (word) => (word.spelling === word.folded ? whole(word) : asSpelled(word));
-const loosely = ({ stem, prefix }) => (prefix ? [stem, terms.prefixTerm(prefix)] : [stem]);
+const asStem = ({ stem }) => stem;
+const asSpelled = ({ stem, spelling }) => (spelling ? terms.spellingTerm(spelling) : stem);
+const asAccented = (word) => (word.spelling === word.folded ? word.stem : asSpelled(word));
+const asPrefix = ({ prefix }) => (prefix ? [terms.prefixTerm(prefix)] : []);
 
 const inFields = (fields, choices) =>
   fields.flatMap((field) => choices.map((term) => field + term));
 
+/** The matches of `wanted` that no better tier has taken. Left out if there can be none. */
+const tierOf = (wanted, ...better) =>
+  better.includes(wanted) ? [] : [{ wanted, untaken: `!${any([UNUSED_TERM, ...better])}` }];
+
 /**
  * The tsqueries of a search: `inThing`, `anywhere` (which takes in its parts), and `tiers`, which
- * shares the matches out from best to worst. A match's tier depends on nothing but its own text,
+ * share the matches out from best to worst. A match's tier depends on nothing but its own text,
  * so a cursor keeps its meaning while others write.
  */
-export function conditionsFor(text, keywords, { facets, order = 'relevance', visiblePart }) {
-  const within = (fields, way) =>
-    all(keywords.map((word) => any(inFields(fields, way(word)).map(quoted))));
-  const filtered = (condition) => all([condition, ...terms.facetTerms(facets).map(quoted)]);
+export function conditionsFor(text, keywords, { kind, facets, order = 'relevance', visiblePart }) {
+  const { title, summary, contents, part } = terms.fieldsOf(kind);
+  const each = (choicesFor) => all(keywords.map((word) => any(choicesFor(word).map(terms.quoted))));
+  const exactly = (way, field) => each((word) => [field + way(word)]);
+  const loosely = (...fields) =>
+    each((word) => [fields.at(-1) + word.stem, ...inFields(fields, asPrefix(word))]);
+  const filtered = (condition) => all([condition, ...terms.facetTerms(facets).map(terms.quoted)]);
 
-  const ladders = [
-    [
-      all([quoted(terms.wholeTitleTerm(text)), within(TITLE, asAccented)]),
-      ...[asSpelled, asAccented, loosely].map((way) => within(TITLE, way)),
-    ],
-    [asAccented, loosely].map((way) => within(SUMMARY, way)),
-    [asAccented, loosely].map((way) => within(CONTENTS, way)),
-  ].map((ladder) => [...new Set(ladder)]);
-  const ownTiers = ladders.flatMap((ladder, field) =>
-    ladder.map((condition, step) => {
-      const better = [...ladder.slice(0, step), ...(ladders[field - 1]?.slice(-1) ?? [])];
-      return all([condition, ...better.map((other) => `!${other}`)]);
-    }),
+  const [inTitle, inSummary] = [loosely(title), loosely(title, summary)];
+  const inThing = loosely(title, summary, contents);
+  const inParts = visiblePart ? [exactly(asStem, part)] : [];
+  const anywhere = any([inThing, ...inParts]);
+
+  const [exactTitle, exactSummary, exactThing] = [title, summary, contents].map((field) =>
+    exactly(asAccented, field),
   );
+  const wholeTitle = all([terms.quoted(terms.wholeTitleTerm(text)), exactTitle]);
+  const spelledTitle = exactly(asSpelled, title);
+  const byRelevance = [
+    tierOf(wholeTitle),
+    tierOf(spelledTitle, wholeTitle),
+    tierOf(exactTitle, spelledTitle, wholeTitle),
+    tierOf(inTitle, exactTitle),
+    tierOf(exactSummary, inTitle),
+    tierOf(inSummary, exactSummary, inTitle),
+    tierOf(exactThing, inSummary),
+    tierOf(inThing, exactThing, inSummary),
+    ...inParts.map((inPart) => tierOf(inPart)),
+  ].flat();
 
-  const inThing = within(CONTENTS, loosely);
-  const inParts = visiblePart ? [within([FIELD.part], whole)] : [];
-  const anywhere = filtered(any([inThing, ...inParts]));
-  const tiers = order === 'relevance' ? [...ownTiers, ...inParts].map(filtered) : [anywhere];
-  return { inThing, anywhere, tiers };
+  const tiers = order === 'relevance' ? byRelevance : tierOf(anywhere);
+  return {
+    inThing,
+    anywhere,
+    tiers: tiers.map((tier) => ({ ...tier, wanted: filtered(tier.wanted) })),
+  };
 }
 
 /** Every term that can show where in a body the keywords are. */
-export const placeTerms = (keywords) =>
+export const placeTerms = (keywords, { kind }) =>
   inFields(
-    Object.values(FIELD),
-    keywords.flatMap((word) => [...loosely(word), ...asAccented(word)]),
+    Object.values(terms.fieldsOf(kind)),
+    keywords.flatMap((word) => [word.stem, asAccented(word), ...asPrefix(word)]),
   );

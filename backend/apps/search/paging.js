@@ -1,13 +1,15 @@
 import { id } from '@chalkbridge/rules/fields';
 import { z } from 'zod';
 import { decodeCursor, encodeCursor, fetchPage } from '../../platform/database/paging.js';
-import { nextHits, selectAmong, selectMatching } from './queries.js';
+import * as queries from './queries.js';
 
 const POSITION = z.tuple([z.int32().min(1), id]);
-const START = [1, null];
 // So that a few hidden matches cost no second round.
 const SPARE_HITS = 3;
 const MAX_BATCH = 2000;
+const SAMPLED_PAGES = 2;
+// The sample is small, so its estimate needs room for error.
+const SAFE_SHARE = 0.7;
 
 const positionOf = (hit) => [hit.tier, hit.id];
 const countingHits = (hits) =>
@@ -16,13 +18,15 @@ const countingHits = (hits) =>
 /** Takes hits in growing batches until the domain's select has let a page of them through. */
 export async function pageByTier(db, source, conditions, { cursor, limit }) {
   const matches = [];
-  let position = cursor ? decodeCursor(POSITION, cursor) : START;
+  let position = cursor ? decodeCursor(POSITION, cursor) : queries.START;
   let wanted = limit + 1 + SPARE_HITS;
 
   while (position && matches.length <= limit) {
-    const hits = await nextHits(db, source, conditions, position, wanted);
+    const hits = await queries.nextHits(db, source, conditions, position, wanted);
     const counting = countingHits(hits);
-    const rows = counting.size ? await db.rows(selectAmong(source, [...counting.keys()])) : [];
+    const rows = counting.size
+      ? await db.rows(queries.selectAmong(source, [...counting.keys()]))
+      : [];
     const rowsById = new Map(rows.map((row) => [row.id, row]));
     for (const hit of counting.values())
       if (rowsById.has(hit.id)) matches.push({ hit, row: rowsById.get(hit.id) });
@@ -36,6 +40,19 @@ export async function pageByTier(db, source, conditions, { cursor, limit }) {
   };
 }
 
-export function pageInOrder(db, source, conditions, query) {
-  return fetchPage(db, source.order, query, selectMatching(source, conditions.anywhere));
+/** A common word fills its page from the top of the order. Otherwise every match is sorted. */
+export async function pageInOrder(db, source, conditions, query) {
+  const pageOf = (select) => fetchPage(db, source.order, query, select);
+  const pageAmong = (ids) => pageOf(queries.selectAmong(source, ids));
+
+  const wanted = query.limit * SAMPLED_PAGES;
+  const sample = await queries.nextHits(db, source, conditions, queries.START, wanted);
+  if (sample.length < wanted) return pageAmong([...countingHits(sample).keys()]);
+
+  const rowsPerPage = (sample[0].id - sample.at(-1).id) / SAMPLED_PAGES;
+  if (rowsPerPage < queries.LEADING_ROWS * SAFE_SHARE) {
+    const leading = await queries.leadingMatches(db, source, conditions, query);
+    if (leading.length > query.limit) return pageAmong(leading.map((row) => row.id));
+  }
+  return pageOf(queries.selectEveryMatch(source, conditions));
 }

@@ -5,10 +5,20 @@ export const PASSAGE_LENGTH = 160;
 const LEAD_IN = 30;
 const LONGEST_CUT_WORD = 20;
 
+const foldedInitials = new Map();
+
+/** Rules most words out at little cost. */
+function initialOf(written) {
+  const code = written.codePointAt(0);
+  if (!foldedInitials.has(code))
+    foldedInitials.set(code, readWord(String.fromCodePoint(code)).folded[0]);
+  return foldedInitials.get(code);
+}
+
 function isMatch(folded, { stem, prefix }) {
   if (prefix && folded.startsWith(prefix)) return true;
   // Stemming is the costly step, and changes no more than the end of a word.
-  return folded[0] === stem[0] && folded.startsWith(stem.slice(0, -2)) && stemOf(folded) === stem;
+  return folded.startsWith(stem.slice(0, -2)) && stemOf(folded) === stem;
 }
 
 /** Where in a run, as written, its first `count` normalised characters end. */
@@ -24,6 +34,7 @@ function writtenOffset(written, characters, count) {
 
 function* matchesIn(text, keywords) {
   const stems = new Set(keywords.map(({ stem }) => stem));
+  const initials = new Set(keywords.map(({ stem }) => stem[0]));
   for (const { written, start, unspaced } of runsOf(text)) {
     if (unspaced) {
       const characters = charactersOf(written);
@@ -32,6 +43,7 @@ function* matchesIn(text, keywords) {
         if (stems.has(gram)) yield { start: at(offset), end: at(offset + size), merits: [gram] };
       continue;
     }
+    if (!initials.has(initialOf(written))) continue;
     const { spelling, folded } = readWord(written);
     const keyword = keywords.find((candidate) => isMatch(folded, candidate));
     if (!keyword) continue;

@@ -7,9 +7,15 @@ import * as queries from './queries.js';
 import { facetTerms } from './terms.js';
 
 export function createSearchService({ db }) {
-  async function withPassages(page, source, keywords, { anywhere }) {
+  async function withPassages(page, source, keywords, conditions) {
     const ids = page.items.map(({ id }) => id);
-    const pieces = await queries.matchingPieces(db, source, ids, anywhere, placeTerms(keywords));
+    const pieces = await queries.matchingPieces(
+      db,
+      source,
+      ids,
+      conditions,
+      placeTerms(keywords, source),
+    );
     const passages = new Map(
       pieces.map(({ id, piece, ...cuts }) => [
         id,

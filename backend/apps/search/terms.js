@@ -6,8 +6,15 @@ import { charactersOf, readWord, runsOf } from './words.js';
  * their own, as GIN answers a weight by reading each row, and a `:*` by reading every match.
  */
 
-export const FIELD = { title: 'T', summary: 'S', contents: 'C', part: 'P' };
 export const MAX_PREFIX_LENGTH = 20;
+
+/** What the terms of each field begin with. The kind's initial keeps the kinds' lists apart. */
+export const fieldsOf = ([initial]) => ({
+  title: `${initial}T`,
+  summary: `${initial}S`,
+  contents: `${initial}C`,
+  part: `${initial}P`,
+});
 
 export const spellingTerm = (spelling) => `=${spelling}`;
 export const prefixTerm = (prefix) => `${prefix}-`;
@@ -26,8 +33,6 @@ export const facetTerms = (facets = {}) =>
 
 /** The blocks of ids that the `search_hits` function walks through. */
 export const blockTerms = (kind, id) =>
-  [8n, 12n, 16n, 20n].map((bits) => `@${kind}/${bits}/${BigInt(id) >> bits}`);
-
-export const kindTerm = (kind) => `@${kind}`;
+  [8n, 12n, 16n].map((bits) => `@${kind}/${bits}/${BigInt(id) >> bits}`);
 
 export const quoted = (term) => `'${term.replace(/['\\]/g, '$&$&')}'`;
