@@ -78,7 +78,7 @@ export async function* withoutLocation(chunks) {
       }
       nextBox = end;
     }
-    const clean = bytes.subarray(0, nextBox);
+    const clean = isLast ? bytes : bytes.subarray(0, nextBox);
     held = clean.length < bytes.length ? [bytes.subarray(nextBox)] : [];
     nextBox -= clean.length;
     return clean;
