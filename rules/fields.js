@@ -15,16 +15,20 @@ export const firstCharacters = (text, count) =>
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
+// No script needs such a pile, and normalising one takes time that grows with its square.
+export const PILED_MARKS = /[\p{M}\uff9e\uff9f]{32}/gu;
+const hasPiledMarks = (text) => text.search(PILED_MARKS) >= 0;
+
 /** A string in NFC with a length in characters. `tidy` runs before the length is counted. */
 export function characters({ min = 0, max }, tidy = (text) => text) {
   return z
     .string()
-    .overwrite((text) => tidy(text.normalize('NFC')))
+    .overwrite((text) => tidy(hasPiledMarks(text) ? text : text.normalize('NFC')))
     .superRefine((text, context) => {
       const problem = (message, limit) =>
         context.addIssue({ code: 'custom', message, params: { limit } });
       const length = countCharacters(text);
-      if (UNSTORABLE.test(text)) problem('bad_characters');
+      if (UNSTORABLE.test(text) || hasPiledMarks(text)) problem('bad_characters');
       else if (length === 0 && min > 0) problem('required');
       else if (length < min) problem('too_short', min);
       else if (length > max) problem('too_long', max);

@@ -47,7 +47,10 @@ async function everyPage(author, q, filters) {
 }
 
 const SPELLINGS = [
-  ['Đề thi giữa kỳ', ['de thi', 'ĐỀ THI', 'thi đề', 'Ðề thi', 'đề thi'.normalize('NFD'), 'de th']],
+  [
+    'Đề thi giữa kỳ',
+    ['de thi', 'ĐỀ THI', 'thi đề', 'Ðề thi', 'đề thi'.normalize('NFD'), 'de th', 'giữa kì'],
+  ],
   ['Góc văn hóa', ['văn hoá', 'van hoa']],
   ['Giáo án lớp 10'.normalize('NFD'), ['giáo án', 'giao an 10']],
   ['Cách dạy số đếm', ['day']],
@@ -263,5 +266,11 @@ test('punctuation is never an operator, and odd input is refused clearly', async
     assert.equal((await author.find(q)).length, 1, q);
 
   assert.equal(await reader.refusal('GET', `/threads?q=${'a'.repeat(201)}`), '400 invalid_input');
+  const piledMarks = {
+    title: 'Marks',
+    bodyHtml: `a${'\u0301\u0323'.repeat(40_000)}`,
+    language: 'en',
+  };
+  assert.equal(await reader.refusal('POST', '/threads', piledMarks), '400 invalid_input');
   assert.equal(await reader.refusal('GET', '/threads?q=a&cursor=nonsense'), '400 bad_cursor');
 });

@@ -1,5 +1,6 @@
+import { PILED_MARKS } from '@chalkbridge/rules/fields';
 import * as terms from './terms.js';
-import { charactersOf, gramsOf, readWord, runsOf, stemOf } from './words.js';
+import { gramsOf, readRun, readWord, runsOf, stemOf } from './words.js';
 
 // A tsvector holds under 1 MB of terms, with positions up to 16,383.
 const MAX_TERM_BYTES = 1_000_000;
@@ -16,7 +17,7 @@ function readTerms(text, add, { everySpelling = false } = {}) {
     if (seen.has(written)) continue;
     seen.add(written);
     if (unspaced) {
-      for (const { gram, offset } of gramsOf(charactersOf(written)))
+      for (const { gram, offset } of gramsOf([...readRun(written)]))
         add('words', gram, start + offset);
       continue;
     }
@@ -41,7 +42,12 @@ function toRow({ kind, id, partId, labels, entries, body }) {
   return { kind, refId: id, partId, terms: vector.join(' '), body: Buffer.from(body, 'utf16le') };
 }
 
-const tidy = (text) => (text ?? '').slice(0, MAX_BODY_LENGTH).normalize('NFC').replace(/\s+/g, ' ');
+const tidy = (text) =>
+  (text ?? '')
+    .slice(0, MAX_BODY_LENGTH)
+    .replace(PILED_MARKS, '')
+    .normalize('NFC')
+    .replace(/\s+/g, ' ');
 
 /**
  * A row of `search_documents`. A word is also filed under each field below its own, because GIN is

@@ -1,6 +1,6 @@
 import { firstCharacters } from '@chalkbridge/rules/fields';
 import * as terms from './terms.js';
-import { charactersOf, gramsOf, readWord, runsOf, stemOf } from './words.js';
+import { gramsOf, readRun, readWord, runsOf, stemOf } from './words.js';
 
 const UNUSED_TERM = terms.quoted('~');
 
@@ -9,7 +9,7 @@ const any = (conditions) => `(${conditions.join(' | ')})`;
 
 /** The longest gram at each character, leaving out those that lie inside the one before. */
 function coveringGrams(run) {
-  const characters = charactersOf(run);
+  const characters = [...readRun(run)];
   const longest = [];
   for (const { gram, offset, size } of gramsOf(characters)) {
     longest[offset] = gram;
@@ -21,7 +21,7 @@ function coveringGrams(run) {
 /** What a member typed, as `{ stem, spelling?, folded?, prefix? }`. The last word may be unfinished. */
 export function readKeywords(text) {
   const runs = [...runsOf(text)];
-  return runs.flatMap(({ written, unspaced }, index) => {
+  const keywords = runs.flatMap(({ written, unspaced }, index) => {
     if (unspaced) return coveringGrams(written).map((stem) => ({ stem }));
     const { spelling, folded } = readWord(written);
     if (!folded) return [];
@@ -29,6 +29,7 @@ export function readKeywords(text) {
     const prefix = isLast ? firstCharacters(folded, terms.MAX_PREFIX_LENGTH) : undefined;
     return { stem: stemOf(folded), spelling, folded, prefix };
   });
+  return [...new Map(keywords.map((word) => [word.spelling ?? word.stem, word])).values()];
 }
 
 const asStem = ({ stem }) => stem;

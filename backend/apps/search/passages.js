@@ -1,4 +1,4 @@
-import { charactersOf, gramsOf, readWord, runsOf, stemOf } from './words.js';
+import { readRun, readWord, runsOf, stemOf } from './words.js';
 
 export const PASSAGE_LENGTH = 160;
 // A card shows two lines, so the first match has to come early.
@@ -21,29 +21,34 @@ function isMatch(folded, { stem, prefix }) {
   return folded.startsWith(stem.slice(0, -2)) && stemOf(folded) === stem;
 }
 
-/** Where in a run, as written, its first `count` normalised characters end. */
-function writtenOffset(written, characters, count) {
-  if (characters.join('') === written) return characters.slice(0, count).join('').length;
-  let end = 0;
-  for (const character of written) {
-    if (charactersOf(written.slice(0, end + character.length)).length > count) break;
-    end += character.length;
+// A character with its marks, half-width ones included, which is the unit that normalising changes.
+const CLUSTER = /.\p{Grapheme_Extend}*/gu;
+
+/** For each offset in a run's normal form, the offset in the run as written. */
+const writtenOffsets = (written) =>
+  [...written.matchAll(CLUSTER)].flatMap(({ 0: cluster, index }) =>
+    Array(readRun(cluster).length).fill(index),
+  );
+
+function* matchesInRun({ written, start }, keywords) {
+  const normal = readRun(written);
+  let offsets;
+  function at(offset) {
+    if (normal === written) return start + offset;
+    offsets ??= writtenOffsets(written);
+    return start + (offsets[offset] ?? written.length);
   }
-  return end;
+  for (const { stem } of keywords)
+    for (let from = normal.indexOf(stem); from >= 0; from = normal.indexOf(stem, from + 1))
+      yield { start: at(from), end: at(from + stem.length), merits: [stem] };
 }
 
 function* matchesIn(text, keywords) {
-  const stems = new Set(keywords.map(({ stem }) => stem));
   const initials = new Set(keywords.map(({ stem }) => stem[0]));
-  for (const { written, start, unspaced } of runsOf(text)) {
-    if (unspaced) {
-      const characters = charactersOf(written);
-      const at = (count) => start + writtenOffset(written, characters, count);
-      for (const { gram, offset, size } of gramsOf(characters))
-        if (stems.has(gram)) yield { start: at(offset), end: at(offset + size), merits: [gram] };
-      continue;
-    }
-    if (!initials.has(initialOf(written))) continue;
+  for (const run of runsOf(text)) {
+    const { written, start } = run;
+    if (run.unspaced) yield* matchesInRun(run, keywords);
+    if (run.unspaced || !initials.has(initialOf(written))) continue;
     const { spelling, folded } = readWord(written);
     const keyword = keywords.find((candidate) => isMatch(folded, candidate));
     if (!keyword) continue;
@@ -56,11 +61,10 @@ function* matchesIn(text, keywords) {
 function bestStart(matches) {
   let best = { start: 0, score: 0 };
   matches.forEach(({ start }, index) => {
-    const near = matches
-      .slice(index, index + PASSAGE_LENGTH)
-      .filter(({ end }) => end <= start + PASSAGE_LENGTH - LEAD_IN);
-    const score = new Set(near.flatMap(({ merits }) => merits)).size;
-    if (score > best.score) best = { start, score };
+    const merits = new Set();
+    for (let next = index; matches[next]?.end <= start + PASSAGE_LENGTH - LEAD_IN; next += 1)
+      for (const merit of matches[next].merits) merits.add(merit);
+    if (merits.size > best.score) best = { start, score: merits.size };
   });
   return best.start;
 }
@@ -81,7 +85,7 @@ function boundsAround(text, anchor) {
  * in UTF-16 offsets as `slice` takes them. Null if nothing matches.
  */
 export function findPassage(text, keywords) {
-  const matches = [...matchesIn(text, keywords)];
+  const matches = [...matchesIn(text, keywords)].sort((one, other) => one.start - other.start);
   if (matches.length === 0) return null;
   const [from, to] = boundsAround(text, bestStart(matches));
   const opening = from > 0 ? '…' : '';

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { charactersOf, readWord, runsOf } from './words.js';
+import { readRun, readWord, runsOf } from './words.js';
 
 /**
  * How documents and queries spell the index's terms. Fields and beginnings of words are terms of
@@ -21,7 +21,7 @@ export const prefixTerm = (prefix) => `${prefix}-`;
 
 export function wholeTitleTerm(title) {
   const words = Array.from(runsOf(title), ({ written, unspaced }) =>
-    unspaced ? charactersOf(written).join('') : readWord(written).folded,
+    unspaced ? readRun(written) : readWord(written).folded,
   );
   return `~${hash('sha256', words.join(' '), 'base64url').slice(0, 10)}`;
 }

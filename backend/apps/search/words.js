@@ -47,12 +47,14 @@ export function readWord(written) {
 
 export function stemOf(folded) {
   const stem = stemmer(folded);
-  // Porter's rules turn "day" into "dai", which in Vietnamese is another word, and miss "quizzes".
+  // Porter's rules turn "day" into "dai", which in Vietnamese is another word.
   const unchanged = folded.slice(0, stem.length);
-  return /[aeou]y$/.test(unchanged) ? unchanged : stem.replace(/zz$/, 'z');
+  if (/[aeou]y$/.test(unchanged)) return unchanged;
+  // They keep "quiz" from "quizzes" and "try" from "tries". Mending that also joins "kỳ" with "kì".
+  return stem.replace(/zz$/, 'z').replace(/(?<=.)y$/, 'i');
 }
 
-export const charactersOf = (run) => Array.from(run.normalize('NFKC').replace(UNWRITTEN, ''));
+export const readRun = (written) => written.normalize('NFKC').replace(UNWRITTEN, '');
 
 /** Pairs tell Chinese words apart, but any long Thai text holds most pairs of Thai letters. */
 const gramSizeOf = (character) => (SMALL_ALPHABET.test(character) ? 3 : 2);
