@@ -16,6 +16,7 @@ import { createScheduler } from './platform/scheduler.js';
 import { createSigner } from './platform/signing.js';
 
 const SILENCE_MS = 5 * 60_000;
+const STOP_GRACE_MS = 8000;
 
 /**
  * Puts the platform and the domains together. `purpose` is `production` or `development`;
@@ -78,7 +79,10 @@ export function createServer({
     },
 
     async stop() {
+      // A slow transfer would otherwise hold up a restart for as long as it lasts.
+      const cutOff = setTimeout(() => httpServer.closeAllConnections(), STOP_GRACE_MS);
       await realtime.close();
+      clearTimeout(cutOff);
       await scheduler.close();
       await Promise.all([rateLimits.close(), db.close()]);
     },

@@ -1,6 +1,6 @@
 import { addEndpoints, paged, post, remove } from '.';
 
-const LISTS = ['Resources', 'Feed'];
+const LISTS = ['Resources'];
 
 export const {
   useResourcesInfiniteQuery,
@@ -9,7 +9,7 @@ export const {
   useAnnounceUploadMutation,
   useConfirmUploadMutation,
 } = addEndpoints(LISTS, (build) => ({
-  resources: build.infiniteQuery(paged((params) => ({ url: '/resources', params }), ['Resources'])),
+  resources: build.infiniteQuery(paged((params) => ({ url: '/resources', params }), LISTS)),
   resource: build.query({ query: (id) => `/resources/${id}` }),
   deleteResource: build.mutation({
     query: (id) => remove(`/resources/${id}`),

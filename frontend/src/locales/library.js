@@ -25,6 +25,7 @@ export const en = {
       title: 'Stop uploading?',
       message: 'Leaving this screen stops the upload. What you typed is kept.',
       confirmLabel: 'Stop and leave',
+      cancelLabel: 'Keep uploading',
     },
     deleteQuestion: {
       title: 'Delete this resource?',
@@ -56,6 +57,7 @@ export const vi = {
       title: 'Dừng tải lên?',
       message: 'Rời màn hình này sẽ dừng việc tải lên. Nội dung đã nhập vẫn được giữ lại.',
       confirmLabel: 'Dừng và rời đi',
+      cancelLabel: 'Tiếp tục tải lên',
     },
     deleteQuestion: {
       title: 'Xóa tài liệu này?',

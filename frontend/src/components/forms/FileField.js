@@ -26,7 +26,11 @@ export default function FileField({ form, name, label, purpose, disabled, onChos
   }
 
   return (
-    <Field label={label} hint={t(`files.accepts.${purpose}`)} error={problem ? undefined : error}>
+    <Field
+      label={label}
+      hint={!file && t(`files.accepts.${purpose}`)}
+      error={problem ? undefined : error}
+    >
       {file ? (
         <FileSummary file={file}>
           <Button
