@@ -3,6 +3,14 @@ import { readSettings, SettingsError } from './platform/settings.js';
 import { createFolderStore } from './platform/storage/folderStore.js';
 import { createServer } from './server.js';
 
+function causeOf(error) {
+  const { syscall, message } = error.errors?.[0] ?? error;
+  if (syscall === 'listen') return `HOST and PORT cannot be used: ${message}`;
+  if (['connect', 'getaddrinfo'].includes(syscall) || error.severity === 'FATAL')
+    return `DATABASE_URL cannot be opened: ${message}`;
+  return error instanceof SettingsError ? message : error;
+}
+
 try {
   const settings = readSettings(process.env);
   const server = createServer({
@@ -18,6 +26,6 @@ try {
   );
 } catch (error) {
   console.error('Chalkbridge cannot start.');
-  console.error(error instanceof SettingsError ? error.message : error);
+  console.error(causeOf(error));
   process.exit(1);
 }

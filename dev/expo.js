@@ -13,9 +13,10 @@ const inDev = (path) => new URL(path, import.meta.url);
 export function startExpo({ port, serverPort, phoneAddress, hasTerminal }) {
   // Expo takes the page's template and public files only from inside its project.
   cpSync(inDev('../frontend/public'), inDev(PUBLIC_FOLDER), { recursive: true });
+  const command = ['start', '--go', '--port', port, '--host', phoneAddress ? 'lan' : 'localhost'];
   const child = spawn(
     process.execPath,
-    [EXPO_CLI, 'start', '--go', '--port', port, '--host', phoneAddress ? 'lan' : 'localhost'],
+    ['--import', inDev('olderNode.js').href, EXPO_CLI, ...command],
     {
       cwd: import.meta.dirname,
       stdio: 'inherit',

@@ -79,6 +79,7 @@ async function start() {
   running.push(server);
   if (await addDemoData(server)) console.log('Added the demo data.');
 
+  console.log('Bundling the app. The first time takes a minute or two.');
   const expo = startExpo({ port: expoPort, serverPort: port, phoneAddress, hasTerminal });
   running.push(expo);
   // Expo reads the keyboard, so in a terminal it is the one that hears Ctrl-C.
