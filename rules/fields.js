@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isTimeZone } from './timeZones.js';
 import { COUNTRY_CODES, LANGUAGE_CODES, LEVELS } from './vocabulary.js';
 
 export const MAX_TAGS = 10;
@@ -87,10 +88,4 @@ export const level = oneOf(LEVELS);
 export const levels = setOf(level, { max: LEVELS.length });
 export const tags = setOf(line({ min: 1, max: 40 }), { max: MAX_TAGS });
 
-export const timeZone = line({ min: 1, max: 64 }).refine((zone) => {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone: zone }));
-  } catch {
-    return false;
-  }
-}, 'invalid');
+export const timeZone = line({ min: 1, max: 64 }).refine(isTimeZone, 'invalid');

@@ -181,6 +181,12 @@ test('a person changes type freely, and an organisation stays one and public', a
   assert.equal(await school.refusal('PUT', '/profiles/me', lan.profile), '403 account_type_fixed');
 });
 
+test('a name needs something that can be seen', async () => {
+  const lan = await server.addMember();
+  const { body } = await lan.send('PATCH', '/profiles/me', { displayName: '\u200b \u3164' });
+  assert.deepEqual(body.fields, { displayName: { code: 'required' } });
+});
+
 test('the operator makes a moderator, which lifts a suspension, and unmakes one', async () => {
   const lan = await server.addMember({ emailConfirmed: false });
   await suspend(lan);

@@ -1,12 +1,13 @@
 import { columnValues, sql } from '../../platform/database/sql.js';
 
-export const findSignedInMember = (db, sessionId) =>
-  db.row(sql`
+// The subselect hides the number of ids, so PostgreSQL keeps one plan.
+export const findSignedInMembers = (db, sessionIds) =>
+  db.rows(sql`
     select u.id, s.id as session_id, u.role, u.status, u.suspended_until, p.account_type
     from sessions s
     join users u on u.id = s.user_id
     left join profiles p on p.user_id = u.id
-    where s.id = ${sessionId}`);
+    where s.id = any(array(select unnest(${sessionIds}::uuid[])))`);
 
 export const insertSession = (db, userId) =>
   db.row(

@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { batched } from '../../platform/database/batching.js';
 import { Refusal } from '../../platform/refusal.js';
 import { REFRESHES } from './limits.js';
 import { isSuspended } from './presenter.js';
@@ -8,7 +9,7 @@ import {
   deleteSessionsIdleSince,
   deleteSessionsOf,
   deleteTokensSpentBefore,
-  findSignedInMember,
+  findSignedInMembers,
   insertRefreshToken,
   insertSession,
   lockSessionOfToken,
@@ -23,6 +24,7 @@ const digest = (token) => hash('sha256', token, 'buffer');
 export function createSessions({ db, settings, signer, realtime, rateLimits }) {
   const signAccessToken = createSigner({ key: settings.tokenSecret, expiresIn: ACCESS_TOKEN_MS });
   const verifyAccessToken = createVerifier({ key: settings.tokenSecret, algorithms: ['HS256'] });
+  const findSignedInMember = batched('sessionId', (ids) => findSignedInMembers(db, ids));
 
   function readClaims(token) {
     try {
@@ -35,12 +37,9 @@ export function createSessions({ db, settings, signer, realtime, rateLimits }) {
   /** Gives the `member` that every handler receives. */
   async function authenticate(token) {
     const claims = readClaims(token);
-    const member = await findSignedInMember(db, claims.sid);
+    const member = await findSignedInMember(claims.sid);
     if (!member) throw new Refusal('unauthenticated');
-    return Object.assign(member, {
-      suspended: isSuspended(member),
-      tokenExpiresAt: claims.exp * 1000,
-    });
+    return { ...member, suspended: isSuspended(member), tokenExpiresAt: claims.exp * 1000 };
   }
 
   async function issue(tx, session, generation, refreshToken) {

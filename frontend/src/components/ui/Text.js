@@ -21,6 +21,7 @@ export default function Text({ variant = 'body', tone = 'text', centred, style, 
 
 const styles = StyleSheet.create({
   ...typography,
-  wraps: { flexShrink: 1 },
+  // A browser would not otherwise shrink text below its longest word, such as an e-mail address.
+  wraps: { flexShrink: 1, minWidth: 0 },
   centred: { textAlign: 'center' },
 });

@@ -1,4 +1,3 @@
-import { signInInput, signUpForm } from '@chalkbridge/rules/identity';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,10 @@ import { enterAccount } from '../../store/account';
 import { draftChanged } from '../../store/drafts';
 import { deviceTimeZone } from '../../utils/deviceTimeZone';
 
+const loadRules = () => import('@chalkbridge/rules/identity');
+const loadSignIn = async () => (await loadRules()).signInInput;
+const loadSignUp = async () => (await loadRules()).signUpForm;
+
 /** Signing in and signing up are one form, so that switching between them keeps the typing. */
 export default function LoginForm({ isNew }) {
   const { t, i18n } = useTranslation();
@@ -25,7 +28,7 @@ export default function LoginForm({ isNew }) {
   const [signIn] = useSignInMutation();
   const [signUp] = useSignUpMutation();
   const form = useForm({
-    schema: isNew ? signUpForm : signInInput,
+    loadSchema: isNew ? loadSignUp : loadSignIn,
     defaults: { email: '', password: '', accepted: false },
     async onSubmit({ email, password }) {
       const login = { email, password, timeZone: deviceTimeZone() };

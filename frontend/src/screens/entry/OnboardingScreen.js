@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import NarrowScreen from '../../components/account/NarrowScreen';
 import StepCard from '../../components/account/StepCard';
 import SubmitButton from '../../components/forms/SubmitButton';
@@ -69,14 +70,17 @@ export default function OnboardingScreen() {
         )}
       </StepCard>
       <Row spread>
-        <Button
-          variant="plain"
-          size="small"
-          icon="arrow-back"
-          title={t('common.back')}
-          disabled={index === 0}
-          onPress={back}
-        />
+        <View>
+          {index > 0 && (
+            <Button
+              variant="plain"
+              size="small"
+              icon="arrow-back"
+              title={t('common.back')}
+              onPress={back}
+            />
+          )}
+        </View>
         <Button variant="plain" size="small" title={t('settings.signOut')} onPress={signOut} />
       </Row>
     </NarrowScreen>

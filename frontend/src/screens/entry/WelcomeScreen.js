@@ -10,7 +10,6 @@ import Row from '../../components/ui/Row';
 import Segments from '../../components/ui/Segments';
 import Text from '../../components/ui/Text';
 import { space } from '../../styles/tokens';
-import { optionsOf } from '../../utils/names';
 import LoginForm from './LoginForm';
 
 export default function WelcomeScreen() {
@@ -32,7 +31,10 @@ export default function WelcomeScreen() {
       <StepCard>
         <Segments
           label={t('entry.chooseForm')}
-          options={optionsOf(['signIn', 'signUp'], 'entry')}
+          options={[
+            { value: 'signIn', label: t('entry.signIn') },
+            { value: 'signUp', label: t('entry.signUp') },
+          ]}
           value={purpose}
           onChange={setPurpose}
         />

@@ -1,3 +1,5 @@
+import * as welcome from './WelcomeScreen';
+
 export default [
   {
     name: 'Welcome',
@@ -5,7 +7,8 @@ export default [
     title: 'entry.welcome',
     stage: 'signedOut',
     headerShown: false,
-    load: () => import('./WelcomeScreen'),
+    // Never split off, because signing out with no network leads here.
+    load: async () => welcome,
   },
   {
     name: 'ResetPassword',
