@@ -1,5 +1,5 @@
 import { countCharacters, firstCharacters, MAX_RICH_TEXT } from '@chalkbridge/rules/fields';
-import { isSafeLink, MAX_CELL_SPAN } from '@chalkbridge/rules/richText';
+import { isSafeLink, LIST_TYPES, MAX_CELL_SPAN } from '@chalkbridge/rules/richText';
 import { Parser } from 'htmlparser2';
 import sanitizeHtml from 'sanitize-html';
 import { asParagraphs } from './paragraphs.js';
@@ -14,14 +14,19 @@ const INLINE_TAGS = ['strong', 'em', 'a'];
 const TABLE_TAGS = ['table', 'thead', 'tbody', 'tr', 'th', 'td'];
 const BLOCK_TAGS = ['p', 'br', 'ul', 'ol', 'li', 'blockquote', ...TABLE_TAGS];
 
-/** Keeps a tag's attributes only as whole numbers from 2 to `max`; 1 is what their absence means. */
-const withCounts = (max) => (tagName, attributes) => ({
-  tagName,
-  attribs: Object.fromEntries(
+/** The attributes that are whole numbers, kept from 2 to `max`; 1 is what their absence means. */
+const countsIn = (attributes, max) =>
+  Object.fromEntries(
     Object.entries(attributes)
       .filter(([, value]) => /^\s*\d+\s*$/.test(value) && Number(value) > 1)
       .map(([name, value]) => [name, String(Math.min(Number(value), max))]),
-  ),
+  );
+
+const cell = (tagName, attributes) => ({ tagName, attribs: countsIn(attributes, MAX_CELL_SPAN) });
+
+const orderedList = (tagName, { start, type }) => ({
+  tagName,
+  attribs: { ...countsIn({ start }, MAX_LIST_START), ...(LIST_TYPES.includes(type) && { type }) },
 });
 
 // A span is not allowed, so a link that leads nowhere safe leaves only its words.
@@ -34,7 +39,7 @@ const ALLOW_LIST = {
   allowedTags: [...INLINE_TAGS, ...BLOCK_TAGS],
   allowedAttributes: {
     a: ['href'],
-    ol: ['start'],
+    ol: ['start', 'type'],
     th: ['colspan', 'rowspan'],
     td: ['colspan', 'rowspan'],
   },
@@ -44,9 +49,9 @@ const ALLOW_LIST = {
     b: 'strong',
     i: 'em',
     a: linkOrWords,
-    ol: withCounts(MAX_LIST_START),
-    th: withCounts(MAX_CELL_SPAN),
-    td: withCounts(MAX_CELL_SPAN),
+    ol: orderedList,
+    th: cell,
+    td: cell,
   },
 };
 

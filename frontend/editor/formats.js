@@ -2,9 +2,18 @@ import { TableKit } from '@tiptap/extension-table';
 import { Placeholder } from '@tiptap/extensions';
 import StarterKit from '@tiptap/starter-kit';
 
+// Tiptap's numbered list guesses lists in pasted plain text, and would make one of "TP. Hồ Chí Minh".
+const Basics = StarterKit.extend({
+  addExtensions() {
+    return this.parent().map((format) =>
+      format.name === 'orderedList' ? format.extend({ addProseMirrorPlugins: () => [] }) : format,
+    );
+  },
+});
+
 /** What can be written. Anything that the server's allow-list would drop is switched off. */
 export const formats = ({ placeholder }) => [
-  StarterKit.configure({
+  Basics.configure({
     code: false,
     codeBlock: false,
     heading: false,
@@ -17,6 +26,6 @@ export const formats = ({ placeholder }) => [
       HTMLAttributes: { target: null, rel: null },
     },
   }),
-  TableKit.configure({ table: { cellMinWidth: 96 } }),
+  TableKit.configure({ table: { cellMinWidth: 120 } }),
   Placeholder.configure({ placeholder }),
 ];

@@ -12,7 +12,8 @@ function turnHeadingsBold(page) {
 
 /** Documents are spaced with empty lines, whereas here every paragraph has a gap of its own. */
 function dropEmptyLines(page) {
-  for (const gap of page.querySelectorAll(':is(p, ul, ol, div, table) ~ br')) gap.remove();
+  for (const gap of page.querySelectorAll('br'))
+    if (gap.previousSibling?.matches?.('p, ul, ol, div, table')) gap.remove();
   for (const paragraph of page.querySelectorAll('p'))
     if (!paragraph.textContent.trim()) paragraph.remove();
 }

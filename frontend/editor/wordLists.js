@@ -1,7 +1,10 @@
+import { LIST_TYPES, listCounter } from '@chalkbridge/rules/richText';
+
 const LIST_STYLE = /mso-list:\s*(l\d+)\s+level(\d+)/i;
 const MARKER = '[style*="mso-list" i][style*="ignore" i]';
 // "1.", "a)", "(iv)" and "2" count; Word's hollow bullet is a bare letter "o".
 const COUNTING = /\d|\p{L}[.)]/u;
+const LETTERS = 26;
 
 function takeMarker(paragraph) {
   const marker = paragraph.querySelector(MARKER);
@@ -9,11 +12,19 @@ function takeMarker(paragraph) {
   return marker?.textContent.trim() ?? '';
 }
 
-function createList(page, marker) {
-  if (!COUNTING.test(marker)) return page.createElement('ul');
-  const start = marker.match(/\d+/g)?.at(-1) ?? 1;
-  return Object.assign(page.createElement('ol'), { start });
+function numberingOf(marker) {
+  const sign = marker.match(/[\p{L}\d]+/gu).at(-1);
+  for (let start = 1; start <= LETTERS; start += 1) {
+    const type = LIST_TYPES.find((one) => listCounter(one, start) === sign);
+    if (type) return { start, type };
+  }
+  return { start: Number(sign) || 1 };
 }
+
+const createList = (page, marker) =>
+  COUNTING.test(marker)
+    ? Object.assign(page.createElement('ol'), numberingOf(marker))
+    : page.createElement('ul');
 
 /** Word copies a list as plain paragraphs, each with its bullet typed out and its level in a style. */
 export function rebuildWordLists(page) {

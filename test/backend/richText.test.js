@@ -21,6 +21,7 @@ cleans('everything that the editor writes is kept', [
   ['<p><strong>Đề</strong> <em>thi</em><br />敬語 &lt;b&gt; &amp; 𠮷</p><p></p>'],
   ['<ol start="3"><li><p>a</p><ul><li><p>b</p></li></ul></li></ol>'],
   ['<blockquote><p><a href="https://example.com/?a=1&amp;b=2">a</a></p></blockquote>'],
+  ['<ol start="2" type="A"><li>a</li></ol>'],
   ['<p><a href="mailto:lan@example.com">Lan</a></p>'],
   ['<table><tbody><tr><th colspan="2" rowspan="3"><p>a</p></th></tr></tbody></table>'],
 ]);
@@ -70,6 +71,7 @@ cleans('spans and list numbers stay within reason', [
     cell(` colspan="${span}"`),
     cell(''),
   ]),
+  ['<ol type="7" start="-1"><li>a</li></ol>', '<ol><li>a</li></ol>'],
   [`<ol start="${'9'.repeat(400)}"><li>a</li></ol>`, '<ol start="9999"><li>a</li></ol>'],
 ]);
 

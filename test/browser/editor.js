@@ -2,9 +2,12 @@
 export const editor = (page, label) =>
   page.locator('iframe:visible').contentFrame().getByRole('textbox', { name: label });
 
-export const pasteInto = (textArea, html) =>
-  textArea.evaluate((element, content) => {
-    const clipboardData = new DataTransfer();
-    clipboardData.setData('text/html', content);
-    element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, cancelable: true }));
-  }, html);
+export const pasteInto = (textArea, content, type = 'text/html') =>
+  textArea.evaluate(
+    (element, entry) => {
+      const clipboardData = new DataTransfer();
+      clipboardData.setData(...entry);
+      element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, cancelable: true }));
+    },
+    [type, content],
+  );

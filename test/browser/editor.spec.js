@@ -97,7 +97,8 @@ const FROM_WORD = `<html><head><style>p.MsoNormal{margin:0}</style></head><body>
   ${wordItem('l0', 1, '·', 'Nghe')}${wordItem('l0', 2, 'o', '<i>Ý chính</i>')}${wordItem('l0', 1, '·', 'Nói')}
   ${wordItem('l1', 1, '1.', 'Khởi động')}
   <p class=MsoNormal><span style='color:red;font-size:20pt'>Năm\nphút</span></p>
-  ${wordItem('l1', 1, '2.', 'Luyện tập')}<!--EndFragment--></body></html>`;
+  ${wordItem('l1', 1, '2.', 'Luyện tập')}${wordItem('l1', 2, 'A.', 'go')}${wordItem('l1', 2, 'B.', 'goes')}
+  ${wordItem('l2', 1, 'II.', 'Dặn dò')}<!--EndFragment--></body></html>`;
 
 const docsLine = (text, style = 'font-weight:400') =>
   `<p dir="ltr" style="line-height:1.38"><span style="font-size:11pt;${style};white-space:pre-wrap">${text}</span></p>`;
@@ -127,6 +128,8 @@ test('input methods compose, and pastes from Word and Google Docs stay tidy', as
     await input.send('Input.insertText', { text: steps.at(-1) });
   }
   await page.keyboard.press('Enter');
+  await pasteInto(body, 'TP. Hồ Chí Minh', 'text/plain');
+  await page.keyboard.press('Enter');
   await pasteInto(body, FROM_WORD);
   await body.locator('p').last().click();
   await expect(button(page, 'Numbered list')).toHaveAttribute('aria-pressed', 'false');
@@ -134,9 +137,11 @@ test('input methods compose, and pastes from Word and Google Docs stay tidy', as
 
   expect(await postedHtml(page, lan)).toBe(
     [
-      '<p>việt日本</p><p><strong>Mục tiêu</strong></p>',
+      '<p>việt日本</p><p>TP. Hồ Chí Minh</p><p><strong>Mục tiêu</strong></p>',
       '<ul><li><p>Nghe</p><ul><li><p><em>Ý chính</em></p></li></ul></li><li><p>Nói</p></li></ul>',
-      '<ol><li><p>Khởi động</p></li></ol><p>Năm phút</p><ol start="2"><li><p>Luyện tập</p></li></ol>',
+      '<ol><li><p>Khởi động</p></li></ol><p>Năm phút</p><ol start="2"><li><p>Luyện tập</p>',
+      '<ol type="A"><li><p>go</p></li><li><p>goes</p></li></ol></li></ol>',
+      '<ol start="2" type="I"><li><p>Dặn dò</p></li></ol>',
       '<p><strong>Aims</strong></p><ul><li><p>Read</p><ul><li><p><em>Skim</em></p></li></ul></li></ul>',
     ].join(''),
   );

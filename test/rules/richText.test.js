@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { check } from '@chalkbridge/rules/problems';
-import { linkInput } from '@chalkbridge/rules/richText';
+import { linkInput, listCounter } from '@chalkbridge/rules/richText';
 import { parseRichText } from '../../frontend/src/components/editor/parseRichText.js';
 
 const paragraph = (text) => ({ type: 'paragraph', runs: [{ text }] });
@@ -13,6 +13,18 @@ test('an address is understood as people type it', () => {
   assert.equal(read('lan@example.com').value.href, 'mailto:lan@example.com');
   for (const href of ['javascript:a.b()', 'lesson plan', '/app/settings', 'https://'])
     assert.equal(read(href).fields.href.code, 'bad_link_address');
+});
+
+test('lists count in letters and Roman numerals, and in digits past their end', () => {
+  const items = [
+    ['A', 2],
+    ['a', 27],
+    ['I', 14],
+    ['i', 9],
+    ['I', 40],
+    [undefined, 3],
+  ];
+  assert.equal(items.map((item) => listCounter(...item)).join(' '), 'B 27 XIV ix 40 3');
 });
 
 test('nested marks become flat runs, and only a safe link can be opened', () => {
@@ -34,9 +46,13 @@ test('nested marks become flat runs, and only a safe link can be opened', () => 
 });
 
 test('words outside their proper tags are still drawn', () => {
-  assert.deepEqual(parseRichText('a<ol start="4">b<li>c</li></ol><td>d</td>'), [
+  assert.deepEqual(parseRichText('a<ol start="4" type="a">b<li>c</li></ol><td>d</td>'), [
     paragraph('a'),
-    { type: 'list', start: 4, items: [[paragraph('b')], [paragraph('c')]] },
+    {
+      type: 'list',
+      numbering: { type: 'a', start: 4 },
+      items: [[paragraph('b')], [paragraph('c')]],
+    },
     paragraph('d'),
   ]);
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { fonts } from '../../styles/tokens';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
@@ -7,6 +7,9 @@ const ICONS = { bulletList: 'list-outline', link: 'link-outline', table: 'grid-o
 
 // Ionicons has no pictures for these, so they are set in type, as word processors show them.
 const GLYPHS = { bold: 'B', italic: 'I', orderedList: '1.', blockquote: '“' };
+
+// Without serifs, a slanted I reads as a slash.
+const SERIF = Platform.select({ ios: 'Georgia', default: 'serif' });
 
 export default function FormatIcon({ format, tone }) {
   if (ICONS[format]) return <Icon name={ICONS[format]} tone={tone} />;
@@ -18,7 +21,7 @@ export default function FormatIcon({ format, tone }) {
 }
 
 const styles = StyleSheet.create({
-  italic: { fontFamily: fonts.regular, fontStyle: 'italic', paddingHorizontal: 4 },
+  italic: { fontFamily: SERIF, fontSize: 20, fontStyle: 'italic', paddingHorizontal: 4 },
   orderedList: { fontFamily: fonts.semibold, fontSize: 16 },
   blockquote: { fontSize: 30, lineHeight: 36, marginTop: 8 },
 });

@@ -1,3 +1,4 @@
+import { listCounter } from '@chalkbridge/rules/richText';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
@@ -18,14 +19,16 @@ function Quote({ blocks, depth }) {
   return <Blocks blocks={blocks} depth={depth + 1} style={depth < MAX_INDENTS && styles.quote} />;
 }
 
-function List({ items, start, depth }) {
+function List({ items, numbering, depth }) {
   const styles = useStyles();
   return (
     <Column role="list" gap="xs">
       {items.map((blocks, index) => (
         <View key={index} role="listitem" style={depth < MAX_INDENTS && styles.item}>
           <Text variant="reading" style={styles.marker}>
-            {start === undefined ? BULLETS[depth % BULLETS.length] : `${start + index}.`}
+            {numbering
+              ? `${listCounter(numbering.type, numbering.start + index)}.`
+              : BULLETS[depth % BULLETS.length]}
           </Text>
           <Blocks blocks={blocks} depth={depth + 1} gap="xs" grow={depth < MAX_INDENTS} />
         </View>

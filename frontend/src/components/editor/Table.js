@@ -3,7 +3,9 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { space } from '../../styles/tokens';
 
-const MIN_COLUMN_WIDTH = 120;
+const MIN_COLUMN_WIDTH = 96;
+// A table that must scroll anyway may as well have room for long words.
+const SCROLLING_COLUMN_WIDTH = 132;
 const RULE = 1;
 
 const endOf = (cell) => (cell ? cell.column + cell.columns : 0);
@@ -13,7 +15,8 @@ export default function Table({ rows, columnCount, renderCell }) {
   const { fontScale } = useWindowDimensions();
   const [room, setRoom] = useState(0);
   const evenShare = Math.floor((room - RULE) / columnCount);
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH * fontScale, evenShare);
+  const fits = evenShare >= MIN_COLUMN_WIDTH * fontScale;
+  const columnWidth = fits ? evenShare : SCROLLING_COLUMN_WIDTH * fontScale;
 
   // Each cell overlaps its neighbours by one rule, so that they share it.
   const place = (cell, previous) => ({
@@ -25,7 +28,7 @@ export default function Table({ rows, columnCount, renderCell }) {
     <ScrollView
       horizontal
       persistentScrollbar
-      tabIndex={columnWidth > evenShare ? 0 : -1}
+      tabIndex={fits ? -1 : 0}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
       style={styles.scroller}
     >

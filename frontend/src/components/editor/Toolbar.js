@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useFeedback } from '../../context/FeedbackContext';
 import { themedStyles } from '../../context/ThemeContext';
 import { radius, TOUCH_SIZE } from '../../styles/tokens';
 import Button from '../ui/Button';
 import Touchable from '../ui/Touchable';
 import FormatIcon from './FormatIcon';
 import LinkSheet from './LinkSheet';
-import { useFeedback } from '../../context/FeedbackContext';
 
 const FORMATS = ['bold', 'italic', 'bulletList', 'orderedList', 'blockquote', 'link', 'table'];
 const TABLE_ACTIONS = ['addRow', 'addColumn', 'deleteRow', 'deleteColumn', 'deleteTable'];

@@ -11,7 +11,10 @@ const MARKS = {
 const BLOCKS = {
   blockquote: (node, marks) => ({ type: 'quote', blocks: blocksOf(node.children, marks) }),
   ul: (node, marks) => ({ type: 'list', items: itemsOf(node, marks) }),
-  ol: (node, marks) => ({ ...BLOCKS.ul(node, marks), start: Number(node.attribs.start ?? 1) }),
+  ol: (node, marks) => ({
+    ...BLOCKS.ul(node, marks),
+    numbering: { type: node.attribs.type, start: Number(node.attribs.start ?? 1) },
+  }),
   table: (node, marks) => ({ type: 'table', ...layOutTable(rowsOf(node, marks)) }),
 };
 

@@ -16,15 +16,15 @@ const draftOf = ({ id, threadId }) => (id ? `editReply:${id}` : `newReply:${thre
  * The foot of a thread: a slim bar, or the form for `reply`, which is new while it has no id.
  * The editor is mounted only then, so reading a thread loads no WebView.
  */
-export default function ReplyBox({ thread, reply, onChange, onAdded }) {
+export default function ReplyBox({ threadId, takesReplies, reply, onChange, onAdded }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { profile } = useMember();
-  const blank = { threadId: thread.id, bodyHtml: '' };
+  const blank = { threadId, bodyHtml: '' };
   const hasDraft = useSelector((state) => Boolean(state.drafts[draftOf(blank)]?.bodyHtml));
 
-  // A reply begun before the thread was deleted can still be opened, to copy its words.
-  if (thread.deleted && !reply && !hasDraft) return null;
+  // A reply begun before the thread was deleted or hidden can still be opened, to copy its words.
+  if (!takesReplies && !reply && !hasDraft) return null;
   return (
     <ScrollView
       keyboardShouldPersistTaps="always"

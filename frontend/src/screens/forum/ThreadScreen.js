@@ -18,17 +18,21 @@ export default function ThreadScreen({ navigation, route }) {
     [refetchThread, refetchReplies],
   );
 
-  if (!thread) return <AwaitingData query={threadQuery} />;
   return (
     <>
-      <ReplyList
-        thread={thread}
-        query={{ ...replies, refetch }}
-        replyId={replyId}
-        onEdit={setReplyInHand}
-      />
+      {thread ? (
+        <ReplyList
+          thread={thread}
+          query={{ ...replies, refetch }}
+          replyId={replyId}
+          onEdit={setReplyInHand}
+        />
+      ) : (
+        <AwaitingData query={threadQuery} />
+      )}
       <ReplyBox
-        thread={thread}
+        threadId={id}
+        takesReplies={thread?.deleted === false}
         reply={replyInHand}
         onChange={setReplyInHand}
         onAdded={(reply) => navigation.setParams({ replyId: reply.id })}
