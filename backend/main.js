@@ -20,7 +20,10 @@ try {
     fileStore: createFolderStore(settings),
   });
   await server.start();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.stop());
+  // Ctrl-C arrives twice: from the terminal, and passed on by npm.
+  let stopping;
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => (stopping ??= server.stop()));
   console.log(
     `Chalkbridge is listening on ${settings.host}:${settings.port} for ${settings.publicUrl}`,
   );

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -9,10 +9,16 @@ const PUBLIC_FOLDER = '.expo/public';
 
 const inDev = (path) => new URL(path, import.meta.url);
 
+/** Expo reads the page's template only from inside its project, and the page links to /app. */
+function copyPublicFiles() {
+  for (const folder of [PUBLIC_FOLDER, `${PUBLIC_FOLDER}/app`])
+    cpSync(inDev('../frontend/public'), inDev(folder), { recursive: true });
+  rmSync(inDev(`${PUBLIC_FOLDER}/app/index.html`));
+}
+
 /** Runs Expo's development server on this folder, whose index.js hands the app its stand-ins. */
 export function startExpo({ port, serverPort, phoneAddress, hasTerminal }) {
-  // Expo takes the page's template and public files only from inside its project.
-  cpSync(inDev('../frontend/public'), inDev(PUBLIC_FOLDER), { recursive: true });
+  copyPublicFiles();
   const command = ['start', '--go', '--port', port, '--host', phoneAddress ? 'lan' : 'localhost'];
   const child = spawn(
     process.execPath,
