@@ -1,6 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+const DOWNLOADS = 'downloads';
+const PICKERS_COPIES = ['DocumentPicker', 'ImagePicker'];
+
 // A picker reports a picture's size from before it was converted.
 export const sizeOf = ({ uri }) => new File(uri).size;
 
@@ -17,7 +20,7 @@ export async function saveFile(
   { url, fileKey, fileName, mimeType, sizeBytes },
   { onProgress, signal },
 ) {
-  const folder = new Directory(Paths.cache, 'downloads', fileKey);
+  const folder = new Directory(Paths.cache, DOWNLOADS, fileKey);
   folder.create({ intermediates: true, idempotent: true });
   const file = await File.downloadFileAsync(url, new File(folder, fileName), {
     idempotent: true,
@@ -25,4 +28,12 @@ export async function saveFile(
     onProgress: ({ bytesWritten }) => onProgress(bytesWritten / sizeBytes),
   });
   await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+}
+
+/** So that the next person to use this phone finds none of the member's files. */
+export function eraseLocalFiles() {
+  for (const name of [DOWNLOADS, ...PICKERS_COPIES]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
 }

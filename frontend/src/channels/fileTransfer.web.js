@@ -18,3 +18,6 @@ export const sendFile = ({ blob }, url, { onProgress, signal }) =>
 export async function saveFile({ url, fileName }) {
   Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
 }
+
+/** A browser's downloads belong to its user, and the app keeps no copies. */
+export function eraseLocalFiles() {}

@@ -1,4 +1,5 @@
 import { api } from '../api';
+import { eraseLocalFiles } from '../channels/fileTransfer';
 import { forgetAccount, loadAccountData, loadLastUser } from './accountData';
 import { adoptLocaleOf } from './accountLocale';
 import { selectOnline } from './connection';
@@ -21,6 +22,7 @@ const closeAccount =
     dispatch(signedOut());
     dispatch(api.util.resetApiState());
     await Promise.all([client.keepTokens(null), forgetAccount(user.id, options)]);
+    eraseLocalFiles();
   };
 
 /** Opens the last account from the device alone, so that the app starts with no network. */
