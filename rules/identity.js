@@ -29,11 +29,6 @@ export const passwordChangeInput = z.object({ currentPassword, newPassword });
 export const addressChangeInput = z.object({ email, password: currentPassword });
 export const codeInput = z.object({ code });
 
-/** The server takes signing up as acceptance; the form asks for it first. */
-export const signUpForm = signUpInput.extend({
-  accepted: z.boolean().refine(Boolean, 'rules_not_accepted'),
-});
-
 export const accountView = z.object({
   id: z.string(),
   email: z.string(),

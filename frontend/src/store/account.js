@@ -1,7 +1,7 @@
 import { api } from '../api';
 import { eraseLocalFiles } from '../channels/fileTransfer';
 import { forgetAccount, loadAccountData, loadLastUser } from './accountData';
-import { adoptLocaleOf } from './accountLocale';
+import { adoptLocaleOf, dropUnsentLocale } from './accountLocale';
 import { selectOnline } from './connection';
 import { selectUser, signedIn, signedOut } from './session';
 import { watch } from './watch';
@@ -47,6 +47,7 @@ export const signOut =
   () =>
   async (dispatch, getState, { client }) => {
     await client.abandonSession();
+    dispatch(dropUnsentLocale());
     await dispatch(closeAccount({ keepUnsent: false }));
   };
 

@@ -12,6 +12,8 @@ export const adoptLocaleOf = (user) => (dispatch, getState) => {
   if (!getState().preferences.unsentLocale) dispatch(preferencesChanged({ locale: user.locale }));
 };
 
+export const dropUnsentLocale = () => preferencesChanged({ unsentLocale: null });
+
 const selectLocaleToSend = (state) =>
   selectOnline(state) && selectUser(state)?.status === 'active' && state.preferences.unsentLocale;
 
@@ -20,5 +22,5 @@ export const sendChosenLocale = (store) =>
     if (!locale) return;
     const { data } = await store.dispatch(identityApi.endpoints.changeAccount.initiate({ locale }));
     if (data && store.getState().preferences.unsentLocale === locale)
-      store.dispatch(preferencesChanged({ unsentLocale: null }));
+      store.dispatch(dropUnsentLocale());
   });

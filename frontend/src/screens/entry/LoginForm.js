@@ -18,7 +18,13 @@ import { deviceTimeZone } from '../../utils/deviceTimeZone';
 
 const loadRules = () => import('@chalkbridge/rules/identity');
 const loadSignIn = async () => (await loadRules()).signInInput;
-const loadSignUp = async () => (await loadRules()).signUpForm;
+const loadSignUp = async () => (await loadRules()).signUpInput;
+
+// The server takes signing up as acceptance, so this refusal is the form's own.
+const NOT_ACCEPTED = {
+  code: 'invalid_input',
+  fields: { accepted: { code: 'rules_not_accepted' } },
+};
 
 /** Signing in and signing up are one form, so that switching between them keeps the typing. */
 export default function LoginForm({ isNew }) {
@@ -31,6 +37,7 @@ export default function LoginForm({ isNew }) {
     loadSchema: isNew ? loadSignUp : loadSignIn,
     defaults: { email: '', password: '', accepted: false },
     async onSubmit({ email, password }) {
+      if (isNew && !form.getValues('accepted')) throw NOT_ACCEPTED;
       const login = { email, password, timeZone: deviceTimeZone() };
       const call = isNew ? signUp({ ...login, locale: i18n.language }) : signIn(login);
       await dispatch(enterAccount(await call.unwrap()));
