@@ -2,6 +2,7 @@ import { firstCharacters } from '@chalkbridge/rules/fields';
 import * as terms from './terms.js';
 import { gramsOf, readRun, readWord, runsOf, stemOf } from './words.js';
 
+const FEW_KEYWORDS = 2;
 const UNUSED_TERM = terms.quoted('~');
 
 const all = (conditions) => `(${[...new Set(conditions)].join(' & ')})`;
@@ -40,9 +41,14 @@ const asPrefix = ({ prefix }) => (prefix ? [terms.prefixTerm(prefix)] : []);
 const inFields = (fields, choices) =>
   fields.flatMap((field) => choices.map((term) => field + term));
 
-/** The matches of `wanted` that no better tier has taken. Left out if there can be none. */
-const tierOf = (wanted, ...better) =>
-  better.includes(wanted) ? [] : [{ wanted, untaken: `!${any([UNUSED_TERM, ...better])}` }];
+/** Each field gives its conditions from strict to loose. Its loosest takes in every earlier one. */
+const tiersOf = (fields) =>
+  fields.flatMap((conditions, index) =>
+    [...new Set(conditions)].map((wanted, step, steps) => {
+      const better = [fields[index - 1]?.at(-1) ?? UNUSED_TERM, ...steps.slice(0, step)];
+      return { wanted, untaken: `!${any(better)}` };
+    }),
+  );
 
 /**
  * The tsqueries of a search: `inThing`, `anywhere` (which takes in its parts), and `tiers`, which
@@ -62,29 +68,22 @@ export function conditionsFor(text, keywords, { kind, facets, order = 'relevance
   const inParts = visiblePart ? [exactly(asStem, part)] : [];
   const anywhere = any([inThing, ...inParts]);
 
-  const [exactTitle, exactSummary, exactThing] = [title, summary, contents].map((field) =>
-    exactly(asAccented, field),
-  );
-  const wholeTitle = all([terms.quoted(terms.wholeTitleTerm(text)), exactTitle]);
-  const spelledTitle = exactly(asSpelled, title);
+  const wholeTitle = all([terms.quoted(terms.wholeTitleTerm(text)), exactly(asAccented, title)]);
+  // Each tier is a pass over the index, and many keywords together leave little doubt about each.
+  const isShort = keywords.length <= FEW_KEYWORDS;
+  const hasAccents = keywords.some(({ spelling, folded }) => spelling !== folded);
+  const closely = (field) => (isShort || hasAccents ? [exactly(asAccented, field)] : []);
   const byRelevance = [
-    tierOf(wholeTitle),
-    tierOf(spelledTitle, wholeTitle),
-    tierOf(exactTitle, spelledTitle, wholeTitle),
-    tierOf(inTitle, exactTitle),
-    tierOf(exactSummary, inTitle),
-    tierOf(inSummary, exactSummary, inTitle),
-    tierOf(exactThing, inSummary),
-    tierOf(inThing, exactThing, inSummary),
-    ...inParts.map((inPart) => tierOf(inPart)),
-  ].flat();
+    [wholeTitle, ...(isShort ? [exactly(asSpelled, title)] : []), ...closely(title), inTitle],
+    [...closely(summary), inSummary],
+    [...closely(contents), inThing],
+  ];
 
-  const tiers = order === 'relevance' ? byRelevance : tierOf(anywhere);
-  return {
-    inThing,
-    anywhere,
-    tiers: tiers.map((tier) => ({ ...tier, wanted: filtered(tier.wanted) })),
-  };
+  const rankings = order === 'relevance' ? [byRelevance, [inParts]] : [[[anywhere]]];
+  const tiers = rankings
+    .flatMap(tiersOf)
+    .map((tier) => ({ ...tier, wanted: filtered(tier.wanted) }));
+  return { inThing, anywhere, tiers };
 }
 
 /** Every term that can show where in a body the keywords are. */
