@@ -8,7 +8,7 @@ export const en = {
   home: {
     title: 'Home',
     greetings: { morning: 'Good morning,', afternoon: 'Good afternoon,', evening: 'Good evening,' },
-    yourLanguages: 'New in your languages: {{languages}}',
+    yourLanguages: 'Your languages: {{languages}}',
     threads: 'Recent threads',
     resources: 'New resources',
     empty: 'Nothing in your languages yet. Add the others that you teach or study to see more.',
@@ -40,7 +40,7 @@ export const vi = {
       afternoon: 'Chào buổi chiều,',
       evening: 'Chào buổi tối,',
     },
-    yourLanguages: 'Tin mới theo ngôn ngữ của bạn: {{languages}}',
+    yourLanguages: 'Ngôn ngữ của bạn: {{languages}}',
     threads: 'Thảo luận mới',
     resources: 'Tài liệu mới',
     empty:

@@ -4,7 +4,11 @@ import { Linking } from 'react-native';
 /** The last link that was opened before the member was let in. Being let in uses it up. */
 export default function useWaitingLink(isLetIn) {
   const [url, setUrl] = useState(null);
-  if (isLetIn && url) setUrl(null);
+
+  // In an effect, so that the render which lets the member in still has the link.
+  useEffect(() => {
+    if (isLetIn && url) setUrl(null);
+  }, [isLetIn, url]);
 
   useEffect(() => {
     Linking.getInitialURL().then(setUrl);
