@@ -11,7 +11,7 @@ export function createThreadSearch({ search }) {
     search.index(KIND, thread.id, {
       title: thread.title,
       tags: thread.tags,
-      description: plainTextOf(thread.bodyHtml),
+      contents: plainTextOf(thread.bodyHtml),
       facets: facetsOf(thread),
     });
 
