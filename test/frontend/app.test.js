@@ -1,5 +1,7 @@
 import { expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Notifications from 'expo-notifications';
+import { pushChannel } from '../../frontend/src/channels/push';
 import { keychain, launchAndSignIn, launchApp, press, screen, server } from './support/phone';
 
 test('a teacher signs in, finds a thread in the forum and reads its replies', async () => {
@@ -31,4 +33,17 @@ test('tokens live only in the secure store, and a restart renews a stale one', a
 
   expect(await screen.findByText('Shared while the app was closed')).toBeOnTheScreen();
   expect(JSON.parse(keychain.get('tokens')).refreshToken).not.toBe(tokens.refreshToken);
+});
+
+test('push gives a token only with both permission and a push service', async () => {
+  expect(await pushChannel.register()).toBeNull();
+
+  Notifications.requestPermissionsAsync
+    .mockResolvedValueOnce({ granted: true })
+    .mockResolvedValueOnce({ granted: true });
+  Notifications.getDevicePushTokenAsync
+    .mockRejectedValueOnce(new Error('No push service'))
+    .mockResolvedValueOnce({ type: 'ios', data: 'c0ffee' });
+  expect(await pushChannel.register()).toBeNull();
+  expect(await pushChannel.register()).toEqual({ pushToken: 'c0ffee', platform: 'ios' });
 });

@@ -19,10 +19,15 @@ export default class ServerEnvironment extends PhoneEnvironment {
     this.global.testServer = { ...this.server, upload };
   }
 
+  /** A phone ends an app's timers with its process. Here they would keep jest from exiting. */
+  handleTestEvent({ name }) {
+    if (name !== 'run_finish') return;
+    this.timers.forEach(clearTimeout);
+    this.global.setTimeout = () => {};
+  }
+
   async teardown() {
     await this.server?.stop();
-    // The app's day-long cache timers would keep jest from exiting.
-    this.timers.forEach(clearTimeout);
     await super.teardown();
   }
 }
