@@ -5,13 +5,16 @@ import { createTokenKeeper } from './tokenKeeper';
 
 const TIMEOUT_MS = 15_000;
 
+// A request for a file gets its refusal as bytes too.
+const refusalIn = ({ data, headers }) =>
+  data instanceof ArrayBuffer && headers['content-type']?.includes('json')
+    ? JSON.parse(new TextDecoder().decode(data))
+    : data;
+
 function describeFailure({ response, code }) {
   if (!response) return { code: code === 'ETIMEDOUT' ? 'timeout' : 'unreachable' };
-  return {
-    status: response.status,
-    code: response.data?.code ?? 'unavailable',
-    fields: response.data?.fields,
-  };
+  const refusal = refusalIn(response);
+  return { status: response.status, code: refusal?.code ?? 'unavailable', fields: refusal?.fields };
 }
 
 /**

@@ -15,18 +15,30 @@ export const sendFile = (file, url, { onProgress, signal }) =>
     onProgress: ({ bytesSent }) => onProgress(bytesSent / file.sizeBytes),
   });
 
+function downloadedFile(folderName, fileName) {
+  const folder = new Directory(Paths.cache, DOWNLOADS, folderName);
+  folder.create({ intermediates: true, idempotent: true });
+  return new File(folder, fileName);
+}
+
 /** Downloads a file and opens the phone's sheet for keeping, printing or sending it. */
 export async function saveFile(
   { url, fileKey, fileName, mimeType, sizeBytes },
   { onProgress, signal },
 ) {
-  const folder = new Directory(Paths.cache, DOWNLOADS, fileKey);
-  folder.create({ intermediates: true, idempotent: true });
-  const file = await File.downloadFileAsync(url, new File(folder, fileName), {
+  const file = await File.downloadFileAsync(url, downloadedFile(fileKey, fileName), {
     idempotent: true,
     signal,
     onProgress: ({ bytesWritten }) => onProgress(bytesWritten / sizeBytes),
   });
+  await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+}
+
+/** Opens the same sheet for bytes that the app already holds. */
+export async function saveBytes(bytes, { fileName, mimeType }) {
+  const file = downloadedFile('answers', fileName);
+  file.create({ overwrite: true });
+  await file.write(bytes);
   await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
 }
 
