@@ -11,6 +11,10 @@ export const blockedEitherWay = (one, other) => sql`exists (
   select from blocks where (blocker_id = ${one} and blocked_id = ${other})
     or (blocker_id = ${other} and blocked_id = ${one}))`;
 
+/** Each side is an id or an SQL fragment. */
+export const areConnected = (one, other) =>
+  sql`exists (select from colleagues pair where pair.user_id = ${one} and pair.other_id = ${other})`;
+
 /**
  * Hidden content is for its author and moderators, and a blocked member's is not for the blocker.
  * `authorColumn` is qualified, such as `t.author_id`, and its table has a `hidden` column.

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ActionMenu from '../../components/modals/ActionMenu';
-import Avatar from '../../components/ui/Avatar';
+import PersonLink from '../../components/profile/PersonLink';
 import Badge from '../../components/ui/Badge';
-import Column from '../../components/ui/Column';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
 import { useFeedback } from '../../context/FeedbackContext';
 import useMember from '../../hooks/useMember';
 import { space } from '../../styles/tokens';
-import { dotted, personName } from '../../utils/names';
+import { dotted } from '../../utils/names';
 import { timeAgo } from '../../utils/time';
 
 /** Who wrote a post and when, with its menu. `kind` is `thread` or `reply`. */
@@ -43,15 +42,10 @@ export default function PostHeading({ kind, post, onEdit, onDelete }) {
   return (
     <>
       <Row style={styles.byline}>
-        <Avatar person={post.author} size={36} />
-        <Column grow style={styles.words}>
-          <Text variant="label" tone={post.author ? 'text' : 'secondary'} numberOfLines={2}>
-            {personName(post.author)}
-          </Text>
-          <Text variant="meta" tone="secondary">
-            {dotted(timeAgo(post.createdAt), post.editedAt && t('forum.edited'))}
-          </Text>
-        </Column>
+        <PersonLink
+          person={post.author}
+          detail={dotted(timeAgo(post.createdAt), post.editedAt && t('forum.edited'))}
+        />
         <ActionMenu label={t(`forum.posts.${kind}.actions`)} actions={actions} />
       </Row>
       {post.hidden && (
@@ -66,4 +60,4 @@ export default function PostHeading({ kind, post, onEdit, onDelete }) {
   );
 }
 
-const styles = StyleSheet.create({ byline: { marginEnd: -space.s }, words: { gap: 0 } });
+const styles = StyleSheet.create({ byline: { marginEnd: -space.s } });

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { space, TOUCH_SIZE } from '../../styles/tokens';
+import { personName } from '../../utils/names';
+import Avatar from '../ui/Avatar';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+
+/** A member's photo and name, leading to their profile. A deleted member leads nowhere. */
+export default function PersonLink({ person, size = 36, detail }) {
+  const navigation = useNavigation();
+  const isLarge = size > TOUCH_SIZE;
+  const Frame = person ? Touchable : View;
+  const link = person && {
+    role: 'link',
+    onPress: () => navigation.navigate('Profile', { id: person.userId }),
+  };
+  return (
+    <Frame style={[styles.person, isLarge && styles.large]} {...link}>
+      <Avatar person={person} size={size} />
+      <View style={styles.words}>
+        <Text
+          variant={isLarge ? 'title' : 'label'}
+          tone={person ? 'text' : 'secondary'}
+          numberOfLines={2}
+        >
+          {personName(person)}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="meta" tone="secondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  person: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+  },
+  large: { gap: space.m },
+  words: { flex: 1 },
+});
