@@ -13,16 +13,19 @@ export function createLinks({ settings, signer }) {
   const base = `${settings.publicUrl}/files`;
 
   return {
-    /** `evenHidden` is for a viewer who may see the file although it is hidden. */
-    linkTo(fileKey, { part = ORIGINAL, evenHidden } = {}) {
+    /**
+     * `evenHidden` is for a viewer who may see the file although it is hidden. With a `grant`, such
+     * as `application-12`, the link lasts only while that kind's `fileGrants` check passes for the id.
+     */
+    linkTo(fileKey, { part = ORIGINAL, evenHidden, grant = '' } = {}) {
       const expires = nextExpiry();
-      const proof = signer.sign('download', fileKey, part, expires, Boolean(evenHidden));
-      const pass = evenHidden ? '&evenHidden=true' : '';
+      const proof = signer.sign('download', fileKey, part, expires, Boolean(evenHidden), grant);
+      const pass = (evenHidden ? '&evenHidden=true' : '') + (grant && `&grant=${grant}`);
       return `${base}/${fileKey}/${part}?expires=${expires}${pass}&proof=${proof}`;
     },
 
-    checkDownload({ id, part, expires, evenHidden, proof }) {
-      found(signer.verify(proof, 'download', id, part, expires, evenHidden));
+    checkDownload({ id, part, expires, evenHidden, grant, proof }) {
+      found(signer.verify(proof, 'download', id, part, expires, evenHidden, grant));
       found(Date.now() < expires * 1000);
     },
 

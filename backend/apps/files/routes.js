@@ -24,7 +24,11 @@ export function fileRoutes(routes, files, uploads) {
       summary: 'Follow a signed link to a file, or to a range of it',
       access: 'public',
       params: byId.extend({ part: z.string() }),
-      query: signed.extend({ expires: z.string().default(''), evenHidden: flag.default(false) }),
+      query: signed.extend({
+        expires: z.string().default(''),
+        evenHidden: flag.default(false),
+        grant: z.string().default(''),
+      }),
       produces: 'application/octet-stream',
     },
     async ({ params, query, request, response }) =>

@@ -5,7 +5,7 @@ import * as queries from './queries.js';
 const listOf = (fileKeys) => [fileKeys].flat().filter(Boolean).map(String);
 
 /** What other domains do with files. Each call joins the caller's transaction. */
-export function createFileService({ db, fileStore, scheduler }, links) {
+export function createFileService({ db, fileStore, scheduler, declared }, links) {
   /** Claims a member's confirmed upload, once. A refusal stands beside `field`. */
   async function take(member, fileKey, purpose, field = `${purpose}Key`) {
     const file = await queries.updateFile(
@@ -45,7 +45,11 @@ export function createFileService({ db, fileStore, scheduler }, links) {
 
   async function followLink(link) {
     links.checkDownload(link);
-    const { id, part } = link;
+    const { id, part, grant } = link;
+    if (grant) {
+      const [kind, grantId] = grant.split('-');
+      found(await declared('fileGrants')[kind](grantId, id));
+    }
     const file = await (part === ORIGINAL
       ? queries.findFile(db, id)
       : queries.findDerived(db, id, part));
