@@ -1,3 +1,4 @@
+import { threadCard } from '@chalkbridge/rules/forum';
 import { feedSections } from './feedSections.js';
 import { notificationKinds } from './notificationKinds.js';
 import { createForumPresenter } from './presenter.js';
@@ -15,6 +16,7 @@ export function createForum(context) {
   replyRoutes(context.routes, replies);
   return {
     service: { threads, replies },
+    searchKinds: { threads: { card: threadCard, page: threads.list } },
     feedSections: feedSections(context, presenter),
     notificationKinds,
   };

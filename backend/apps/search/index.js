@@ -1,5 +1,9 @@
+import { searchRoutes } from './routes.js';
 import { createSearchService } from './service.js';
 
 export { documentRow, partRow } from './documents.js';
 
-export const createSearch = (context) => ({ service: createSearchService(context) });
+export function createSearch(context) {
+  searchRoutes(context);
+  return { service: createSearchService(context) };
+}

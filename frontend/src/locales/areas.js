@@ -6,7 +6,19 @@ import * as forum from './forum.js';
 import * as library from './library.js';
 import * as shell from './shell.js';
 import * as profile from './profile.js';
+import * as search from './search.js';
 import * as settings from './settings.js';
 
 /** Each area exports `en` and `vi`. They are merged deeply, so an area adds its own `errors`. */
-export const areas = [common, editor, entry, files, forum, library, shell, profile, settings];
+export const areas = [
+  common,
+  editor,
+  entry,
+  files,
+  forum,
+  library,
+  search,
+  shell,
+  profile,
+  settings,
+];

@@ -13,6 +13,11 @@ export default function TabHeaderButtons({ navigation }) {
   return (
     <>
       <IconButton
+        icon="search-outline"
+        label={t('search.title')}
+        onPress={() => navigation.navigate('Search')}
+      />
+      <IconButton
         icon="notifications-outline"
         count={count}
         label={count ? t('notifications.bell', { unread: count }) : t('notifications.title')}

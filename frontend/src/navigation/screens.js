@@ -3,12 +3,13 @@ import forum from '../screens/forum';
 import home from '../screens/home';
 import notifications from '../screens/notifications';
 import profile from '../screens/profile';
+import search from '../screens/search';
 import settings from '../screens/settings';
 import resources from '../screens/resources';
 import { lazyScreen } from './lazyScreen';
 
 // Tabs appear in this order.
-const AREAS = [entry, home, notifications, forum, resources, profile, settings];
+const AREAS = [entry, home, search, notifications, forum, resources, profile, settings];
 
 /**
  * An area lists its screens as `{ name, path, title, load }`, where `title` is a string's key.

@@ -6,7 +6,7 @@ import Spinner from '../ui/Spinner';
 import { AwaitingData, StaleNotice, usableData } from './queryState';
 
 const CLEAR_OF_CREATE_BUTTON = 80;
-const idOf = (item) => item.id ?? item.userId;
+export const idOf = (item) => item.id ?? item.userId;
 
 /**
  * A list reports its end only once, perhaps while it is being renewed or is offline. So the wish
@@ -30,9 +30,10 @@ export default function PagedList({
   footer,
   empty,
   keyOf = idOf,
+  freshForMs,
   ...props
 }) {
-  const refreshControl = useRefresh(query);
+  const refreshControl = useRefresh(query, freshForMs);
   const data = usableData(query);
   const items = useMemo(() => {
     // An item that moved between two pages' fetches comes twice.

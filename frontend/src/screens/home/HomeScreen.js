@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useFeedQuery } from '../../api/feed';
 import ConfirmAddressPrompt from '../../components/account/ConfirmAddressPrompt';
+import CardSection from '../../components/lists/CardSection';
 import QueryScreen from '../../components/lists/QueryScreen';
 import EmptyState from '../../components/ui/EmptyState';
 import AreaTiles from './AreaTiles';
-import FeedSection from './FeedSection';
 import GreetingCard from './GreetingCard';
 import { homeAreas } from './homeAreas';
 
@@ -26,7 +26,12 @@ export default function HomeScreen({ navigation }) {
       );
     }
     return filled.map(({ screen, section }) => (
-      <FeedSection key={screen} screen={screen} items={feed[section.name]} {...section} />
+      <CardSection
+        key={screen}
+        onSeeAll={() => navigation.navigate(screen)}
+        items={feed[section.name]}
+        {...section}
+      />
     ));
   }
 

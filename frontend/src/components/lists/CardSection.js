@@ -1,0 +1,36 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../ui/Button';
+import Column from '../ui/Column';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import { space, TOUCH_SIZE } from '../../styles/tokens';
+import { idOf } from './PagedList';
+
+/** The first few cards of a longer list, under a heading. */
+export default function CardSection({ title, items, renderItem, onSeeAll }) {
+  const { t } = useTranslation();
+  return (
+    <Column gap="xs">
+      <Row spread style={{ minHeight: TOUCH_SIZE, paddingStart: space.xs }}>
+        <Text variant="title" role="heading" aria-level={2}>
+          {t(title)}
+        </Text>
+        {onSeeAll && (
+          <Button
+            variant="plain"
+            size="small"
+            title={t('common.seeAll')}
+            label={`${t('common.seeAll')}: ${t(title)}`}
+            onPress={onSeeAll}
+          />
+        )}
+      </Row>
+      <Column gap="m">
+        {items.map((item) => (
+          <Fragment key={idOf(item)}>{renderItem(item)}</Fragment>
+        ))}
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,3 @@
+export default [
+  { name: 'Search', path: 'search', title: 'search.title', load: () => import('./SearchScreen') },
+];
