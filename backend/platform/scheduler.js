@@ -18,6 +18,12 @@ export function createScheduler({ settings, log, db }) {
           run_at => ${runAt}, job_key => ${key},
           job_key_mode => ${keepEarlier ? 'preserve_run_at' : 'replace'})`),
 
+    /** One task for each payload, in one statement. */
+    enqueueEach: (task, payloads, { runAt = new Date() } = {}) =>
+      db.run(sql`
+        select from json_array_elements(${JSON.stringify(payloads)}::json) as given (payload),
+          graphile_worker.add_job(${task}, given.payload, run_at => ${runAt})`),
+
     cancel: (key) => db.run(sql`select from graphile_worker.remove_job(${key})`),
 
     /** `recurring` gives a cron pattern for a task's name. */

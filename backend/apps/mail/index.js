@@ -1,6 +1,6 @@
 import { createMailService } from './service.js';
 
 export function createMail(context) {
-  const { queue, deliver } = createMailService(context);
-  return { service: { queue }, tasks: { deliverMail: deliver } };
+  const { deliver, ...service } = createMailService(context);
+  return { service, tasks: { deliverMail: deliver } };
 }

@@ -15,6 +15,14 @@ export function createMailService({ db, log, mailer, scheduler, settings, declar
   const queue = (kind, userId, ids = {}, timing) =>
     scheduler.enqueue('deliverMail', { kind, userId, ids }, timing);
 
+  /** Each of `letters` is `{ userId, ids }`. */
+  const queueEach = (kind, letters, timing) =>
+    scheduler.enqueueEach(
+      'deliverMail',
+      letters.map((letter) => ({ kind, ...letter })),
+      timing,
+    );
+
   async function deliver({ kind, userId, ids }) {
     const letter = declared('letters')[kind];
     const recipient = await findRecipient(db, userId);
@@ -33,5 +41,5 @@ export function createMailService({ db, log, mailer, scheduler, settings, declar
     }
   }
 
-  return { queue, deliver };
+  return { queue, queueEach, deliver };
 }

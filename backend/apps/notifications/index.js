@@ -1,8 +1,14 @@
+import { choiceRoutes } from './choiceRoutes.js';
+import { createChoiceService } from './choiceService.js';
+import { notificationLetters } from './letters.js';
 import { notificationRoutes } from './routes.js';
 import { createNotificationService } from './service.js';
+import { createSubjects } from './subjects.js';
 
 export function createNotifications(context) {
-  const service = createNotificationService(context);
+  const service = createNotificationService(context, createSubjects(context));
+  const choices = createChoiceService(context);
   notificationRoutes(context.routes, service);
-  return { service };
+  choiceRoutes(context.routes, choices);
+  return { service, letters: notificationLetters(context, service, choices) };
 }

@@ -1,45 +1,63 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { empty, join, raw, sql } from '../../platform/database/sql.js';
+import { empty, matching, sql } from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
-import { blockedEitherWay, notBlockedBy } from '../visibility/index.js';
+import { blockedEitherWay } from '../visibility/index.js';
 
 const NEWEST = ordering('desc', ['n.id', 'id', 'bigint']);
 const COLUMNS = sql`n.id, n.user_id, n.type, n.ref_id, n.read, n.created_at, ${person('n.actor_id')} as actor`;
 
-function visibleNotifications(kinds, viewer) {
-  const cases = Object.entries(kinds).map(
-    ([type, kind]) => sql`when ${raw(`'${type}'`)} then (${kind.subject(viewer)})`,
-  );
-  // "offset 0" keeps the planner from working each subject out twice.
-  return sql`
-    notifications n, lateral (select case n.type ${join(cases, ' ')} end as subject offset 0) about
-    where n.user_id = ${viewer.id} and about.subject is not null and ${notBlockedBy(viewer, 'n.actor_id')}`;
-}
+// The subselect hides the number of ids, so PostgreSQL keeps one plan.
+const anyOf = (ids) => sql`any(array(select unnest(${ids}::bigint[])))`;
 
-export const pageNotifications = (db, kinds, viewer, query) =>
+// "offset 0" keeps the planner from working each subject out twice.
+const visibleNotifications = (subject, userId) => sql`
+  notifications n, lateral (select ${subject} as subject offset 0) about
+  where n.user_id = (select ${userId}::bigint) and about.subject is not null`;
+
+export const pageNotifications = (db, subject, userId, query) =>
   fetchPage(
     db,
     NEWEST,
     query,
-    sql`select ${COLUMNS}, about.subject from ${visibleNotifications(kinds, viewer)}`,
+    sql`select ${COLUMNS}, about.subject from ${visibleNotifications(subject, userId)}`,
   );
 
-export const countUnread = (db, kinds, viewer) =>
+export const countUnread = (db, subject, userId) =>
   db.row(sql`
     select count(*)::int as unread_count
-    from (select from ${visibleNotifications(kinds, viewer)} and not n.read limit 100) unread`);
+    from (select from ${visibleNotifications(subject, userId)} and not n.read limit 100) unread`);
 
-export const findNotification = (db, kind, viewer, id) =>
-  db.row(
-    sql`select ${COLUMNS}, (${kind.subject(viewer)}) as subject from notifications n where n.id = ${id}`,
-  );
+export const findNotification = (db, subject, userId, id) =>
+  db.row(sql`
+    select ${COLUMNS}, about.subject from ${visibleNotifications(subject, userId)} and n.id = ${id}`);
 
-export const insertNotifications = (db, userIds, { type, refId, sourceId, actorId }) =>
+export function insertNotifications(db, kind, subject, userIds, notification) {
+  const { type, refId, sourceId = null, actorId = null, detail = null } = notification;
+  return db.rows(sql`
+    with n as (
+      insert into notifications (user_id, type, ref_id, source_id, actor_id, detail, burst)
+      select u.id, ${type}, ${refId}, ${sourceId}, ${actorId}, ${detail}, ${Boolean(kind.burst)}
+      from users u
+      where u.id = ${anyOf(userIds)} and u.status <> 'deleted'
+        ${kind.toggle ? sql`and ${kind.toggle} <> all(u.muted_toggles)` : empty}
+        ${kind.despiteBlocks ? empty : sql`and not ${blockedEitherWay(sql`u.id`, actorId)}`}
+      order by u.id
+      on conflict (user_id, type, ref_id) where burst and not read do nothing
+      returning *)
+    select ${COLUMNS}, ${subject} as subject from n`);
+}
+
+const concerning = ({ type, refId, sourceId, userIds }) => sql`
+  type = any(${[type].flat()}) and ref_id = ${anyOf([refId].flat())} and ${matching({ sourceId })}
+  ${userIds ? sql`and user_id = ${anyOf(userIds)}` : empty}`;
+
+export const markReadConcerning = (db, which) =>
   db.rows(sql`
-    insert into notifications (user_id, type, ref_id, source_id, actor_id)
-    select u.id, ${type}, ${refId}, ${sourceId}, ${actorId} from users u
-    where u.id = any(${userIds}) and u.status <> 'deleted' and not ${blockedEitherWay(sql`u.id`, actorId)}
+    update notifications set read = true where ${concerning(which)} and not read
     returning id, user_id`);
+
+export const deleteConcerning = (db, which) =>
+  db.rows(sql`delete from notifications where ${concerning(which)} returning id, user_id`);
 
 export const markRead = (db, userId, ids) =>
   db.run(sql`

@@ -2,27 +2,44 @@ import { mapPage } from '../../platform/database/paging.js';
 import * as queries from './queries.js';
 
 /**
- * Domains declare `notificationKinds`, each with `subject(viewer)`: a select of one JSON object
- * about the notification `n`, or of no row when the viewer may not see it. A notification thus
- * copies no content, and goes when its subject is hidden or deleted.
+ * Domains declare `notificationKinds`. Each kind has:
+ * - `subject(viewer)`: a select of one JSON object about the notification `n`, or of no row when
+ *   the viewer may not see it. A notification thus copies no content, and goes when its subject is
+ *   hidden or deleted. The viewer has only an `id`, which is SQL.
+ * - `toggle`, unless it cannot be switched off.
+ * - `despiteBlocks`, for news of one's own seat or application.
+ * - `burst`: while one is unread, no second is made with the same `refId`.
+ * - `mail`: `{ en, vi, afterMinutes? }`. With a delay, it is mailed only if still unread.
  */
-export function createNotificationService({ db, realtime, profiles, declared }) {
-  const kinds = () => declared('notificationKinds');
+export function createNotificationService({ db, realtime, mail, profiles, declared }, subjects) {
   const present = (row) => ({ ...row, actor: profiles.presentPerson(row.actor) });
 
-  /** `refId` is what the notification opens; `sourceId` is what caused it, where that differs. */
-  async function notify(userIds, { type, refId, sourceId = null, actorId = null }) {
+  const queueMail = (rows, { afterMinutes = 0 }) =>
+    mail.queueEach(
+      'notification',
+      rows.map(({ id, userId }) => ({ userId, ids: { notificationId: id } })),
+      { runAt: new Date(Date.now() + afterMinutes * 60_000) },
+    );
+
+  /**
+   * A notification is `{ type, refId, sourceId?, actorId?, detail? }`. `refId` is what it opens;
+   * `sourceId` is what caused it, where that differs; `detail` is a code, such as a new status.
+   */
+  async function notify(userIds, notification) {
+    const { type, actorId } = notification;
     const recipients = userIds.filter((userId) => userId && userId !== actorId);
     if (recipients.length === 0) return;
-    for (const { id, userId } of await queries.insertNotifications(db, recipients, {
-      type,
-      refId,
-      sourceId,
-      actorId,
-    })) {
-      const row = await queries.findNotification(db, kinds()[type], { id: userId }, id);
-      if (row.subject) realtime.tell([userId], 'notification:new', present(row));
-    }
+    const kind = declared('notificationKinds')[type];
+    const rows = await queries.insertNotifications(
+      db,
+      kind,
+      subjects.of(type),
+      recipients,
+      notification,
+    );
+    const visible = rows.filter((row) => row.subject);
+    for (const row of visible) realtime.tell([row.userId], 'notification:new', present(row));
+    if (kind.mail && visible.length > 0) await queueMail(visible, kind.mail);
   }
 
   async function markRead(member, ids) {
@@ -30,11 +47,27 @@ export function createNotificationService({ db, realtime, profiles, declared }) 
     if (changed > 0) realtime.tell([member.id], 'notification:read', { ids });
   }
 
+  function tellDealtWith(rows) {
+    const idsByMember = {};
+    for (const { id, userId } of rows) (idsByMember[userId] ??= []).push(id);
+    for (const [userId, ids] of Object.entries(idsByMember))
+      realtime.tell([userId], 'notification:read', { ids });
+  }
+
+  async function find(userId, id) {
+    const row = await queries.findNotification(db, subjects.ofAny(), userId, id);
+    return row && present(row);
+  }
+
   return {
     notify,
+    /** `which` is `{ type, refId, sourceId?, userIds? }`; `type` and `refId` may be lists. */
+    settle: async (which) => tellDealtWith(await queries.markReadConcerning(db, which)),
+    withdraw: async (which) => tellDealtWith(await queries.deleteConcerning(db, which)),
+    find,
     list: async (member, query) =>
-      mapPage(await queries.pageNotifications(db, kinds(), member, query), present),
-    countUnread: (member) => queries.countUnread(db, kinds(), member),
+      mapPage(await queries.pageNotifications(db, subjects.ofAny(), member.id, query), present),
+    countUnread: (member) => queries.countUnread(db, subjects.ofAny(), member.id),
     markRead,
   };
 }
