@@ -45,7 +45,7 @@ create table refresh_tokens (
 create index on refresh_tokens (session_id);
 
 create table idempotency_keys (
-  user_id bigint not null,
+  user_id bigint not null references users,
   key text not null,
   path text not null,
   answer text,
@@ -65,6 +65,7 @@ create table profiles (
   bio text not null default '',
   study_programme text,
   visibility text not null default 'public' check (visibility in ('public', 'connections')),
+  verified boolean not null default false,
   created_at timestamptz(3) not null default now(),
   edited_at timestamptz(3)
 );

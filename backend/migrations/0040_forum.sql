@@ -37,7 +37,8 @@ create table replies (
   body_html text not null
 );
 create index on replies (thread_id, id);
-create index on replies (author_id);
+create index on replies (thread_id, created_at) where not hidden;
+create index on replies (author_id, id);
 create trigger forget_search after delete on replies
   for each row execute function forget_search_document('thread', 'thread_id', 'id');
 

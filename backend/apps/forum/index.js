@@ -1,5 +1,7 @@
 import { threadCard } from '@chalkbridge/rules/forum';
+import { contentKinds } from './contentKinds.js';
 import { feedSections } from './feedSections.js';
+import { memberData } from './memberData.js';
 import { notificationKinds } from './notificationKinds.js';
 import { createForumPresenter } from './presenter.js';
 import { createReplyService } from './replyService.js';
@@ -19,5 +21,7 @@ export function createForum(context) {
     searchKinds: { threads: { card: threadCard, page: threads.list } },
     feedSections: feedSections(context, presenter),
     notificationKinds,
+    contentKinds: contentKinds(context, replies),
+    memberData: memberData(context, threadSearch),
   };
 }

@@ -1,5 +1,5 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { assignments, columnValues, sql } from '../../platform/database/sql.js';
+import { assignments, columnValues, matching, sql } from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
 import { notBlockedBy, visibleTo } from '../visibility/index.js';
 
@@ -63,11 +63,47 @@ export const updateReply = (db, replyId, changes) =>
     sql`update replies r set ${assignments(changes)} where r.id = ${replyId} returning ${REPLY}`,
   );
 
-export const deleteReply = (db, replyId) => db.run(sql`delete from replies where id = ${replyId}`);
+/**
+ * `change` returns each reply's `thread_id` and its `step` in that thread's count. Counting by steps
+ * costs the same however long the thread is.
+ */
+async function changeReplies(db, change) {
+  const steps = await db.rows(sql`
+    with changed as (${change})
+    select thread_id, sum(step)::int as step from changed group by thread_id`);
+  await db.run(sql`
+    update threads t set reply_count = reply_count + steps.step,
+      last_activity_at = coalesce((
+        select r.created_at from replies r where r.thread_id = t.id and not r.hidden
+        order by r.created_at desc limit 1), t.created_at)
+    from unnest(${steps.map(({ threadId }) => threadId)}::bigint[],
+      ${steps.map(({ step }) => step)}::int[]) steps (thread_id, step)
+    where t.id = steps.thread_id`);
+}
 
-export const recountReplies = (db, threadId) =>
+const deleteReplies = (db, conditions) =>
+  changeReplies(
+    db,
+    sql`delete from replies where ${matching(conditions)}
+      returning thread_id, case when hidden then 0 else -1 end as step`,
+  );
+
+export const deleteReply = (db, id) => deleteReplies(db, { id });
+
+export const deleteRepliesOf = (db, authorId) => deleteReplies(db, { authorId });
+
+export const setReplyHidden = (db, replyId, hidden) =>
+  changeReplies(
+    db,
+    sql`update replies set hidden = ${hidden} where id = ${replyId} and hidden <> ${hidden}
+      returning thread_id, case when hidden then -1 else 1 end as step`,
+  );
+
+export const lockThreadOfReply = (db, replyId) =>
   db.run(sql`
-    update threads t set (reply_count, last_activity_at) = (
-      select count(*), coalesce(max(r.created_at), t.created_at)
-      from replies r where r.thread_id = t.id and not r.hidden)
-    where t.id = ${threadId}`);
+    select from threads where id = (select thread_id from replies where id = ${replyId})
+    for no key update`);
+
+export const selectReportedReply = (id) => sql`
+  select r.author_id, r.hidden, r.body_html, r.thread_id as parent_id
+  from replies r where r.id = ${id}`;

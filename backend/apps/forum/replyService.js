@@ -3,7 +3,7 @@ import { found } from '../../platform/refusal.js';
 import { cleanRichText } from '../../platform/richText.js';
 import { openThread, ownPost } from './guards.js';
 import * as queries from './replyQueries.js';
-import { canSeeThread, dropThreadIfEmptied, lockThread } from './threadQueries.js';
+import { canSeeThread, dropEmptiedThreads, lockThread } from './threadQueries.js';
 
 export function createReplyService({ db, notifications }, { presentPost }, threadSearch) {
   async function list(member, threadId, query) {
@@ -46,10 +46,15 @@ export function createReplyService({ db, notifications }, { presentPost }, threa
       const { threadId } = ownPost(member, await queries.findReply(tx, member, replyId));
       await lockThread(tx, member, threadId);
       await queries.deleteReply(tx, replyId);
-      await queries.recountReplies(tx, threadId);
-      await dropThreadIfEmptied(tx, threadId);
+      await dropEmptiedThreads(tx, [threadId]);
     });
   }
 
-  return { list, add, edit, remove };
+  const setHidden = (replyId, hidden) =>
+    db.transaction(async (tx) => {
+      await queries.lockThreadOfReply(tx, replyId);
+      await queries.setReplyHidden(tx, replyId, hidden);
+    });
+
+  return { list, add, edit, remove, setHidden };
 }

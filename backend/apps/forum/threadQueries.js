@@ -60,10 +60,22 @@ export const insertThread = (db, thread) =>
 export const updateThread = (db, threadId, changes) =>
   db.run(sql`update threads set ${assignments(changes)} where id = ${threadId}`);
 
-export const dropThreadIfEmptied = (db, threadId) =>
+const EMPTIED = { deleted: true, authorId: null, title: '', bodyHtml: '', excerpt: '', tags: [] };
+
+/** Replies belong to those who wrote them, so an emptied thread stays to hold them. */
+export const emptyThreads = (db, conditions) =>
+  db.rows(
+    sql`update threads set ${assignments(EMPTIED)} where ${matching(conditions)} returning id`,
+  );
+
+export const dropEmptiedThreads = (db, threadIds) =>
   db.run(sql`
-    delete from threads t
-    where t.id = ${threadId} and t.deleted and not exists (select from replies where thread_id = t.id)`);
+    delete from threads t where t.id = any(${threadIds}) and t.deleted
+      and not exists (select from replies where thread_id = t.id)`);
+
+export const selectReportedThread = (id) => sql`
+  select t.author_id, t.hidden, t.title, t.body_html, array_to_string(t.tags, ', ') as text
+  from threads t where t.id = ${id} and not t.deleted`;
 
 export function setThreadVote(db, threadId, userId, upvoted) {
   const change = upvoted

@@ -4,8 +4,6 @@ import { cleanRichText } from '../../platform/richText.js';
 import { openThread, ownPost } from './guards.js';
 import * as queries from './threadQueries.js';
 
-const ERASED = { deleted: true, authorId: null, title: '', bodyHtml: '', excerpt: '', tags: [] };
-
 export function createThreadService({ db }, { presentPost }, threadSearch) {
   async function list(member, query) {
     const page = query.q
@@ -51,10 +49,9 @@ export function createThreadService({ db }, { presentPost }, threadSearch) {
   function remove(member, threadId) {
     return db.transaction(async (tx) => {
       ownPost(member, await queries.lockThread(tx, member, threadId));
-      // Replies belong to those who wrote them, so an emptied thread stays to hold them.
-      await queries.updateThread(tx, threadId, ERASED);
+      await queries.emptyThreads(tx, { id: threadId });
       await threadSearch.forget(threadId);
-      await queries.dropThreadIfEmptied(tx, threadId);
+      await queries.dropEmptiedThreads(tx, [threadId]);
     });
   }
 

@@ -25,3 +25,8 @@ export function visibleTo(viewer, authorColumn) {
   const table = raw(authorColumn.split('.')[0]);
   return sql`((not ${table}.hidden or ${raw(authorColumn)} = ${viewer.id}) and ${unblocked})`;
 }
+
+/** A suspension with an end lifts by itself. */
+export const isSuspendedNow = (memberColumn) => sql`exists (
+  select from users account where account.id = ${raw(memberColumn)} and account.status = 'suspended'
+    and coalesce(account.suspended_until > ${new Date()}, true))`;

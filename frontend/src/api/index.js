@@ -68,3 +68,10 @@ export const paged = (toRequest, providesTags) => ({
 
 const write = (method) => (url, data) => ({ method, url, data });
 export const [post, put, patch, remove] = ['post', 'put', 'patch', 'delete'].map(write);
+
+/** An `onQueryStarted` for a write whose effect may show in any list. */
+export async function renewEverything(input, { dispatch, getState, queryFulfilled }) {
+  const { error } = await queryFulfilled.catch((failure) => failure);
+  if (mayHaveChanged(error))
+    dispatch(api.util.invalidateTags(Object.keys(getState().api.provided.tags)));
+}

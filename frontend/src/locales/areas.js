@@ -4,6 +4,7 @@ import * as entry from './entry.js';
 import * as files from './files.js';
 import * as forum from './forum.js';
 import * as library from './library.js';
+import * as moderation from './moderation.js';
 import * as shell from './shell.js';
 import * as profile from './profile.js';
 import * as search from './search.js';
@@ -18,6 +19,7 @@ export const areas = [
   forum,
   library,
   search,
+  moderation,
   shell,
   profile,
   settings,

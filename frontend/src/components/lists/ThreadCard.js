@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { dotted, languageName } from '../../utils/names';
+import HiddenLabel from '../moderation/HiddenLabel';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -15,7 +16,7 @@ export default function ThreadCard({ thread }) {
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('Thread', { id: thread.id })}>
-      {thread.hidden && <Badge tone="warning" icon="eye-off-outline" label={t('common.hidden')} />}
+      {thread.hidden && <HiddenLabel />}
       <Row top>
         <Column grow gap="xs">
           <Text variant="title" numberOfLines={3}>

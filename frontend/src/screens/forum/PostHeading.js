@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ActionMenu from '../../components/modals/ActionMenu';
+import HiddenLabel from '../../components/moderation/HiddenLabel';
 import PersonLink from '../../components/profile/PersonLink';
-import Badge from '../../components/ui/Badge';
 import Row from '../../components/ui/Row';
-import Text from '../../components/ui/Text';
 import { useFeedback } from '../../context/FeedbackContext';
 import useMember from '../../hooks/useMember';
+import useReportAction from '../../hooks/useReportAction';
 import { space } from '../../styles/tokens';
 import { dotted } from '../../utils/names';
 import { timeAgo } from '../../utils/time';
@@ -16,6 +16,7 @@ export default function PostHeading({ kind, post, onEdit, onDelete }) {
   const { t } = useTranslation();
   const { confirm, toast } = useFeedback();
   const isMine = useMember().id === post.authorId;
+  const report = useReportAction({ targetType: kind, targetId: post.id, authorId: post.authorId });
 
   async function remove() {
     const confirmed = await confirm({
@@ -37,6 +38,7 @@ export default function PostHeading({ kind, post, onEdit, onDelete }) {
       destructive: true,
       onPress: remove,
     },
+    report,
   ];
 
   return (
@@ -48,14 +50,7 @@ export default function PostHeading({ kind, post, onEdit, onDelete }) {
         />
         <ActionMenu label={t(`forum.posts.${kind}.actions`)} actions={actions} />
       </Row>
-      {post.hidden && (
-        <Row wrap>
-          <Badge tone="warning" icon="eye-off-outline" label={t('common.hidden')} />
-          <Text variant="meta" tone="secondary">
-            {t('forum.hiddenMeaning')}
-          </Text>
-        </Row>
-      )}
+      {post.hidden && <HiddenLabel explained />}
     </>
   );
 }
