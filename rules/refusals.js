@@ -2,6 +2,7 @@ import common from './refusals/common.js';
 import files from './refusals/files.js';
 import forum from './refusals/forum.js';
 import identity from './refusals/identity.js';
+import library from './refusals/library.js';
 
 /** Every code that the server answers with, as `code: [status, message]`. The app translates the code. */
 export const REFUSALS = {
@@ -9,4 +10,5 @@ export const REFUSALS = {
   ...files,
   ...forum,
   ...identity,
+  ...library,
 };

@@ -17,5 +17,15 @@ export function createLibraryPresenter({ files, profiles }) {
     downloadUrl: resource.ready ? files.linkTo(resource.id, { evenHidden: resource.hidden }) : null,
   });
 
-  return { presentCard, presentResource };
+  const presentComment = (comment) => ({
+    ...comment,
+    author: profiles.presentPerson(comment.author),
+  });
+
+  const presentCollection = (collection) => ({
+    ...collection,
+    owner: profiles.presentPerson(collection.owner),
+  });
+
+  return { presentCard, presentResource, presentComment, presentCollection };
 }

@@ -3,43 +3,89 @@ import { assignments, columnValues, empty, matching, sql } from '../../platform/
 import { newestInOwnLanguages } from '../feed/index.js';
 import { person } from '../profiles/index.js';
 import { visibleTo } from '../visibility/index.js';
+import { textbookKey, unitKey } from './textbooks.js';
 
-const NEWEST = ordering('desc', ['r.id', 'id', 'bigint']);
+const BY_ID = ['r.id', 'id', 'bigint'];
+const NEWEST = ordering('desc', BY_ID);
+const BY_MERIT = {
+  rating: ordering(
+    'desc',
+    ['r.rating_avg', 'ratingAvg', 'float8'],
+    ['r.rating_count', 'ratingCount', 'integer'],
+    BY_ID,
+  ),
+  downloads: ordering('desc', ['r.download_count', 'downloadCount', 'integer'], BY_ID),
+};
 
-const CARD = sql`
+export const CARD = sql`
   r.id, r.owner_id, ${person('r.owner_id')} as owner, r.title, r.type, r.language, r.levels, r.tags,
+  r.proficiency, r.textbook, r.unit, r.rating_avg, r.rating_count, r.download_count,
   r.file_name, r.mime_type, r.size_bytes, r.ready, r.hidden, r.created_at`;
 
-const listedFor = (viewer, { type, language, level, ownerId }) => sql`
-  ${matching({ 'r.type': type, 'r.language': language, 'r.owner_id': ownerId })}
-  ${level ? sql`and r.levels @> ${[level]}` : empty}
-  and r.ready and ${visibleTo(viewer, 'r.owner_id')}`;
+/** The condition on which the resource `r` is in the library for this viewer. */
+export const sharedWith = (viewer) => sql`r.ready and ${visibleTo(viewer, 'r.owner_id')}`;
 
-const selectCards = (viewer, query) =>
-  sql`select ${CARD} from resources r where ${listedFor(viewer, query)}`;
+const facetsOf = ({ type, language, level, proficiency, skill, textbook, unit, ownerId }) => ({
+  type,
+  language,
+  level,
+  proficiency,
+  skill,
+  textbookKey: textbook ? textbookKey(textbook) : undefined,
+  unitKey: unit ? unitKey(unit) : undefined,
+  ownerId,
+});
+
+const selectCards = (viewer, { level, skill, ...columns }) => sql`
+  select ${CARD} from resources r
+  where ${matching(columns)}
+    ${level ? sql`and r.levels @> ${[level]}` : empty}
+    ${skill ? sql`and r.skills @> ${[skill]}` : empty}
+    and ${sharedWith(viewer)}`;
 
 export const pageResources = (db, viewer, query) =>
-  fetchPage(db, NEWEST, query, selectCards(viewer, query));
+  fetchPage(db, BY_MERIT[query.sort] ?? NEWEST, query, selectCards(viewer, facetsOf(query)));
 
-export const searchSource = (viewer, { q, cursor, limit, ...facets }) => ({
+export const searchSource = (viewer, query) => ({
   kind: 'resource',
   idColumn: 'r.id',
-  select: selectCards(viewer, facets),
-  facets,
+  select: selectCards(viewer, facetsOf(query)),
+  facets: facetsOf(query),
+  order: BY_MERIT[query.sort] ?? query.sort,
+  passages: true,
 });
 
 export const newestResourcesFor = (db, viewer) =>
   newestInOwnLanguages(db, viewer, {
     columns: CARD,
     from: 'resources r',
-    where: listedFor(viewer, {}),
+    where: sharedWith(viewer),
   });
 
 export const findResource = (db, viewer, resourceId) =>
   db.row(sql`
-    select ${CARD}, r.description from resources r
+    select ${CARD}, r.description, r.skills, r.licence, r.edited_at,
+      (select stars from ratings where resource_id = r.id and user_id = ${viewer.id}) as my_stars,
+      exists (select from saves where resource_id = r.id and user_id = ${viewer.id}) as saved,
+      (select count(*)::integer from comments c where c.resource_id = r.id and not c.hidden)
+        as comment_count
+    from resources r
     where r.id = ${resourceId} and (r.ready or r.owner_id = ${viewer.id})
       and ${visibleTo(viewer, 'r.owner_id')}`);
+
+/** Makes changes to the resource and its counts take turns. */
+export const lockResource = (db, viewer, resourceId) =>
+  db.row(sql`
+    select r.owner_id, r.language, r.proficiency from resources r
+    where r.id = ${resourceId} and ${sharedWith(viewer)} for no key update`);
+
+/** Selects the resource if the viewer may see it, and keeps it from being deleted meanwhile. */
+export const heldResource = (viewer, resourceId) => sql`
+  select r.id, r.owner_id from resources r
+  where r.id = ${resourceId} and ${sharedWith(viewer)} for key share`;
+
+export const canSeeResource = (db, viewer, resourceId) =>
+  db.row(sql`select from resources r where r.id = ${resourceId} and ${sharedWith(viewer)}`);
 
 export const insertResource = (db, resource) =>
   db.run(sql`insert into resources ${columnValues(resource)}`);

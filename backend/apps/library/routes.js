@@ -1,6 +1,13 @@
+import { textbookQuery, textbookView } from '@chalkbridge/rules/catalogue';
 import { byId } from '@chalkbridge/rules/fields';
 import { confirmedFile, uploadTicket } from '@chalkbridge/rules/files';
-import { resourceCard, resourceQuery, resourceView, uploadInput } from '@chalkbridge/rules/library';
+import {
+  resourceCard,
+  resourceChanges,
+  resourceQuery,
+  resourceView,
+  uploadInput,
+} from '@chalkbridge/rules/library';
 import { pageOf } from '@chalkbridge/rules/paging';
 
 export function resourceRoutes(routes, resources) {
@@ -31,6 +38,22 @@ export function resourceRoutes(routes, resources) {
     '/resources/:id/confirm',
     { summary: 'Confirm my upload', params: byId, returns: resourceView.or(confirmedFile) },
     ({ member, params }) => resources.confirmUpload(member, params.id),
+  );
+
+  routes.patch(
+    '/resources/:id',
+    { summary: 'Edit my resource', params: byId, body: resourceChanges, returns: resourceView },
+    ({ member, params, body }) => resources.edit(member, params.id, body),
+  );
+
+  routes.get(
+    '/textbooks',
+    {
+      summary: 'Suggest textbooks that members have named',
+      query: textbookQuery,
+      returns: pageOf(textbookView),
+    },
+    ({ query }) => resources.listTextbooks(query),
   );
 
   routes.delete(

@@ -1,17 +1,29 @@
+import { proficienciesFor } from '@chalkbridge/rules/catalogue';
 import { mapPage } from '../../platform/database/paging.js';
 import { found, Refusal } from '../../platform/refusal.js';
+import { ownedBy } from './guards.js';
 import * as queries from './queries.js';
+import { searchDocumentOf } from './searchDocument.js';
+import { suggestTextbooks, textbookKey, unitKey } from './textbooks.js';
 
 const factsOf = ({ fileName, mimeType, sizeBytes }) => ({ fileName, mimeType, sizeBytes });
 
+const spelt = (field, text, keyOf) =>
+  text !== undefined && { [field]: text || null, [`${field}Key`]: text ? keyOf(text) : null };
+
+const withKeys = (fields) => ({
+  ...fields,
+  ...spelt('textbook', fields.textbook, textbookKey),
+  ...spelt('unit', fields.unit, unitKey),
+});
+
+function checkScale({ language, proficiency }) {
+  if (proficiency && !proficienciesFor(language).includes(proficiency))
+    throw Refusal.about('proficiency', 'wrong_scale');
+}
+
 export function createResourceService({ db, files, search }, { presentCard, presentResource }) {
-  const index = ({ id, title, tags, description, type, language, levels, ownerId }) =>
-    search.index('resource', id, {
-      title,
-      tags,
-      description,
-      facets: { type, language, level: levels, ownerId },
-    });
+  const index = (resource) => search.index('resource', resource.id, searchDocumentOf(resource));
 
   async function list(member, query) {
     const page = query.q
@@ -23,12 +35,18 @@ export function createResourceService({ db, files, search }, { presentCard, pres
   const read = async (member, id) =>
     presentResource(found(await queries.findResource(db, member, id)));
 
+  const listTextbooks = async (query) => ({
+    items: await suggestTextbooks(db, query),
+    nextCursor: null,
+  });
+
   function beginUpload(member, { purpose, ...input }) {
+    checkScale(input);
     return db.transaction(async (tx) => {
       const file = await files.uploads.announce(member, { purpose, ...factsOf(input) });
       const id = file.fileKey;
-      if (purpose === 'resource')
-        await queries.insertResource(tx, { ...input, ...factsOf(file), id, ownerId: member.id });
+      const resource = { ...withKeys(input), ...factsOf(file), id, ownerId: member.id };
+      if (purpose === 'resource') await queries.insertResource(tx, resource);
       return { id, uploadUrl: file.uploadUrl };
     });
   }
@@ -45,11 +63,21 @@ export function createResourceService({ db, files, search }, { presentCard, pres
     });
   }
 
+  function edit(member, id, changes) {
+    return db.transaction(async (tx) => {
+      checkScale({ ...ownedBy(member, await queries.lockResource(tx, member, id)), ...changes });
+      await index(
+        await queries.updateResource(tx, id, { ...withKeys(changes), editedAt: new Date() }),
+      );
+      return read(member, id);
+    });
+  }
+
   async function remove(member, id) {
     const resource = await queries.findResource(db, member, id);
-    if (resource && resource.ownerId !== member.id) throw new Refusal('forbidden');
+    if (resource) ownedBy(member, resource);
     await files.uploads.cancel(member, id);
   }
 
-  return { list, read, beginUpload, confirmUpload, remove };
+  return { list, read, listTextbooks, beginUpload, confirmUpload, edit, remove };
 }

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { readRun, readWord, runsOf } from './words.js';
+import { foldedWords } from './words.js';
 
 /**
  * How documents and queries spell the index's terms. Fields and beginnings of words are terms of
@@ -19,12 +19,8 @@ export const fieldsOf = ([initial]) => ({
 export const spellingTerm = (spelling) => `=${spelling}`;
 export const prefixTerm = (prefix) => `${prefix}-`;
 
-export function wholeTitleTerm(title) {
-  const words = Array.from(runsOf(title), ({ written, unspaced }) =>
-    unspaced ? readRun(written) : readWord(written).folded,
-  );
-  return `~${hash('sha256', words.join(' '), 'base64url').slice(0, 10)}`;
-}
+export const wholeTitleTerm = (title) =>
+  `~${hash('sha256', foldedWords(title).join(' '), 'base64url').slice(0, 10)}`;
 
 export const facetTerms = (facets = {}) =>
   Object.entries(facets).flatMap(([name, values]) =>

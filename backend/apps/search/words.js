@@ -56,6 +56,12 @@ export function stemOf(folded) {
 
 export const readRun = (written) => written.normalize('NFKC').replace(UNWRITTEN, '');
 
+/** A text's words without case, accents or punctuation. */
+export const foldedWords = (text) =>
+  Array.from(runsOf(text), ({ written, unspaced }) =>
+    unspaced ? readRun(written) : readWord(written).folded,
+  );
+
 /** Pairs tell Chinese words apart, but any long Thai text holds most pairs of Thai letters. */
 const gramSizeOf = (character) => (SMALL_ALPHABET.test(character) ? 3 : 2);
 

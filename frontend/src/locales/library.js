@@ -33,6 +33,11 @@ export const en = {
       confirmLabel: 'Delete',
     },
   },
+  errors: {
+    own_resource: 'You cannot rate your own resource.',
+    wrong_scale: 'Choose a proficiency on the scale of this language.',
+    collection_full: 'A collection holds 100 resources at most. Start another.',
+  },
 };
 
 export const vi = {
@@ -64,5 +69,10 @@ export const vi = {
       message: 'Sẽ không ai tìm hay tải được tài liệu này nữa. Không thể hoàn tác.',
       confirmLabel: 'Xóa',
     },
+  },
+  errors: {
+    own_resource: 'Bạn không thể tự đánh giá tài liệu của mình.',
+    wrong_scale: 'Hãy chọn trình độ theo thang của ngôn ngữ này.',
+    collection_full: 'Mỗi bộ tài liệu chứa tối đa 100 tài liệu. Hãy tạo bộ mới.',
   },
 };

@@ -1,0 +1,38 @@
+import { mapPage } from '../../platform/database/paging.js';
+import { found } from '../../platform/refusal.js';
+import * as queries from './commentQueries.js';
+import { ownedBy } from './guards.js';
+import { canSeeResource } from './queries.js';
+
+export function createCommentService({ db, notifications }, { presentComment }) {
+  async function list(member, resourceId, query) {
+    const page = await queries.pageComments(db, member, resourceId, query);
+    if (page.items.length === 0) found(await canSeeResource(db, member, resourceId));
+    return mapPage(page, presentComment);
+  }
+
+  const add = (member, resourceId, input) =>
+    db.transaction(async (tx) => {
+      const comment = found(await queries.insertComment(tx, member, resourceId, input));
+      await notifications.notify([comment.resourceOwnerId], {
+        type: 'comment',
+        refId: resourceId,
+        sourceId: comment.id,
+        actorId: member.id,
+      });
+      return presentComment(comment);
+    });
+
+  async function edit(member, id, changes) {
+    ownedBy(member, await queries.findComment(db, member, id));
+    const comment = await queries.updateComment(db, id, { ...changes, editedAt: new Date() });
+    return presentComment(found(comment));
+  }
+
+  async function remove(member, id) {
+    ownedBy(member, await queries.findComment(db, member, id));
+    await queries.deleteComment(db, id);
+  }
+
+  return { list, add, edit, remove };
+}
