@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { country, language, levels, line, oneOf, paragraphs, setOf, tags } from './fields.js';
+import { country, id, language, levels, line, oneOf, paragraphs, setOf, tags } from './fields.js';
 
 export const ACCOUNT_TYPES = ['teacher', 'student', 'organisation', 'enthusiast'];
 export const VISIBILITIES = ['public', 'connections'];
@@ -18,6 +18,7 @@ export const profileChanges = z
     bio: paragraphs({ max: 1000 }),
     studyProgramme: line({ max: 150 }).nullable(),
     visibility: oneOf(VISIBILITIES),
+    photoKey: id.nullable(),
   })
   .partial();
 
@@ -27,6 +28,8 @@ export const profileInput = profileChanges.required({
   country: true,
   languages: true,
 });
+
+export const byUserId = z.object({ userId: id });
 
 /** A member wherever they appear beside their content. Every member may see these fields. */
 export const personView = z.object({
@@ -45,4 +48,20 @@ export const profileView = personView.extend({
   bio: z.string(),
   studyProgramme: z.string().nullable(),
   visibility: z.enum(VISIBILITIES),
+});
+
+/** Someone's profile as the viewer may see it. A `limited` one has only name, photo and languages. */
+export const profilePage = profileView.partial().extend({
+  ...personView.shape,
+  languages: profileView.shape.languages,
+  limited: z.boolean(),
+  hidden: z.boolean().optional(),
+});
+
+export const personCard = profilePage.omit({
+  photoKey: true,
+  bio: true,
+  studyProgramme: true,
+  visibility: true,
+  hidden: true,
 });

@@ -2,6 +2,7 @@ import common from './refusals/common.js';
 import files from './refusals/files.js';
 import forum from './refusals/forum.js';
 import identity from './refusals/identity.js';
+import network from './refusals/network.js';
 import library from './refusals/library.js';
 
 /** Every code that the server answers with, as `code: [status, message]`. The app translates the code. */
@@ -10,5 +11,6 @@ export const REFUSALS = {
   ...files,
   ...forum,
   ...identity,
+  ...network,
   ...library,
 };

@@ -4,6 +4,7 @@ import { createForum } from './forum/index.js';
 import { createIdentity } from './identity/index.js';
 import { createMail } from './mail/index.js';
 import { createLibrary } from './library/index.js';
+import { createNetwork } from './network/index.js';
 import { createNotifications } from './notifications/index.js';
 import { createProfiles } from './profiles/index.js';
 import { createSearch } from './search/index.js';
@@ -16,6 +17,7 @@ const DOMAINS = {
   profiles: createProfiles,
   identity: createIdentity,
   notifications: createNotifications,
+  network: createNetwork,
   feed: createFeed,
   forum: createForum,
   library: createLibrary,

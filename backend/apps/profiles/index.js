@@ -1,11 +1,16 @@
+import { createEntryService, entryParts } from './entryService.js';
 import { createProfilePresenter } from './presenter.js';
-import { profileRoutes } from './routes.js';
+import { entryRoutes, profileRoutes } from './routes.js';
 import { createProfileService } from './service.js';
 
+export { IS_PUBLIC, profileShownTo } from './privacy.js';
 export { person } from './queries.js';
+export { PERSON_KIND, searchDocumentOf } from './searchDocument.js';
 
 export function createProfiles(context) {
-  const service = createProfileService(context, createProfilePresenter(context));
-  profileRoutes(context.routes, service);
-  return { service };
+  const profiles = createProfileService(context, createProfilePresenter(context));
+  const entries = createEntryService(context);
+  profileRoutes(context.routes, profiles);
+  entryRoutes(context.routes, entries);
+  return { service: { ...profiles, entries }, profileParts: entryParts };
 }

@@ -1,13 +1,30 @@
 export function createProfilePresenter({ files }) {
-  const photoUrlOf = (photoKey) => photoKey && files.linkTo(photoKey);
-
   function presentPerson(person) {
     if (!person) return null;
     const [userId, displayName, photoKey] = person;
-    return { userId, displayName, photoUrl: photoUrlOf(photoKey) };
+    return { userId, displayName, photoUrl: photoKey && files.linkTo(photoKey) };
   }
 
-  const presentProfile = (profile) => ({ ...profile, photoUrl: photoUrlOf(profile.photoKey) });
+  function presentCard(card) {
+    if (!card) return null;
+    const [person, languages, details] = card;
+    const [accountType, country, levels, expertise] = details ?? [];
+    const open = { ...presentPerson(person), languages, limited: !details };
+    return { ...open, accountType, country, levels, expertise };
+  }
 
-  return { presentPerson, presentProfile };
+  const presentProfile = (profile) => ({
+    ...profile,
+    photoUrl: profile.photoKey && files.linkTo(profile.photoKey, { evenHidden: profile.hidden }),
+  });
+
+  function presentPage({ inFull, ...row }) {
+    const profile = presentProfile(row);
+    const { userId, displayName, photoUrl, languages, accountType } = profile;
+    if (!inFull) return { userId, displayName, photoUrl, languages, limited: true };
+    const studyProgramme = accountType === 'student' ? profile.studyProgramme : null;
+    return { ...profile, studyProgramme, limited: false };
+  }
+
+  return { presentPerson, presentCard, presentProfile, presentPage };
 }

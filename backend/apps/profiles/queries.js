@@ -1,17 +1,41 @@
-import { assignments, columnValues, raw, sql } from '../../platform/database/sql.js';
+import { assignments, columnValues, join, raw, sql } from '../../platform/database/sql.js';
+import { profileShownTo } from './privacy.js';
+
+const personOf = (alias) =>
+  raw(`json_build_array(${alias}.user_id::text, ${alias}.display_name,
+    case when not ${alias}.hidden then ${alias}.photo_key::text end)`);
 
 /** A column for any select, which `presentPerson` reads. It is null for a deleted member. */
-export const person = (memberColumn) => sql`(
-  select json_build_array(person.user_id::text, person.display_name, person.photo_key::text)
-  from profiles person where person.user_id = ${raw(memberColumn)})`;
+export const person = (memberColumn) =>
+  sql`(select ${personOf('person')} from profiles person where person.user_id = ${raw(memberColumn)})`;
+
+/** The profile `p` as `presentCard` reads it. Private fields leave the database only `inFull`. */
+export const card = (inFull) => sql`json_build_array(${personOf('p')}, p.languages,
+  case when ${inFull} then json_build_array(p.account_type, p.country, p.levels, p.expertise) end)`;
+
+export const cardOf = (inFull, memberColumn) =>
+  sql`(select ${card(inFull)} from profiles p where p.user_id = ${raw(memberColumn)})`;
 
 export const findProfile = (db, userId) =>
   db.row(sql`select * from profiles where user_id = ${userId}`);
+
+export const lockProfile = (db, userId) =>
+  db.row(sql`select * from profiles where user_id = ${userId} for no key update`);
+
+export function findProfileFor(db, viewer, userId, { inFull, parts }) {
+  const columns = parts.map(({ column, evenLimited }) => {
+    const value = column(viewer, sql`shown.user_id`);
+    return evenLimited ? value : sql`case when shown.in_full then ${value} end`;
+  });
+  return db.row(sql`
+    with shown as materialized (
+      select p.*, ${inFull} as in_full from profiles p
+      where p.user_id = ${userId} and ${profileShownTo(viewer)})
+    select shown.*, json_build_array(${join(columns)}) as parts from shown`);
+}
 
 export const insertProfile = (db, profile) =>
   db.run(sql`insert into profiles ${columnValues(profile)} on conflict do nothing`);
 
 export const updateProfile = (db, userId, changes) =>
-  db.row(sql`
-    update profiles set ${assignments({ ...changes, editedAt: new Date() })}
-    where user_id = ${userId} returning *`);
+  db.row(sql`update profiles set ${assignments(changes)} where user_id = ${userId} returning *`);

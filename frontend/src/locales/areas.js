@@ -5,6 +5,7 @@ import * as files from './files.js';
 import * as forum from './forum.js';
 import * as library from './library.js';
 import * as moderation from './moderation.js';
+import * as network from './network.js';
 import * as shell from './shell.js';
 import * as profile from './profile.js';
 import * as search from './search.js';
@@ -20,6 +21,7 @@ export const areas = [
   library,
   search,
   moderation,
+  network,
   shell,
   profile,
   settings,

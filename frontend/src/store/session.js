@@ -7,6 +7,9 @@ const accountArrived = isAnyOf(
   ...[me, changeAccount, confirmAddress, changeAddress].map((call) => call.matchFulfilled),
 );
 
+const { saveProfile, setPhoto } = profilesApi.endpoints;
+const profileArrived = isAnyOf(saveProfile.matchFulfilled, setPhoto.matchFulfilled);
+
 const replaceUser = (state, { payload }) =>
   state.user?.id === payload.id ? { user: payload } : state;
 
@@ -23,9 +26,7 @@ const slice = createSlice({
     accountChanged: replaceUser,
   },
   extraReducers: (builder) =>
-    builder
-      .addMatcher(accountArrived, replaceUser)
-      .addMatcher(profilesApi.endpoints.saveProfile.matchFulfilled, replaceProfile),
+    builder.addMatcher(accountArrived, replaceUser).addMatcher(profileArrived, replaceProfile),
 });
 
 export const session = slice.reducer;

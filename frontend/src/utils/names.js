@@ -48,3 +48,7 @@ export const personName = (person) => person?.displayName ?? i18n.t('common.dele
 
 /** "Japanese · Secondary", leaving out what is missing. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** Nothing for a limited profile. */
+export const roleAndCountry = ({ accountType, country }) =>
+  accountType && dotted(i18n.t(`accountTypes.${accountType}`), countryName(country));

@@ -23,8 +23,10 @@ import { optionsOf } from '../../utils/names';
 
 const DRAFT = 'profile';
 
-const editablePartOf = (profile) =>
-  Object.fromEntries(Object.keys(profileChanges.shape).map((name) => [name, profile[name]]));
+// The photo is saved as soon as it is chosen, so an old draft must not bring another back.
+const FIELDS = Object.keys(profileChanges.omit({ photoKey: true }).shape);
+
+const editablePartOf = (profile) => Object.fromEntries(FIELDS.map((name) => [name, profile[name]]));
 
 export default function EditProfileScreen({ navigation }) {
   const { t } = useTranslation();
