@@ -6,6 +6,7 @@ import { createMail } from './mail/index.js';
 import { createLibrary } from './library/index.js';
 import { createNetwork } from './network/index.js';
 import { createNotifications } from './notifications/index.js';
+import { createPreviews } from './previews/index.js';
 import { createProfiles } from './profiles/index.js';
 import { createSearch } from './search/index.js';
 
@@ -14,6 +15,7 @@ const DOMAINS = {
   search: createSearch,
   mail: createMail,
   files: createFiles,
+  previews: createPreviews,
   profiles: createProfiles,
   identity: createIdentity,
   notifications: createNotifications,

@@ -77,19 +77,28 @@ export function plainTextOf(html) {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-/** The only way in for a member's HTML. */
-export function cleanRichText(html) {
-  refuseDeepNesting(html);
+/** Keeps what the allow-list names, with any further `tags`, `attributes` and `transforms`. */
+export function sanitise(html, { tags = [], attributes, transforms } = {}) {
+  const clean = sanitizeHtml(asParagraphs(html), {
+    ...ALLOW_LIST,
+    allowedTags: [...ALLOW_LIST.allowedTags, ...tags],
+    allowedAttributes: { ...ALLOW_LIST.allowedAttributes, ...attributes },
+    transformTags: { ...ALLOW_LIST.transformTags, ...transforms },
+  });
+  refuseDeepNesting(clean);
   // Entities can spell decomposed letters, so the text is normalised again. Between the tags only:
   // ">" and a combining slash would join into one sign, and leave the tag open.
-  const bodyHtml = sanitizeHtml(asParagraphs(html), ALLOW_LIST).replace(/[^<>]+/g, (part) =>
-    part.normalize('NFC'),
-  );
+  return clean.replace(/[^<>]+/g, (part) => part.normalize('NFC'));
+}
 
-  // Cleaning can lengthen and deepen HTML, and what is stored must be accepted again when edited.
+/** The only way in for the HTML that a member writes. */
+export function cleanRichText(html) {
+  refuseDeepNesting(html);
+  const bodyHtml = sanitise(html);
+
+  // Cleaning can lengthen HTML, and what is stored must be accepted again when edited.
   if (countCharacters(bodyHtml) > MAX_RICH_TEXT)
     throw refuseBody({ code: 'too_long', limit: MAX_RICH_TEXT });
-  refuseDeepNesting(bodyHtml);
 
   const text = plainTextOf(bodyHtml);
   if (!VISIBLE.test(text)) throw refuseBody({ code: 'required' });

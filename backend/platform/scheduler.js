@@ -2,13 +2,31 @@ import { Logger, parseCronItems, run } from 'graphile-worker';
 import { createPool } from './database/pool.js';
 import { sql } from './database/sql.js';
 
+/** Slow tasks take turns in a lane of their own, so mail never waits for one. A stop aborts them. */
+export const slowTask = (task) => Object.assign(task, { isSlow: true });
+
 /**
  * Timed and retried work, queued in PostgreSQL. A task joins the transaction that adds it and may
  * run again after a failure, so each one checks that its work is still due.
  */
 export function createScheduler({ settings, log, db }) {
-  const pool = createPool({ settings, log }, { max: 4 });
-  let runner;
+  const pool = createPool({ settings, log }, { max: 5 });
+  const runners = [];
+  const logger = new Logger(
+    () => (level, message) => log[level === 'error' ? 'warn' : 'debug'](message),
+  );
+
+  const openLane = async (tasks, options) =>
+    runners.push(
+      await run({
+        pgPool: pool,
+        noHandleSignals: true,
+        useNodeTime: true,
+        taskList: Object.fromEntries(tasks),
+        logger,
+        ...options,
+      }),
+    );
 
   return {
     /** A later task with the same `key` replaces this one, unless it says `keepEarlier`. */
@@ -28,23 +46,23 @@ export function createScheduler({ settings, log, db }) {
 
     /** `recurring` gives a cron pattern for a task's name. */
     async start({ tasks, recurring }) {
-      runner = await run({
-        pgPool: pool,
+      const quick = Object.entries(tasks).filter(([, task]) => !task.isSlow);
+      const slow = Object.entries(tasks).filter(([, task]) => task.isSlow);
+      await openLane(quick, {
         concurrency: 4,
-        noHandleSignals: true,
-        useNodeTime: true,
-        taskList: tasks,
         parsedCronItems: parseCronItems(
           Object.entries(recurring).map(([task, match]) => ({ task, match })),
         ),
-        logger: new Logger(
-          () => (level, message) => log[level === 'error' ? 'warn' : 'debug'](message),
-        ),
+      });
+      await openLane(slow, {
+        concurrency: 1,
+        parsedCronItems: [],
+        gracefulShutdownAbortTimeout: 0,
       });
     },
 
     async close() {
-      await runner?.stop();
+      await Promise.all(runners.map((runner) => runner.stop()));
       await pool.end();
     },
   };

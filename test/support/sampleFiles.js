@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { strToU8, zipSync } from 'fflate';
+import { zipSync } from 'fflate';
 import PdfDocument from 'pdfkit';
 import sharp from 'sharp';
 
@@ -29,17 +29,25 @@ function officePackage(mainPart, type, parts) {
     '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types"><Override PartName="/${mainPart}" ContentType="${OFFICE}.${type}.main+xml"/></Types>`,
   });
   return Buffer.from(
-    zipSync(Object.fromEntries(entries.map(([name, xml]) => [name, strToU8(xml)]))),
+    zipSync(Object.fromEntries(entries.map(([name, content]) => [name, Buffer.from(content)]))),
   );
 }
+
+const PICTURE_PART = 'media/picture.png';
+
+/** `body` is Word's own XML, in which `r0` names the `picture`. */
+export const makeDocxFromXml = (body, picture = '') =>
+  officePackage('word/document.xml', 'wordprocessingml.document', {
+    'word/document.xml': `<w:document xmlns:w="${SCHEMAS}/wordprocessingml/2006/main" xmlns:r="${RELATIONS}" xmlns:v="urn:schemas-microsoft-com:vml"><w:body>${body}</w:body></w:document>`,
+    'word/_rels/document.xml.rels': relationships('image', [PICTURE_PART]),
+    [`word/${PICTURE_PART}`]: picture,
+  });
 
 /** A paragraph is a text, or a list of the runs that Word split it into. */
 export function makeDocx(paragraphs = ['Lesson plan']) {
   const run = (text) => `<w:r><w:t xml:space="preserve">${text}</w:t></w:r>`;
   const body = paragraphs.map((runs) => `<w:p>${[runs].flat().map(run).join('')}</w:p>`).join('');
-  return officePackage('word/document.xml', 'wordprocessingml.document', {
-    'word/document.xml': `<w:document xmlns:w="${SCHEMAS}/wordprocessingml/2006/main"><w:body>${body}</w:body></w:document>`,
-  });
+  return makeDocxFromXml(body);
 }
 
 export function makePptx(slides = ['Lesson one']) {

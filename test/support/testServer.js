@@ -14,12 +14,13 @@ import { freePort } from './freePort.js';
 import { addMember, connectSocket } from './members.js';
 import { startSmtpInbox } from './smtpInbox.js';
 
-async function noTaskIsDue(db) {
+async function noTaskIsDue(db, { previews = false } = {}) {
   // Wakes the workers, which would otherwise see a moved clock only at their next poll.
   await db.run(sql`select pg_notify('jobs:insert', '{"count":4}')`);
   const due = await db.row(sql`
     select from graphile_worker.jobs
-    where locked_at is not null or (run_at <= ${new Date()} and attempts < max_attempts) limit 1`);
+    where (task_identifier = 'preparePreview') = ${previews}
+      and (locked_at is not null or (run_at <= ${new Date()} and attempts < max_attempts)) limit 1`);
   return !due;
 }
 
@@ -60,6 +61,8 @@ export async function startTestServer({ env, ...parts } = {}) {
     addMember: (details) => addMember(server, details),
     connectSocket: (member) => connectSocket(server, member),
     finishTasks: () => eventually(() => noTaskIsDue(running.db), 'the task queue'),
+    finishPreviews: () =>
+      eventually(() => noTaskIsDue(running.db, { previews: true }), 'the previews', 120_000),
     async stop() {
       await running.stop();
       await Promise.all([database.drop(), inbox.stop(), rm(filesDir, { recursive: true })]);

@@ -5,7 +5,7 @@ import { gramsOf, readRun, readWord, runsOf, stemOf } from './words.js';
 // A tsvector holds under 1 MB of terms, with positions up to 16,383.
 const MAX_TERM_BYTES = 1_000_000;
 const BYTES_BESIDE_TERM = 7;
-const MAX_BODY_LENGTH = 1_000_000;
+export const MAX_BODY_LENGTH = 1_000_000;
 
 /** A term's position is the stretch of this many characters in which the body first has it. */
 export const STRETCH = 64;

@@ -1,7 +1,7 @@
 import { searchRoutes } from './routes.js';
 import { createSearchService } from './service.js';
 
-export { documentRow, partRow } from './documents.js';
+export { documentRow, MAX_BODY_LENGTH, partRow } from './documents.js';
 export { foldedWords } from './words.js';
 
 export function createSearch(context) {

@@ -47,6 +47,8 @@ export function createSearchService({ db }) {
   return {
     page,
     index: (kind, id, document) => queries.saveDocument(db, documentRow(kind, id, document)),
+    /** For a `documentRow` that was made elsewhere, because its text is long. */
+    indexRow: (row) => queries.saveDocument(db, row),
     indexPart: (kind, id, partId, part) =>
       queries.saveDocument(db, partRow(kind, id, partId, part)),
     setPartFacets: (kind, id, facets) =>

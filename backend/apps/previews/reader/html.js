@@ -1,0 +1,31 @@
+import { MAX_RICH_TEXT } from '@chalkbridge/rules/fields';
+import { plainTextOf, sanitise } from '../../../platform/richText.js';
+import { storable } from './text.js';
+
+const MAX_PAGES = 300;
+
+/** Beyond what a post may hold: pictures, and the underlining that exercises refer to. */
+export const cleanDocument = (html, pictures) =>
+  sanitise(html, {
+    tags: ['u', 'img'],
+    attributes: { img: ['src', 'width', 'height', 'alt'] },
+    transforms: {
+      img: (tagName, { src, ...others }) =>
+        Object.hasOwn(pictures, src)
+          ? { tagName, attribs: { src, ...others } }
+          : { tagName: 'span', attribs: {} },
+    },
+  });
+
+/** The preview ends before a page that is too much for a phone. Its words are still searched. */
+export function readingOf(htmlPages, pictures) {
+  const end = htmlPages.findIndex(
+    (html, index) => index === MAX_PAGES || html.length > MAX_RICH_TEXT,
+  );
+  return {
+    contents: storable(htmlPages.map(plainTextOf).join('\n')),
+    totalPages: htmlPages.length,
+    pages: htmlPages.slice(0, end < 0 ? undefined : end).map((html) => ({ html: storable(html) })),
+    pictures,
+  };
+}
