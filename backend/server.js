@@ -28,7 +28,7 @@ export function createServer({
   mailer,
   fileStore,
   extraOrigins = [],
-  webApp = serveWebExport(),
+  webApp = serveWebExport(settings),
   log = createLog(settings.logLevel),
 }) {
   const db = createDatabase({ settings, log });

@@ -31,6 +31,14 @@ async function signInWithoutScreens(page, server, { email, password }) {
   );
 }
 
+// Frames are left out: the editor's refuses whatever a paste points to, as it is meant to.
+function listenForViolations() {
+  if (window !== window.top) return;
+  addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI, sourceFile }) =>
+    window.reportViolation(`${effectiveDirective} refused ${blockedURI} in ${sourceFile}`),
+  );
+}
+
 export const test = base.extend({
   /** Each test has an empty production server of its own. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -40,13 +48,15 @@ export const test = base.extend({
     await server.stop();
   },
 
-  /** `open('forum', member, contextOptions)` opens a screen in a browser of its own. An uncaught error fails the test. */
+  /** `open('forum', member, contextOptions)` opens a screen in a browser of its own. An uncaught error, or a breach of the content security policy, fails the test. */
   async open({ browser, server }, use) {
     const contexts = [];
     const errors = [];
     await use(async (path, member, contextOptions) => {
       const context = await browser.newContext({ baseURL: server.url, ...contextOptions });
       contexts.push(context);
+      await context.exposeFunction('reportViolation', (violation) => errors.push(violation));
+      await context.addInitScript(listenForViolations);
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error.stack ?? error));
       if (member) await signInWithoutScreens(page, server, member);

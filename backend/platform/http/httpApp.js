@@ -2,10 +2,13 @@ import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import { asRefusal, Refusal } from '../refusal.js';
+import { requestLog } from './requestLog.js';
+import { securityHeaders } from './securityHeaders.js';
 
 export function createHttpApp({ settings, log, extraOrigins }, router, webApp) {
   const app = express();
   app.disable('x-powered-by').set('trust proxy', settings.trustProxy);
+  app.use(requestLog(log), securityHeaders(settings));
   if (extraOrigins.length > 0)
     app.use(cors({ origin: extraOrigins, credentials: true, maxAge: 3600 }));
   app.use(compression(), router, webApp, () => {

@@ -1,9 +1,16 @@
+import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 import serveCompressed from 'express-static-gzip';
+import { webAppPolicy } from './securityHeaders.js';
 
 const WEB_EXPORT = fileURLToPath(new URL('../../../frontend/dist', import.meta.url));
+const SCRIPT_HASHES = `${WEB_EXPORT}/script-hashes.json`;
 const CONTENT_HASH = /[0-9a-f]{32}/;
+
+// Read with each page, so that a new build needs no restart.
+const scriptHashes = () =>
+  existsSync(SCRIPT_HASHES) ? JSON.parse(readFileSync(SCRIPT_HASHES)).join(' ') : '';
 
 function setHeaders(response, file) {
   response.setHeader(
@@ -13,7 +20,8 @@ function setHeaders(response, file) {
 }
 
 /** Serves the web export under /app. Each screen's address gets the same page. */
-export function serveWebExport() {
+export function serveWebExport(settings) {
+  const policy = webAppPolicy(settings, scriptHashes);
   const files = serveCompressed(WEB_EXPORT, {
     enableBrotli: true,
     orderPreference: ['br'],
@@ -25,6 +33,8 @@ export function serveWebExport() {
     .get('/', (request, response) => response.redirect('/app/'))
     .use('/app', (request, response, next) => {
       if (!/\.\w+$/.test(request.path)) request.url = '/index.html';
-      files(request, response, next);
-    });
+      if (request.path === '/index.html') policy(request, response, next);
+      else next();
+    })
+    .use('/app', files);
 }
