@@ -4,6 +4,7 @@ import forum from './refusals/forum.js';
 import identity from './refusals/identity.js';
 import network from './refusals/network.js';
 import library from './refusals/library.js';
+import workshops from './refusals/workshops.js';
 
 /** Every code that the server answers with, as `code: [status, message]`. The app translates the code. */
 export const REFUSALS = {
@@ -13,4 +14,5 @@ export const REFUSALS = {
   ...identity,
   ...network,
   ...library,
+  ...workshops,
 };

@@ -9,6 +9,7 @@ import { createNotifications } from './notifications/index.js';
 import { createPreviews } from './previews/index.js';
 import { createProfiles } from './profiles/index.js';
 import { createSearch } from './search/index.js';
+import { createWorkshops } from './workshops/index.js';
 
 // Each domain is handed the services of those above it, which rules out cycles.
 const DOMAINS = {
@@ -23,6 +24,7 @@ const DOMAINS = {
   feed: createFeed,
   forum: createForum,
   library: createLibrary,
+  workshops: createWorkshops,
 };
 
 /**

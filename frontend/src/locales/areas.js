@@ -10,6 +10,7 @@ import * as shell from './shell.js';
 import * as profile from './profile.js';
 import * as search from './search.js';
 import * as settings from './settings.js';
+import * as workshops from './workshops.js';
 
 /** Each area exports `en` and `vi`. They are merged deeply, so an area adds its own `errors`. */
 export const areas = [
@@ -25,4 +26,5 @@ export const areas = [
   shell,
   profile,
   settings,
+  workshops,
 ];

@@ -1,0 +1,15 @@
+export default {
+  start_in_past: [400, 'A workshop must start in the future.'],
+  cannot_host: [403, 'Only teachers and organisations host workshops.'],
+  own_workshop: [403, 'The host needs no seat.'],
+  workshop_full: [409, 'Full'],
+  workshop_has_seats: [409, 'A seat is free: register instead of waiting.'],
+  already_registered: [409, 'This member already has a seat.'],
+  registration_paused: [409, 'This workshop takes nobody new at present.'],
+  workshop_started: [409, 'This workshop has started.'],
+  workshop_finished: [409, 'This workshop has finished.'],
+  workshop_cancelled: [409, 'This workshop was cancelled.'],
+  workshop_not_finished: [409, 'Attendance is marked once a workshop has finished.'],
+  capacity_below_seats: [409, 'Capacity cannot fall below the seats already taken.'],
+  too_many_certificates: [429, 'A member may download 30 certificates a minute.'],
+};
