@@ -75,6 +75,7 @@ export function createServer({
         tasks: { ...domains.declared('tasks'), forgetOldAnswers: () => forgetOldAnswers(db) },
         recurring: { ...domains.declared('recurring'), forgetOldAnswers: '7 * * * *' },
       });
+      await realtime.start();
       await once(httpServer.listen(settings.port, settings.host), 'listening');
     },
 

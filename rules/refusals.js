@@ -1,3 +1,4 @@
+import chat from './refusals/chat.js';
 import common from './refusals/common.js';
 import files from './refusals/files.js';
 import forum from './refusals/forum.js';
@@ -8,6 +9,7 @@ import workshops from './refusals/workshops.js';
 
 /** Every code that the server answers with, as `code: [status, message]`. The app translates the code. */
 export const REFUSALS = {
+  ...chat,
   ...common,
   ...files,
   ...forum,

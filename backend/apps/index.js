@@ -1,3 +1,4 @@
+import { createChat } from './chat/index.js';
 import { createFeed } from './feed/index.js';
 import { createFiles } from './files/index.js';
 import { createForum } from './forum/index.js';
@@ -21,6 +22,7 @@ const DOMAINS = {
   identity: createIdentity,
   notifications: createNotifications,
   network: createNetwork,
+  chat: createChat,
   feed: createFeed,
   forum: createForum,
   library: createLibrary,

@@ -1,8 +1,11 @@
-import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
 import { createPool } from './database/pool.js';
 import { Refusal } from './refusal.js';
 
-/** A rule is `{ code, times, seconds }`: past it, the refusal `code` is thrown. */
+/**
+ * A rule is `{ code, times, seconds }`: past it, the refusal `code` is thrown.
+ * With `perServer` each server counts by itself, which costs no statement.
+ */
 export function createRateLimits(platform) {
   // Its own connections, so that a count survives the rollback of the request that it counted.
   const pool = createPool(platform, { max: 3 });
@@ -10,7 +13,8 @@ export function createRateLimits(platform) {
 
   function limiterFor(rule) {
     if (!limiters.has(rule)) {
-      const limiter = new RateLimiterPostgres({
+      const Limiter = rule.perServer ? RateLimiterMemory : RateLimiterPostgres;
+      const limiter = new Limiter({
         storeClient: pool,
         storeType: 'pool',
         tableName: 'rate_limits',

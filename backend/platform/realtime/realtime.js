@@ -1,14 +1,23 @@
 import { Server } from 'socket.io';
 import { asRefusal, validated } from '../refusal.js';
+import { watchArrivals } from './arrivals.js';
+import { createCluster } from './cluster.js';
 
 const MAX_EVENT_BYTES = 64 * 1024;
+// Room for a minute's messages sent all at once.
+const MAX_WAITING_EVENTS = 350;
+const BUSY = { ok: false, code: 'too_many_events', retryAfterSeconds: 1 };
 
 const memberRoom = (memberId) => `member:${memberId}`;
 const sessionRoom = (sessionId) => `session:${sessionId}`;
 
-export function createRealtime({ db, log, admit }) {
+export function createRealtime({ settings, db, log, admit }) {
   const io = new Server({ maxHttpBufferSize: MAX_EVENT_BYTES, serveClient: false });
+  const cluster = createCluster({ settings, log }, io);
   const declared = [];
+  const arrivals = new Map();
+  const greeters = [];
+  const logFailure = (err) => log.warn({ err }, 'work for a socket failed');
 
   io.use(async (socket, next) => {
     try {
@@ -35,6 +44,32 @@ export function createRealtime({ db, log, admit }) {
     }
   }
 
+  /** One socket's events are handled in the order in which they were sent. */
+  function answerInTurn(socket) {
+    let turn = Promise.resolve();
+    let waiting = 0;
+    socket.onAny((name, ...parts) => {
+      const event = declared.find((candidate) => candidate.name === name);
+      if (!event) return;
+      const acknowledge = typeof parts.at(-1) === 'function' ? parts.pop() : () => {};
+      if (waiting === MAX_WAITING_EVENTS) return acknowledge(BUSY);
+      waiting += 1;
+      turn = turn.then(async () => {
+        acknowledge(await answer(socket, event, parts[0]));
+        waiting -= 1;
+      });
+    });
+  }
+
+  function reportArrivals(socket) {
+    const afterArrival = watchArrivals(socket);
+    socket.onAnyOutgoing((name, payload) => {
+      const arrival = arrivals.get(name);
+      if (arrival?.matters(payload, socket.data.id))
+        afterArrival(() => arrival.react(payload).catch(logFailure));
+    });
+  }
+
   io.on('connection', (socket) => {
     socket.join([memberRoom(socket.data.id), sessionRoom(socket.data.sessionId)]);
     const expiry = setTimeout(
@@ -42,15 +77,9 @@ export function createRealtime({ db, log, admit }) {
       socket.data.tokenExpiresAt - Date.now(),
     );
     socket.on('disconnect', () => clearTimeout(expiry));
-
-    // One socket's events are handled in the order in which they were sent.
-    let turn = Promise.resolve();
-    socket.onAny((name, ...parts) => {
-      const event = declared.find((candidate) => candidate.name === name);
-      if (!event) return;
-      const acknowledge = typeof parts.at(-1) === 'function' ? parts.pop() : undefined;
-      turn = turn.then(() => answer(socket, event, parts[0])).then(acknowledge);
-    });
+    answerInTurn(socket);
+    reportArrivals(socket);
+    for (const greet of greeters) greet(socket.data.id).catch(logFailure);
   });
 
   return {
@@ -59,11 +88,17 @@ export function createRealtime({ db, log, admit }) {
     /** Declares a client's event. The contract holds `payload`, `returns` and what the gate reads. */
     on: (name, contract, handler) => declared.push({ name, writes: true, ...contract, handler }),
 
+    /** Calls `react(payload)` once a device has the event, if it `matters(payload, memberId)`. */
+    onArrival: (name, arrival) => arrivals.set(name, arrival),
+
+    /** Calls `greet(memberId)` each time that a device connects. */
+    onConnect: (greet) => greeters.push(greet),
+
     /** Reaches every device of these members, once the current transaction has committed. */
     tell(memberIds, event, payload) {
       // To Socket.IO, no rooms means everyone.
       if (memberIds.length > 0)
-        db.afterCommit(() => io.to(memberIds.map(memberRoom)).emit(event, payload));
+        db.afterCommit(() => cluster.emit(memberIds.map(memberRoom), event, payload));
     },
 
     endSessions(sessionIds) {
@@ -72,6 +107,7 @@ export function createRealtime({ db, log, admit }) {
     },
 
     attach: (httpServer) => io.attach(httpServer),
-    close: () => io.close(),
+    start: cluster.join,
+    close: cluster.close,
   };
 }

@@ -1,3 +1,4 @@
+import * as chat from './chat.js';
 import * as common from './common.js';
 import * as editor from './editor.js';
 import * as entry from './entry.js';
@@ -14,6 +15,7 @@ import * as workshops from './workshops.js';
 
 /** Each area exports `en` and `vi`. They are merged deeply, so an area adds its own `errors`. */
 export const areas = [
+  chat,
   common,
   editor,
   entry,

@@ -1,0 +1,6 @@
+export default {
+  conversation_locked: [403, 'This conversation is read-only.'],
+  message_id_taken: [409, 'That uuid belongs to another message.'],
+  too_many_messages: [429, 'A member may send 300 messages a minute.'],
+  too_many_events: [429, 'Too many socket events at once. Wait for their acknowledgements.'],
+};
