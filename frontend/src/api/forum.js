@@ -1,4 +1,4 @@
-import { addEndpoints, paged, patch, post, put, remove } from '.';
+import { addEndpoints, inTurn, paged, patch, post, put, remove } from '.';
 import { onLive } from './live';
 
 // Fewer than a list draws at first, so the reply that was asked for is there to scroll to.
@@ -9,7 +9,7 @@ const threadTag = (id) => ({ type: 'Thread', id });
 const renewThread = (answer, error, thread) => ['Threads', threadTag(thread.id)];
 const renewThreadOfReply = (answer, error, reply) => ['Threads', threadTag(reply.threadId)];
 
-const votes = { queue: Promise.resolve(), latest: undefined };
+let latestVote;
 
 const forum = addEndpoints(['Threads', 'Thread'], (build) => ({
   threads: build.infiniteQuery(paged((params) => ({ url: '/threads', params }), ['Threads'])),
@@ -35,21 +35,16 @@ const forum = addEndpoints(['Threads', 'Thread'], (build) => ({
   }),
 
   setUpvote: build.mutation({
-    // One at a time, or two quick taps could reach the server in the wrong order.
-    queryFn({ id, upvoted }, _api, _options, send) {
-      const request = (upvoted ? put : remove)(`/threads/${id}/upvote`);
-      votes.queue = votes.queue.then(() => send(request));
-      return votes.queue;
-    },
+    queryFn: inTurn(({ id, upvoted }) => (upvoted ? put : remove)(`/threads/${id}/upvote`)),
     onQueryStarted({ id, upvoted }, { dispatch, queryFulfilled, requestId }) {
       const show = (change) => dispatch(forum.util.updateQueryData('thread', id, change));
       const guess = show((thread) => {
         thread.upvotes += Number(upvoted) - Number(thread.upvoted);
         thread.upvoted = upvoted;
       });
-      votes.latest = requestId;
+      latestVote = requestId;
       queryFulfilled.then(({ data }) => {
-        if (votes.latest === requestId) show((thread) => ({ ...thread, ...data }));
+        if (latestVote === requestId) show((thread) => ({ ...thread, ...data }));
       }, guess.undo);
     },
   }),

@@ -66,6 +66,12 @@ export const paged = (toRequest, providesTags) => ({
   providesTags,
 });
 
+/** A mutation's `queryFn` that sends one at a time, or two quick taps could arrive in the wrong order. */
+export function inTurn(toRequest) {
+  let last = Promise.resolve();
+  return (input, _api, _options, send) => (last = last.then(() => send(toRequest(input))));
+}
+
 const write = (method) => (url, data) => ({ method, url, data });
 export const [post, put, patch, remove] = ['post', 'put', 'patch', 'delete'].map(write);
 

@@ -10,7 +10,7 @@ import Notice from '../ui/Notice';
 import TransferProgress from './TransferProgress';
 
 /** The link on screen may have expired, so each tap asks `fetchLink` for a new one. */
-export default function DownloadButton({ file, fetchLink, ...props }) {
+export default function DownloadButton({ file, fetchLink, save = saveFile, ...props }) {
   const { t } = useTranslation();
   const toServer = useServerLink();
   const transfer = useTransfer();
@@ -20,7 +20,7 @@ export default function DownloadButton({ file, fetchLink, ...props }) {
     setError(undefined);
     try {
       const url = toServer(await fetchLink());
-      await saveFile({ ...file, url }, controls).catch(() =>
+      await save({ ...file, url }, controls).catch(() =>
         Promise.reject({ code: 'download_failed' }),
       );
     } catch (failure) {

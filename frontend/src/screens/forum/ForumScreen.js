@@ -24,6 +24,7 @@ export default function ForumScreen({ navigation }) {
     { name: 'topic', label: t('forum.topic'), options: optionsOf(TOPICS, 'forum.topics') },
     {
       name: 'sort',
+      icon: 'swap-vertical',
       label: t('forum.sort'),
       options: optionsOf(sorts, 'forum.sorts'),
       standard: sorts[0],
@@ -35,10 +36,12 @@ export default function ForumScreen({ navigation }) {
       <PagedList
         query={threads}
         header={
-          <>
-            <SearchBox label={t('forum.search')} value={filters.q} onSearch={search} />
-            <Filters filters={pills} value={filters} onChange={setFilters} />
-          </>
+          <Filters
+            search={<SearchBox label={t('forum.search')} value={filters.q} onSearch={search} />}
+            filters={pills}
+            value={filters}
+            onChange={setFilters}
+          />
         }
         renderItem={(thread) => <ThreadCard thread={thread} />}
         empty={
