@@ -44,6 +44,12 @@ export const relationView = z.object({
   blocked: z.boolean(),
 });
 
+export function standingOf({ connection, canAskFrom, blocked }) {
+  if (blocked) return 'blocked';
+  if (connection) return connection.status === 'accepted' ? 'connected' : connection.direction;
+  return canAskFrom ? 'waiting' : 'stranger';
+}
+
 export const foundPerson = personCard.extend({ relation: relationView });
 
 export const suggestionView = foundPerson.extend({

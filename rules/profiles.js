@@ -48,6 +48,8 @@ export const profileView = personView.extend({
   bio: z.string(),
   studyProgramme: z.string().nullable(),
   visibility: z.enum(VISIBILITIES),
+  verified: z.boolean(),
+  hidden: z.boolean(),
 });
 
 /** Someone's profile as the viewer may see it. A `limited` one has only name, photo and languages. */
@@ -55,7 +57,6 @@ export const profilePage = profileView.partial().extend({
   ...personView.shape,
   languages: profileView.shape.languages,
   limited: z.boolean(),
-  hidden: z.boolean().optional(),
 });
 
 export const personCard = profilePage.omit({

@@ -1,4 +1,6 @@
+import { foundPerson } from '@chalkbridge/rules/network';
 import { createDirectoryService } from './directoryService.js';
+import { memberData } from './memberData.js';
 import { notificationKinds } from './notificationKinds.js';
 import { createPairService } from './pairService.js';
 import { createNetworkPresenter } from './presenter.js';
@@ -10,5 +12,11 @@ export function createNetwork(context) {
   const directory = createDirectoryService(context, createNetworkPresenter(context));
   directoryRoutes(context.routes, directory);
   pairRoutes(context.routes, pairs);
-  return { service: pairs, notificationKinds, profileParts };
+  return {
+    service: pairs,
+    notificationKinds,
+    profileParts,
+    searchKinds: { people: { card: foundPerson, page: directory.findPeople } },
+    memberData: memberData(context),
+  };
 }

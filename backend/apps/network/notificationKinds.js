@@ -1,11 +1,32 @@
 import { sql } from '../../platform/database/sql.js';
 
 const whileStatusIs = (status) => () => sql`
-  select json_build_object('status', c.status) from connections c, profiles actor
+  select '{}'::json from connections c, profiles sender
   where c.id = n.ref_id and c.status = ${status}
-    and actor.user_id = n.actor_id and not actor.hidden`;
+    and sender.user_id = n.actor_id and not sender.hidden`;
+
+const REQUESTS_PATH = 'network/requests';
 
 export const notificationKinds = {
-  connectionRequest: { toggle: 'requests', subject: whileStatusIs('pending') },
-  connectionAccepted: { toggle: 'requests', subject: whileStatusIs('accepted') },
+  connectionRequest: {
+    toggle: 'connections',
+    subject: whileStatusIs('pending'),
+    mail: {
+      en: ({ actorName }, { appLink }) => ({
+        subject: `${actorName} would like to connect`,
+        paragraphs: [
+          `${actorName} would like to connect with you on Chalkbridge. If you accept, you can message each other.`,
+          appLink(REQUESTS_PATH),
+        ],
+      }),
+      vi: ({ actorName }, { appLink }) => ({
+        subject: `${actorName} muốn kết nối với bạn`,
+        paragraphs: [
+          `${actorName} muốn kết nối với bạn trên Chalkbridge. Khi bạn chấp nhận, hai bên có thể nhắn tin cho nhau.`,
+          appLink(REQUESTS_PATH),
+        ],
+      }),
+    },
+  },
+  connectionAccepted: { toggle: 'connections', subject: whileStatusIs('accepted') },
 };

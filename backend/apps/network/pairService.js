@@ -4,7 +4,10 @@ import { presentRelation } from './presenter.js';
 
 const membersOf = ({ requesterId, addresseeId }) => [requesterId, addresseeId];
 
-/** Requests, connections and blocks. Domains declare `connectionChanges` to follow a connection. */
+/**
+ * Requests, connections and blocks. Domains declare `pairWatchers`, whose `connected`, `parted`,
+ * `blocked` and `unblocked` are called with the two members' ids while the pair is locked.
+ */
 export function createPairService({ db, realtime, notifications, declared }) {
   function withPair([one, other], change) {
     if (one === other) throw new Refusal('not_another_member');
@@ -21,14 +24,14 @@ export function createPairService({ db, realtime, notifications, declared }) {
     return withPair(membersOf(await current()), async () => change(await current()));
   }
 
-  async function announce(memberIds, connected) {
-    for (const react of Object.values(declared('connectionChanges')))
-      await react({ memberIds, connected });
+  async function announce(change, memberIds) {
+    for (const watcher of Object.values(declared('pairWatchers')))
+      await watcher[change]?.(...memberIds);
   }
 
   async function connect(id) {
     const connection = await queries.acceptRequest(db, id);
-    await announce(membersOf(connection), true);
+    await announce('connected', membersOf(connection));
     await notifications.notify([connection.requesterId], {
       type: 'connectionAccepted',
       refId: id,
@@ -39,7 +42,7 @@ export function createPairService({ db, realtime, notifications, declared }) {
 
   async function part(memberIds) {
     const ended = await queries.deleteLiveConnection(db, ...memberIds);
-    if (ended?.status === 'accepted') await announce(memberIds, false);
+    if (ended?.status === 'accepted') await announce('parted', memberIds);
   }
 
   const ask = (member, addresseeId) =>
@@ -80,12 +83,14 @@ export function createPairService({ db, realtime, notifications, declared }) {
     withPair([member.id, blockedId], async () => {
       await queries.insertBlock(db, { blockerId: member.id, blockedId });
       await part([member.id, blockedId]);
+      await announce('blocked', [member.id, blockedId]);
     });
 
   const unblock = (member, blockedId) =>
-    withPair([member.id, blockedId], () =>
-      queries.deleteBlock(db, { blockerId: member.id, blockedId }),
-    );
+    withPair([member.id, blockedId], async () => {
+      await queries.deleteBlock(db, { blockerId: member.id, blockedId });
+      await announce('unblocked', [member.id, blockedId]);
+    });
 
   return {
     ask,

@@ -1,4 +1,6 @@
+import { contentKinds } from './contentKinds.js';
 import { createEntryService, entryParts } from './entryService.js';
+import { memberData } from './memberData.js';
 import { createProfilePresenter } from './presenter.js';
 import { entryRoutes, profileRoutes } from './routes.js';
 import { createProfileService } from './service.js';
@@ -12,5 +14,10 @@ export function createProfiles(context) {
   const entries = createEntryService(context);
   profileRoutes(context.routes, profiles);
   entryRoutes(context.routes, entries);
-  return { service: { ...profiles, entries }, profileParts: entryParts };
+  return {
+    service: { ...profiles, entries },
+    profileParts: entryParts,
+    contentKinds: contentKinds(context),
+    memberData: memberData(context),
+  };
 }

@@ -8,9 +8,9 @@ export function createProfilePresenter({ files }) {
   function presentCard(card) {
     if (!card) return null;
     const [person, languages, details] = card;
-    const [accountType, country, levels, expertise] = details ?? [];
+    const [accountType, country, levels, expertise, verified] = details ?? [];
     const open = { ...presentPerson(person), languages, limited: !details };
-    return { ...open, accountType, country, levels, expertise };
+    return { ...open, accountType, country, levels, expertise, verified };
   }
 
   const presentProfile = (profile) => ({

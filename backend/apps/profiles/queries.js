@@ -11,7 +11,7 @@ export const person = (memberColumn) =>
 
 /** The profile `p` as `presentCard` reads it. Private fields leave the database only `inFull`. */
 export const card = (inFull) => sql`json_build_array(${personOf('p')}, p.languages,
-  case when ${inFull} then json_build_array(p.account_type, p.country, p.levels, p.expertise) end)`;
+  case when ${inFull} then json_build_array(p.account_type, p.country, p.levels, p.expertise, p.verified) end)`;
 
 export const cardOf = (inFull, memberColumn) =>
   sql`(select ${card(inFull)} from profiles p where p.user_id = ${raw(memberColumn)})`;
@@ -39,3 +39,27 @@ export const insertProfile = (db, profile) =>
 
 export const updateProfile = (db, userId, changes) =>
   db.row(sql`update profiles set ${assignments(changes)} where user_id = ${userId} returning *`);
+
+export const deleteProfile = (db, userId) =>
+  db.run(sql`delete from profiles where user_id = ${userId}`);
+
+export const findShownProfile = (db, viewer, userId) =>
+  db.row(sql`select from profiles p where p.user_id = ${userId} and ${profileShownTo(viewer)}`);
+
+export const selectReportedProfile = (userId) => sql`
+  select p.user_id as author_id, p.hidden, p.display_name as title, p.photo_key as file_key,
+    array_to_string(array[p.bio, p.study_programme] || p.expertise
+      || array(select position || ', ' || institution from experiences where user_id = p.user_id)
+      || array(select name || ', ' || issuer from certifications where user_id = p.user_id),
+      chr(10)) as text
+  from profiles p where p.user_id = ${userId}`;
+
+export const recordsOf = (userId) => [
+  {
+    name: 'profile',
+    select: sql`select * from profiles where user_id = ${userId}`,
+    key: ['user_id'],
+  },
+  { name: 'experiences', select: sql`select * from experiences where user_id = ${userId}` },
+  { name: 'certifications', select: sql`select * from certifications where user_id = ${userId}` },
+];

@@ -1,6 +1,5 @@
-import { addEndpoints, api, paged, post, put, remove } from '.';
-import { renewOn } from './live';
-import { refetchEverything } from './profiles';
+import { addEndpoints, api, paged, post, put, remove, renewEverything } from '.';
+import { onLive, renewOn } from './live';
 
 const RELATIONS = ['People', 'Connections', 'Profile'];
 
@@ -56,8 +55,12 @@ export const {
   endConnection: build.mutation(changing(({ id }) => remove(`/connections/${id}`))),
   setBlocked: build.mutation({
     query: ({ userId, blocked }) => (blocked ? put : remove)(`/blocks/${userId}`),
-    onQueryStarted: refetchEverything,
+    onQueryStarted: renewEverything,
   }),
 }));
 
 renewOn(['network:changed'], RELATIONS);
+// A request's notification goes when the request is answered or withdrawn.
+onLive(['network:changed'], (_, { dispatch }) =>
+  dispatch(api.util.invalidateTags(['Notifications'])),
+);

@@ -1,11 +1,4 @@
-import { addEndpoints, api, patch, post, put, remove } from '.';
-
-/** For a write that shows in every list, such as a new name or a block. */
-export const refetchEverything = (_, { dispatch, getState, queryFulfilled }) =>
-  queryFulfilled.then(
-    () => dispatch(api.util.invalidateTags(Object.keys(getState().api.provided.tags))),
-    () => {},
-  );
+import { addEndpoints, patch, post, put, remove, renewEverything } from '.';
 
 const TAGS = ['Profile'];
 
@@ -16,11 +9,11 @@ export const profilesApi = addEndpoints(TAGS, (build) => ({
   }),
   saveProfile: build.mutation({
     query: (profile) => put('/profiles/me', profile),
-    onQueryStarted: refetchEverything,
+    onQueryStarted: renewEverything,
   }),
   setPhoto: build.mutation({
     query: (photoKey) => patch('/profiles/me', { photoKey }),
-    onQueryStarted: refetchEverything,
+    onQueryStarted: renewEverything,
   }),
   saveEntry: build.mutation({
     query: ({ list, id, ...fields }) =>

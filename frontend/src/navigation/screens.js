@@ -1,6 +1,7 @@
 import entry from '../screens/entry';
 import forum from '../screens/forum';
 import home from '../screens/home';
+import network from '../screens/network';
 import notifications from '../screens/notifications';
 import profile from '../screens/profile';
 import search from '../screens/search';
@@ -9,7 +10,7 @@ import resources from '../screens/resources';
 import { lazyScreen } from './lazyScreen';
 
 // Tabs appear in this order.
-const AREAS = [entry, home, search, notifications, forum, resources, profile, settings];
+const AREAS = [entry, home, search, notifications, forum, resources, network, profile, settings];
 
 /**
  * An area lists its screens as `{ name, path, title, load }`, where `title` is a string's key.

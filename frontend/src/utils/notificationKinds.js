@@ -7,6 +7,8 @@ import { personName } from './names';
  * The `detail` under the sentence is the subject's title, unless the kind gives another.
  */
 const KINDS = {
+  connectionRequest: () => ({ icon: 'person-add', opens: ['Requests'] }),
+  connectionAccepted: ({ actor }) => ({ icon: 'people', opens: ['Profile', { id: actor.userId }] }),
   reply: ({ refId, subject }) => ({
     icon: 'chatbubble',
     opens: ['Thread', { id: refId, replyId: subject.replyId }],

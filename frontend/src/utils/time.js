@@ -8,7 +8,10 @@ import i18n from '../locales';
 const MINUTE_MS = 60_000;
 const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
 
-const STYLES = { en: { locale: enGB, date: 'd MMM yyyy' }, vi: { locale: vi, date: 'dd/MM/yyyy' } };
+const STYLES = {
+  en: { locale: enGB, date: 'd MMM yyyy', month: 'MMM yyyy' },
+  vi: { locale: vi, date: 'dd/MM/yyyy', month: 'MM/yyyy' },
+};
 const style = () => STYLES[i18n.language];
 
 /** An instant shows in local time. A bare date is read as a local day, so it never shifts. */
@@ -16,6 +19,7 @@ export const formatAs = (iso, pattern) =>
   format(parseISO(iso), pattern, { locale: style().locale });
 
 export const formatDate = (iso) => formatAs(iso, style().date);
+export const formatMonth = (iso) => formatAs(iso, style().month);
 export const formatTime = (iso) => formatAs(iso, 'HH:mm');
 export const formatDateTime = (iso) => `${formatDate(iso)}, ${formatTime(iso)}`;
 

@@ -10,7 +10,7 @@ export default function TextField({ form, name, label, hint, ...props }) {
         ref={ref}
         label={label}
         invalid={error}
-        value={value ?? ''}
+        value={String(value ?? '')}
         onChangeText={onChange}
         onBlur={onBlur}
         {...props}

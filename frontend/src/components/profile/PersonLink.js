@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space, TOUCH_SIZE } from '../../styles/tokens';
 import { personName } from '../../utils/names';
+import VerifiedMark from '../moderation/VerifiedMark';
 import Avatar from '../ui/Avatar';
+import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
@@ -19,13 +21,16 @@ export default function PersonLink({ person, size = 36, detail }) {
     <Frame style={[styles.person, isLarge && styles.large]} {...link}>
       <Avatar person={person} size={size} />
       <View style={styles.words}>
-        <Text
-          variant={isLarge ? 'title' : 'label'}
-          tone={person ? 'text' : 'secondary'}
-          numberOfLines={2}
-        >
-          {personName(person)}
-        </Text>
+        <Row gap="xs">
+          <Text
+            variant={isLarge ? 'title' : 'label'}
+            tone={person ? 'text' : 'secondary'}
+            numberOfLines={2}
+          >
+            {personName(person)}
+          </Text>
+          {person?.verified && <VerifiedMark />}
+        </Row>
         {Boolean(detail) && (
           <Text variant="meta" tone="secondary">
             {detail}

@@ -33,15 +33,16 @@ function Passage({ title, text }) {
 /** Whichever of a profile's basic fields are filled in and visible to the reader. */
 export default function ProfileDetails({ profile }) {
   const { t } = useTranslation();
+  const forType = { context: profile.accountType };
   return (
     <Card>
       <Column gap="l">
-        <Passage title={t('profile.bio')} text={profile.bio} />
+        <Passage title={t('profile.bio', forType)} text={profile.bio} />
         {profile.accountType === 'student' && (
           <Passage title={t('profile.studyProgramme')} text={profile.studyProgramme} />
         )}
         <Badges
-          title={t('profile.languages')}
+          title={t('profile.languages', forType)}
           labels={profile.languages.map(languageName)}
           tone="primary"
         />

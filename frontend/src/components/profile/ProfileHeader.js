@@ -1,35 +1,81 @@
+import { isOrganisation } from '@chalkbridge/rules/permissions';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { space } from '../../styles/tokens';
-import { countryName, dotted } from '../../utils/names';
+import { View } from 'react-native';
+import { themedStyles } from '../../context/ThemeContext';
+import { radius, space } from '../../styles/tokens';
+import { dotted, roleAndCountry } from '../../utils/names';
+import HiddenLabel from '../moderation/HiddenLabel';
+import VerifiedMark from '../moderation/VerifiedMark';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-/** The top of anyone's profile, which may lack its private fields. `children` are the actions. */
-export default function ProfileHeader({ profile, children }) {
+const PHOTO_SIZE = 72;
+
+function Introduction({ profile }) {
   const { t } = useTranslation();
-  const { displayName, accountType, country } = profile;
+  const { displayName, verified, connectionCount, mutualCount } = profile;
+  const counts = dotted(
+    connectionCount && t('network.connections', { count: connectionCount }),
+    mutualCount && t('network.mutual', { count: mutualCount }),
+  );
+  return (
+    <Column gap="xs">
+      <Text variant="header" role="heading" aria-level={2}>
+        {displayName}
+      </Text>
+      {!profile.limited && <Text tone="secondary">{roleAndCountry(profile)}</Text>}
+      {counts !== '' && (
+        <Text variant="meta" tone="secondary">
+          {counts}
+        </Text>
+      )}
+      {verified && <VerifiedMark labelled />}
+    </Column>
+  );
+}
+
+/** The top of anyone's profile, which may lack its private fields. `children` are the actions. */
+export default function ProfileHeader({ profile, menu, children }) {
+  const styles = useStyles();
+  const hasBanner = isOrganisation(profile);
   return (
     <Card style={styles.card}>
-      <Row gap="l">
-        <Avatar person={profile} size={72} />
-        <Column grow gap="xs">
-          <Text variant="header" role="heading" aria-level={2}>
-            {displayName}
-          </Text>
-          {accountType && (
-            <Text tone="secondary">
-              {dotted(t(`accountTypes.${accountType}`), countryName(country))}
-            </Text>
-          )}
-        </Column>
+      {hasBanner && <View style={styles.banner} />}
+      <Row gap="m">
+        <View style={hasBanner && styles.logo}>
+          <Avatar person={profile} size={PHOTO_SIZE} square={hasBanner} />
+        </View>
+        <Column grow>{!hasBanner && <Introduction profile={profile} />}</Column>
+        {menu && <View style={[styles.menu, hasBanner && styles.underBanner]}>{menu}</View>}
       </Row>
+      {hasBanner && <Introduction profile={profile} />}
+      {profile.hidden && <HiddenLabel explained />}
       {children}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.l } });
+const useStyles = themedStyles((colors) => ({
+  card: { gap: space.m },
+  banner: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
+    height: PHOTO_SIZE,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.primary,
+  },
+  logo: {
+    marginTop: space.l,
+    padding: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  menu: { alignSelf: 'flex-start', margin: -space.s },
+  underBanner: { alignSelf: 'flex-end' },
+}));

@@ -15,12 +15,12 @@ function initialsOf(name) {
 }
 
 /** The initials stay under the photo, so they show while it loads and when it cannot. */
-export default function Avatar({ person, size = 50 }) {
+export default function Avatar({ person, size = 50, square }) {
   const styles = useStyles();
   const uri = useServerLink()(person?.photoUrl);
   const initials = person && initialsOf(person.displayName);
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.disc, square && styles.square, { width: size, height: size }]}>
       {initials ? (
         <Text
           variant="label"
@@ -52,4 +52,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.tint,
   },
+  square: { borderRadius: radius.control },
 }));

@@ -20,6 +20,7 @@ import useMember from '../../hooks/useMember';
 import useProfileForm from '../../hooks/useProfileForm';
 import { draftDropped } from '../../store/drafts';
 import { optionsOf } from '../../utils/names';
+import PhotoCard from './PhotoCard';
 
 const DRAFT = 'profile';
 
@@ -51,6 +52,7 @@ export default function EditProfileScreen({ navigation }) {
 
   return (
     <Screen>
+      <PhotoCard profile={profile} />
       <StepCard>
         {types.length > 1 && (
           <ChoiceField
@@ -65,7 +67,7 @@ export default function EditProfileScreen({ navigation }) {
           form={form}
           name="bio"
           multiline
-          label={t('profile.bio')}
+          label={t('profile.bio', { context: profile.accountType })}
           hint={t('profile.bioHint')}
         />
       </StepCard>

@@ -1,6 +1,8 @@
 import ThreadCard from '../../components/lists/ThreadCard';
+import FoundPersonCard from '../../components/network/FoundPersonCard';
 
 /** The card for each kind that the server searches. */
 export const searchKinds = {
   threads: (thread) => <ThreadCard thread={thread} />,
+  people: (person) => <FoundPersonCard person={person} />,
 };

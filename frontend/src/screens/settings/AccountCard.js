@@ -38,6 +38,11 @@ export default function AccountCard() {
         title={t('settings.changePassword')}
         onPress={() => navigate('ChangePassword')}
       />
+      <MenuRow
+        icon="ban-outline"
+        title={t('blocking.title')}
+        onPress={() => navigate('BlockedMembers')}
+      />
     </Card>
   );
 }

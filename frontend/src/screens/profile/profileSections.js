@@ -1,0 +1,8 @@
+import { CertificationsSection, ExperienceSection } from './entrySections';
+import ThreadsSection from './ThreadsSection';
+
+/** What stands under a full profile's details, in order. Each is given `{ profile, isMine }`. */
+const SECTIONS = [ExperienceSection, CertificationsSection, ThreadsSection];
+
+export const ProfileSections = (props) =>
+  SECTIONS.map((Section, index) => <Section key={index} {...props} />);
