@@ -13,6 +13,8 @@ export const SKILLS = [
 ];
 export const LICENCES = ['classroom', 'ccBy', 'ccBySa', 'ccByNc', 'ccByNcSa', 'cc0'];
 
+export const MAX_UNIT = 30;
+
 const SCALES = {
   CEFR: ['Pre-A1', 'A1', 'A2', 'B1', 'B2', 'C1', 'C2'],
   JLPT: ['N5', 'N4', 'N3', 'N2', 'N1'],
@@ -37,8 +39,10 @@ export const textbook = line({ max: 100 });
 const NUMBERED_UNIT = /^(?:unit|lesson|bài|bai|第|제)? ?0*(\d+[a-z]?) ?[課课과]?$/i;
 
 /** "Unit 03", "Bài 3" and "第３課" are all unit 3. Anything else, such as "Review 1", stays as typed. */
-export const unit = line({ max: 30 }).overwrite(
-  (text) => text.slice(0, 30).normalize('NFKC').match(NUMBERED_UNIT)?.[1].toUpperCase() ?? text,
+export const unit = line({ max: MAX_UNIT }).overwrite(
+  (text) =>
+    (text.length <= MAX_UNIT && text.normalize('NFKC').match(NUMBERED_UNIT)?.[1].toUpperCase()) ||
+    text,
 );
 
 export const textbookQuery = z.object({ q: searchText.default(''), language: language.optional() });

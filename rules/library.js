@@ -90,6 +90,7 @@ export const resourceCard = fileView.extend({
   status: z.enum(['uploading', 'ready', 'hidden']),
   hidden: z.boolean(),
   createdAt: z.string(),
+  thumbnailUrl: z.string().nullable(),
   passage: passageView.nullish(),
 });
 

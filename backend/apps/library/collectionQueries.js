@@ -10,7 +10,7 @@ const COLLECTION = sql`
   k.id, k.owner_id, ${person('k.owner_id')} as owner, k.title, k.shared, k.hidden, k.created_at`;
 
 /** A private collection is for its owner alone, and not for moderators. */
-export const openTo = (viewer) =>
+const openTo = (viewer) =>
   sql`(k.shared or k.owner_id = ${viewer.id}) and ${visibleTo(viewer, 'k.owner_id')}`;
 
 const itemsOf = (viewer, collectionId) => sql`

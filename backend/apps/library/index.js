@@ -1,8 +1,11 @@
+import { resourceCard } from '@chalkbridge/rules/library';
 import { collectionRoutes } from './collectionRoutes.js';
 import { createCollectionService } from './collectionService.js';
 import { commentRoutes } from './commentRoutes.js';
 import { createCommentService } from './commentService.js';
+import { contentKinds } from './contentKinds.js';
 import { feedSections } from './feedSections.js';
+import { memberData } from './memberData.js';
 import { notificationKinds } from './notificationKinds.js';
 import { createLibraryPresenter } from './presenter.js';
 import { reactionRoutes } from './reactionRoutes.js';
@@ -23,6 +26,9 @@ export function createLibrary(context) {
   return {
     service: { ...resources, reactions, comments, collections },
     feedSections: feedSections(context, presenter),
+    searchKinds: { resources: { card: resourceCard, page: resources.list } },
     notificationKinds,
+    contentKinds: contentKinds(context),
+    memberData: memberData(context),
   };
 }

@@ -3,7 +3,7 @@ import { visibleComments } from './commentQueries.js';
 
 export const notificationKinds = {
   comment: {
-    toggle: 'replies',
+    toggle: 'resourceComments',
     subject: (viewer) => sql`
       select json_build_object('title', r.title)
       from ${visibleComments(viewer)} and c.id = n.source_id`,

@@ -3,11 +3,12 @@ function statusOf({ ready, hidden }) {
   return hidden ? 'hidden' : 'ready';
 }
 
-export function createLibraryPresenter({ files, profiles }) {
+export function createLibraryPresenter({ files, profiles, previews }) {
   const presentCard = (resource) => ({
     ...resource,
     fileKey: resource.id,
     status: statusOf(resource),
+    thumbnailUrl: previews.thumbnailUrl(resource),
     owner: profiles.presentPerson(resource.owner),
   });
 

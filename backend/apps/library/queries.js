@@ -1,6 +1,7 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { assignments, columnValues, empty, matching, sql } from '../../platform/database/sql.js';
 import { newestInOwnLanguages } from '../feed/index.js';
+import { hasThumbnail } from '../previews/index.js';
 import { person } from '../profiles/index.js';
 import { visibleTo } from '../visibility/index.js';
 import { textbookKey, unitKey } from './textbooks.js';
@@ -20,7 +21,8 @@ const BY_MERIT = {
 export const CARD = sql`
   r.id, r.owner_id, ${person('r.owner_id')} as owner, r.title, r.type, r.language, r.levels, r.tags,
   r.proficiency, r.textbook, r.unit, r.rating_avg, r.rating_count, r.download_count,
-  r.file_name, r.mime_type, r.size_bytes, r.ready, r.hidden, r.created_at`;
+  r.file_name, r.mime_type, r.size_bytes, r.ready, r.hidden, r.created_at,
+  ${hasThumbnail('r.id')} as has_thumbnail`;
 
 /** The condition on which the resource `r` is in the library for this viewer. */
 export const sharedWith = (viewer) => sql`r.ready and ${visibleTo(viewer, 'r.owner_id')}`;

@@ -9,6 +9,7 @@ import {
   uploadInput,
 } from '@chalkbridge/rules/library';
 import { pageOf } from '@chalkbridge/rules/paging';
+import { previewQuery, previewView } from '@chalkbridge/rules/previews';
 
 export function resourceRoutes(routes, resources) {
   routes.get(
@@ -21,6 +22,17 @@ export function resourceRoutes(routes, resources) {
     '/resources/:id',
     { summary: 'Read a resource, with a link to its file', params: byId, returns: resourceView },
     ({ member, params }) => resources.read(member, params.id),
+  );
+
+  routes.get(
+    '/resources/:id/preview',
+    {
+      summary: "Look inside a resource's file",
+      params: byId,
+      query: previewQuery,
+      returns: previewView,
+    },
+    ({ member, params, query }) => resources.readPreview(member, params.id, query),
   );
 
   routes.post(

@@ -22,8 +22,11 @@ function checkScale({ language, proficiency }) {
     throw Refusal.about('proficiency', 'wrong_scale');
 }
 
-export function createResourceService({ db, files, search }, { presentCard, presentResource }) {
-  const index = (resource) => search.index('resource', resource.id, searchDocumentOf(resource));
+export function createResourceService(
+  { db, files, search, previews },
+  { presentCard, presentResource },
+) {
+  const index = (resource) => previews.index('resource', resource, searchDocumentOf(resource));
 
   async function list(member, query) {
     const page = query.q
@@ -34,6 +37,8 @@ export function createResourceService({ db, files, search }, { presentCard, pres
 
   const read = async (member, id) =>
     presentResource(found(await queries.findResource(db, member, id)));
+
+  const readPreview = async (member, id, query) => previews.read(await read(member, id), query);
 
   const listTextbooks = async (query) => ({
     items: await suggestTextbooks(db, query),
@@ -79,5 +84,5 @@ export function createResourceService({ db, files, search }, { presentCard, pres
     await files.uploads.cancel(member, id);
   }
 
-  return { list, read, listTextbooks, beginUpload, confirmUpload, edit, remove };
+  return { list, read, readPreview, listTextbooks, beginUpload, confirmUpload, edit, remove };
 }

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { eraseKeptFiles } from './keptFiles';
 
 const DOWNLOADS = 'downloads';
 const PICKERS_COPIES = ['DocumentPicker', 'ImagePicker'];
@@ -44,6 +45,7 @@ export async function saveBytes(bytes, { fileName, mimeType }) {
 
 /** So that the next person to use this phone finds none of the member's files. */
 export function eraseLocalFiles() {
+  eraseKeptFiles();
   for (const name of [DOWNLOADS, ...PICKERS_COPIES]) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();

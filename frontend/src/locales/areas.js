@@ -1,5 +1,8 @@
+import * as catalogue from './catalogue.js';
 import * as chat from './chat.js';
+import * as collections from './collections.js';
 import * as common from './common.js';
+import * as downloads from './downloads.js';
 import * as editor from './editor.js';
 import * as entry from './entry.js';
 import * as files from './files.js';
@@ -9,19 +12,24 @@ import * as moderation from './moderation.js';
 import * as network from './network.js';
 import * as shell from './shell.js';
 import * as profile from './profile.js';
+import * as reviews from './reviews.js';
 import * as search from './search.js';
 import * as settings from './settings.js';
 import * as workshops from './workshops.js';
 
 /** Each area exports `en` and `vi`. They are merged deeply, so an area adds its own `errors`. */
 export const areas = [
+  catalogue,
   chat,
+  collections,
   common,
+  downloads,
   editor,
   entry,
   files,
   forum,
   library,
+  reviews,
   search,
   moderation,
   network,

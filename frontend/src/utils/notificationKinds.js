@@ -7,6 +7,7 @@ import { personName } from './names';
  * The `detail` under the sentence is the subject's title, unless the kind gives another.
  */
 const KINDS = {
+  comment: ({ refId }) => ({ icon: 'chatbubble', opens: ['ResourceComments', { id: refId }] }),
   connectionRequest: () => ({ icon: 'person-add', opens: ['Requests'] }),
   connectionAccepted: ({ actor }) => ({ icon: 'people', opens: ['Profile', { id: actor.userId }] }),
   reply: ({ refId, subject }) => ({

@@ -41,7 +41,9 @@ export default function ActionMenu({ label, actions }) {
       />
       {open && (
         <Sheet title={title} onClose={() => setOpen(false)}>
-          {block && <Notice tone="warning" message={block} />}
+          {block && offered.some((action) => !action.readOnly) && (
+            <Notice tone="warning" message={block} />
+          )}
           {offered.map(({ readOnly, ...action }) => (
             <MenuRow
               key={action.title}

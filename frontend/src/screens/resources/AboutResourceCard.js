@@ -1,47 +1,62 @@
 import { useTranslation } from 'react-i18next';
-import CardFooter from '../../components/lists/CardFooter';
-import { audienceOf, TYPE_LOOKS } from '../../components/lists/ResourceCard';
 import Badge from '../../components/ui/Badge';
 import Card from '../../components/ui/Card';
+import Column from '../../components/ui/Column';
+import Icon from '../../components/ui/Icon';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
-import useMember from '../../hooks/useMember';
-import ResourceMenu from './ResourceMenu';
+import { placeInBook } from '../../utils/resourceFacts';
+
+function Fact({ icon, label, value, note }) {
+  if (!value) return null;
+  return (
+    <Row top gap="m">
+      <Icon name={icon} />
+      <Column grow gap="xs">
+        <Text selectable>
+          <Text variant="label">{label}: </Text>
+          {value}
+        </Text>
+        {note && (
+          <Text variant="meta" tone="secondary">
+            {note}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
 
 export default function AboutResourceCard({ resource }) {
   const { t } = useTranslation();
-  const isOwn = useMember().id === resource.ownerId;
+  const { description, skills, licence, tags } = resource;
   return (
-    <Card>
-      <Row>
-        <Row grow wrap gap="xs">
-          <Badge {...TYPE_LOOKS[resource.type]} label={t(`library.types.${resource.type}`)} />
-          {isOwn && resource.status === 'ready' && (
-            <Badge tone="success" icon="checkmark" label={t('library.ready')} />
-          )}
-          {resource.hidden && (
-            <Badge tone="warning" icon="eye-off-outline" label={t('common.hidden')} />
-          )}
-        </Row>
-        <ResourceMenu resource={resource} isOwn={isOwn} />
-      </Row>
-      <Text variant="header" role="heading" aria-level={2} selectable>
-        {resource.title}
-      </Text>
-      <Text tone="secondary">{audienceOf(resource, t)}</Text>
-      {resource.description !== '' && (
+    <Card title={t('library.about')}>
+      {description !== '' && (
         <Text variant="reading" selectable>
-          {resource.description}
+          {description}
         </Text>
       )}
-      {resource.tags.length > 0 && (
+      <Fact icon="book-outline" label={t('catalogue.textbook')} value={placeInBook(resource)} />
+      <Fact
+        icon="school-outline"
+        label={t('catalogue.skill')}
+        value={skills.map((skill) => t(`catalogue.skills.${skill}`)).join(', ')}
+      />
+      <Fact icon="document-outline" label={t('library.file')} value={resource.fileName} />
+      <Fact
+        icon="ribbon-outline"
+        label={t('catalogue.licence')}
+        value={t(`catalogue.licences.${licence}`)}
+        note={t(`catalogue.licenceTerms.${licence}`)}
+      />
+      {tags.length > 0 && (
         <Row wrap gap="xs">
-          {resource.tags.map((tag) => (
+          {tags.map((tag) => (
             <Badge key={tag} label={tag} />
           ))}
         </Row>
       )}
-      <CardFooter person={resource.owner} time={resource.createdAt} />
     </Card>
   );
 }

@@ -1,10 +1,9 @@
 import { useResourceQuery } from '../../api/library';
-import DownloadButton from '../../components/files/DownloadButton';
-import FileSummary from '../../components/files/FileSummary';
 import QueryScreen from '../../components/lists/QueryScreen';
-import Card from '../../components/ui/Card';
-import Column from '../../components/ui/Column';
 import AboutResourceCard from './AboutResourceCard';
+import LatestComments from './comments/LatestComments';
+import RatingCard from './RatingCard';
+import ResourceHeadingCard from './ResourceHeadingCard';
 
 export default function ResourceScreen({ route }) {
   const query = useResourceQuery(route.params.id);
@@ -13,17 +12,14 @@ export default function ResourceScreen({ route }) {
     <QueryScreen query={query}>
       {(resource) => (
         <>
-          <AboutResourceCard resource={resource} />
-          <Card>
-            <Column gap="m">
-              <FileSummary file={resource} />
-              <DownloadButton
-                file={resource}
-                fetchLink={fetchLink}
-                disabled={!resource.downloadUrl}
-              />
-            </Column>
-          </Card>
+          <ResourceHeadingCard resource={resource} fetchLink={fetchLink} />
+          {resource.status !== 'uploading' && (
+            <>
+              <AboutResourceCard resource={resource} />
+              <RatingCard resource={resource} />
+              <LatestComments resource={resource} />
+            </>
+          )}
         </>
       )}
     </QueryScreen>

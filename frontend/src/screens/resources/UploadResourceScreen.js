@@ -3,6 +3,7 @@ import { resourceInput } from '@chalkbridge/rules/library';
 import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import TransferProgress from '../../components/files/TransferProgress';
+import CatalogueFields, { UNCATALOGUED } from '../../components/forms/CatalogueFields';
 import FileField from '../../components/forms/FileField';
 import ResourceFields from '../../components/forms/ResourceFields';
 import SubmitButton from '../../components/forms/SubmitButton';
@@ -34,6 +35,7 @@ export default function UploadResourceScreen({ navigation }) {
       language: languages[0],
       levels,
       tags: [],
+      ...UNCATALOGUED,
     },
     async onSubmit({ file, ...fields }) {
       const { id } = await upload.send(file, fields);
@@ -72,6 +74,9 @@ export default function UploadResourceScreen({ navigation }) {
         </Card>
         <Card style={upload.isActive && styles.sent}>
           <ResourceFields form={form} />
+        </Card>
+        <Card style={upload.isActive && styles.sent}>
+          <CatalogueFields form={form} />
         </Card>
         <Text variant="meta" tone="secondary" centred>
           {t('library.sharingRule')}

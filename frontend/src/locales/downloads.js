@@ -1,0 +1,54 @@
+export const en = {
+  downloads: {
+    title: 'Downloads',
+    summary_one:
+      '{{count}} file, {{size}}. It opens with no signal, and is removed when you sign out.',
+    summary_other:
+      '{{count}} files, {{size}}. They open with no signal, and are removed when you sign out.',
+    empty: 'Download a resource before class, and it opens here with no signal.',
+    kept: 'On this phone. It opens with no signal.',
+    open: 'Open',
+    share: 'Share the file',
+    showInLibrary: 'Show in the library',
+    remove: 'Remove from this phone',
+    noApp: 'This phone has no app for this type of file. Install one, or share the file.',
+    notOpened: 'The file could not be opened. Remove it from Downloads and download it again.',
+    removeQuestion: {
+      title: 'Remove this download?',
+      message: 'You will need a connection to open it again.',
+      confirmLabel: 'Remove',
+    },
+    leaveQuestion: {
+      title: 'Stop downloading?',
+      message: 'Leaving this screen stops the download.',
+      confirmLabel: 'Stop and leave',
+      cancelLabel: 'Keep downloading',
+    },
+  },
+};
+
+export const vi = {
+  downloads: {
+    title: 'Đã tải về',
+    summary: '{{count}} tệp, {{size}}. Mở được khi không có mạng và sẽ bị xóa khi bạn đăng xuất.',
+    empty: 'Tải tài liệu về trước giờ lên lớp để mở được ở đây khi không có mạng.',
+    kept: 'Đã có trên máy, mở được khi không có mạng.',
+    open: 'Mở',
+    share: 'Gửi tệp',
+    showInLibrary: 'Xem trong thư viện',
+    remove: 'Xóa khỏi máy',
+    noApp: 'Máy chưa có ứng dụng mở loại tệp này. Hãy cài thêm hoặc gửi tệp sang máy khác.',
+    notOpened: 'Không mở được tệp. Hãy xóa tệp trong mục Đã tải về rồi tải lại.',
+    removeQuestion: {
+      title: 'Xóa tệp này khỏi máy?',
+      message: 'Bạn sẽ cần có mạng để mở lại.',
+      confirmLabel: 'Xóa',
+    },
+    leaveQuestion: {
+      title: 'Dừng tải xuống?',
+      message: 'Rời màn hình này sẽ dừng việc tải xuống.',
+      confirmLabel: 'Dừng và rời đi',
+      cancelLabel: 'Tiếp tục tải',
+    },
+  },
+};

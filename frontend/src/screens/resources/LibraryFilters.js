@@ -1,0 +1,93 @@
+import { MAX_UNIT, proficienciesFor, proficiencyName, SKILLS } from '@chalkbridge/rules/catalogue';
+import { RESOURCE_SORTS, RESOURCE_TYPES } from '@chalkbridge/rules/library';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import TextbookInput from '../../components/forms/TextbookInput';
+import Filters from '../../components/lists/Filters';
+import Input from '../../components/ui/Input';
+import SearchBox from '../../components/ui/SearchBox';
+import useMember from '../../hooks/useMember';
+import { languageOptions, levelOptions, optionsOf } from '../../utils/names';
+import { proficiencyOptions, unitName } from '../../utils/resourceFacts';
+
+/** Half a name would match no resource, so typing only narrows the books to choose from. */
+function TextbookFilter({ label, value, onChange, language }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(value ?? '');
+  return (
+    <TextbookInput
+      label={label}
+      icon="search-outline"
+      language={language}
+      value={typed}
+      onChangeText={setTyped}
+      chosen={value}
+      onChoose={onChange}
+      noneFound={t('catalogue.noTextbook')}
+    />
+  );
+}
+
+function UnitFilter({ label, value = '', onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Input
+      label={label}
+      placeholder={t('catalogue.unitPrompt')}
+      maxLength={MAX_UNIT}
+      value={value}
+      onChangeText={onChange}
+    />
+  );
+}
+
+const onOneScale = (filters) =>
+  filters.language && !proficienciesFor(filters.language).includes(filters.proficiency)
+    ? { ...filters, proficiency: undefined }
+    : filters;
+
+export default function LibraryFilters({ value, onChange }) {
+  const { t } = useTranslation();
+  const { q, language } = value;
+  const ownLanguages = useMember().profile.languages;
+  const sorts = q ? ['relevance', ...RESOURCE_SORTS] : RESOURCE_SORTS;
+
+  const catalogue = [
+    {
+      name: 'proficiency',
+      options: proficiencyOptions(language ? [language] : ownLanguages),
+      describe: proficiencyName,
+    },
+    { name: 'skill', options: optionsOf(SKILLS, 'catalogue.skills') },
+    { name: 'textbook', control: (filter) => <TextbookFilter {...filter} language={language} /> },
+    { name: 'unit', control: (filter) => <UnitFilter {...filter} />, describe: unitName },
+  ];
+  const filters = [
+    { name: 'type', label: t('library.type'), options: optionsOf(RESOURCE_TYPES, 'library.types') },
+    { name: 'language', label: t('common.language'), options: languageOptions() },
+    { name: 'level', label: t('common.level'), options: levelOptions() },
+    ...catalogue.map((one) => ({ ...one, label: t(`catalogue.${one.name}`), tucked: true })),
+    {
+      name: 'sort',
+      icon: 'swap-vertical',
+      label: t('library.sort'),
+      options: optionsOf(sorts, 'library.sorts'),
+      standard: sorts[0],
+    },
+  ];
+
+  return (
+    <Filters
+      search={
+        <SearchBox
+          label={t('library.search')}
+          value={q}
+          onSearch={(words) => onChange({ ...value, q: words || undefined })}
+        />
+      }
+      filters={filters}
+      value={value}
+      onChange={(next) => onChange(onOneScale(next))}
+    />
+  );
+}
