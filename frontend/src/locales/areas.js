@@ -13,6 +13,7 @@ import * as network from './network.js';
 import * as shell from './shell.js';
 import * as profile from './profile.js';
 import * as reviews from './reviews.js';
+import * as previews from './previews.js';
 import * as search from './search.js';
 import * as settings from './settings.js';
 import * as workshops from './workshops.js';
@@ -30,6 +31,7 @@ export const areas = [
   forum,
   library,
   reviews,
+  previews,
   search,
   moderation,
   network,

@@ -4,13 +4,25 @@ import home from '../screens/home';
 import network from '../screens/network';
 import notifications from '../screens/notifications';
 import profile from '../screens/profile';
+import reader from '../screens/reader';
 import search from '../screens/search';
 import settings from '../screens/settings';
 import resources from '../screens/resources';
 import { lazyScreen } from './lazyScreen';
 
 // Tabs appear in this order.
-const AREAS = [entry, home, search, notifications, forum, resources, network, profile, settings];
+const AREAS = [
+  entry,
+  home,
+  search,
+  reader,
+  notifications,
+  forum,
+  resources,
+  network,
+  profile,
+  settings,
+];
 
 /**
  * An area lists its screens as `{ name, path, title, load }`, where `title` is a string's key.

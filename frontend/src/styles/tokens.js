@@ -37,6 +37,8 @@ export const palettes = {
   },
 };
 
+export const LETTERBOX = '#000000';
+
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 20 };
 export const radius = { control: 8, card: 12, pill: 999 };
 export const shadow = {

@@ -15,15 +15,16 @@ function Link({ href, children }) {
       ? { href, hrefAttrs: NEW_TAB }
       : { onPress: () => Linking.openURL(href).catch(() => toast(t('editor.linkNotOpened'))) };
   return (
-    <Text role="link" variant="reading" tone="primary" style={styles.link} {...opening}>
+    <Text role="link" variant="reading" tone="primary" style={styles.underline} {...opening}>
       {children}
     </Text>
   );
 }
 
-function Run({ text, bold, italic, href }) {
+function Run({ text, bold, italic, underline, href }) {
   let run = text;
   if (italic) run = <Italic bold={bold}>{run}</Italic>;
+  if (underline) run = <Span style={styles.underline}>{run}</Span>;
   if (bold) run = <Span style={styles.bold}>{run}</Span>;
   return href ? <Link href={href}>{run}</Link> : run;
 }
@@ -40,5 +41,5 @@ export default function Paragraph({ runs }) {
 
 const styles = StyleSheet.create({
   bold: { fontFamily: fonts.bold },
-  link: { textDecorationLine: 'underline' },
+  underline: { textDecorationLine: 'underline' },
 });

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { space } from '../../styles/tokens';
+import Picture from '../files/Picture';
 import Column from '../ui/Column';
 import Text from '../ui/Text';
 import Paragraph from './Paragraph';
@@ -41,7 +42,7 @@ const Grid = ({ depth, ...table }) => (
   <Table {...table} renderCell={({ blocks }) => <Blocks blocks={blocks} depth={depth} />} />
 );
 
-const VIEWS = { paragraph: Paragraph, quote: Quote, list: List, table: Grid };
+const VIEWS = { paragraph: Paragraph, quote: Quote, list: List, table: Grid, picture: Picture };
 
 function Blocks({ blocks, depth, ...props }) {
   return (

@@ -5,6 +5,7 @@ import { layOutTable } from './tableLayout.js';
 const MARKS = {
   strong: () => ({ bold: true }),
   em: () => ({ italic: true }),
+  u: () => ({ underline: true }),
   a: ({ href }) => (isSafeLink(href) ? { href } : {}),
 };
 
@@ -14,6 +15,13 @@ const BLOCKS = {
   ol: (node, marks) => ({
     ...BLOCKS.ul(node, marks),
     numbering: { type: node.attribs.type, start: Number(node.attribs.start ?? 1) },
+  }),
+  img: ({ attribs: { src, width, height, alt } }) => ({
+    type: 'picture',
+    url: src,
+    width: Number(width),
+    height: Number(height),
+    alt,
   }),
   table: (node, marks) => ({ type: 'table', ...layOutTable(rowsOf(node, marks)) }),
 };

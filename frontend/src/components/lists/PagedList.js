@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { LinkRenewal } from '../../context/LinkRenewalContext';
 import useRefresh from '../../hooks/useRefresh';
 import { readableWidth, space } from '../../styles/tokens';
 import Spinner from '../ui/Spinner';
@@ -46,36 +47,38 @@ export default function PagedList({
   const loadMore = useNextPage(query, items.length);
 
   return (
-    <FlatList
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-      ListHeaderComponent={
-        <View style={[styles.part, header && styles.item]}>
-          {header}
-          {data && !query.isFetchNextPageError && (
-            <StaleNotice query={query} onRetry={query.refetch} />
-          )}
-        </View>
-      }
-      ListEmptyComponent={data ? empty : <AwaitingData query={query} />}
-      ListFooterComponent={
-        <View style={styles.part}>
-          {data && query.hasNextPage && query.isFetching && <Spinner size="small" />}
-          {query.isFetchNextPageError && (
-            <StaleNotice query={query} onRetry={query.fetchNextPage} />
-          )}
-          {footer}
-        </View>
-      }
-      onEndReached={loadMore}
-      onEndReachedThreshold={1}
-      windowSize={9}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      {...props}
-    />
+    <LinkRenewal query={query}>
+      <FlatList
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+        ListHeaderComponent={
+          <View style={[styles.part, header && styles.item]}>
+            {header}
+            {data && !query.isFetchNextPageError && (
+              <StaleNotice query={query} onRetry={query.refetch} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={data ? empty : <AwaitingData query={query} />}
+        ListFooterComponent={
+          <View style={styles.part}>
+            {data && query.hasNextPage && query.isFetching && <Spinner size="small" />}
+            {query.isFetchNextPageError && (
+              <StaleNotice query={query} onRetry={query.fetchNextPage} />
+            )}
+            {footer}
+          </View>
+        }
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        windowSize={9}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...props}
+      />
+    </LinkRenewal>
   );
 }
 

@@ -1,3 +1,4 @@
+import { LinkRenewal } from '../../context/LinkRenewalContext';
 import useRefresh from '../../hooks/useRefresh';
 import Screen from '../ui/Screen';
 import { AwaitingData, StaleNotice, usableData } from './queryState';
@@ -14,7 +15,7 @@ export default function QueryScreen({ query, header, freshForMs, children, ...pr
       ) : (
         <AwaitingData query={query} />
       )}
-      {data && children(data)}
+      <LinkRenewal query={query}>{data && children(data)}</LinkRenewal>
     </Screen>
   );
 }

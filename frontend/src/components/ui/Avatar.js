@@ -1,8 +1,7 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
-import useServerLink from '../../hooks/useServerLink';
 import { radius } from '../../styles/tokens';
+import SignedImage from '../files/SignedImage';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -17,7 +16,6 @@ function initialsOf(name) {
 /** The initials stay under the photo, so they show while it loads and when it cannot. */
 export default function Avatar({ person, size = 50, square }) {
   const styles = useStyles();
-  const uri = useServerLink()(person?.photoUrl);
   const initials = person && initialsOf(person.displayName);
   return (
     <View aria-hidden style={[styles.disc, square && styles.square, { width: size, height: size }]}>
@@ -33,12 +31,8 @@ export default function Avatar({ person, size = 50, square }) {
       ) : (
         <Icon name="person-outline" size={size * 0.5} />
       )}
-      {uri && (
-        <Image
-          source={{ uri, cacheKey: uri.split('?')[0] }}
-          alt=""
-          style={StyleSheet.absoluteFill}
-        />
+      {person?.photoUrl && (
+        <SignedImage url={person.photoUrl} alt="" style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

@@ -1,8 +1,10 @@
+import ResourceCard from '../../components/lists/ResourceCard';
 import ThreadCard from '../../components/lists/ThreadCard';
 import FoundPersonCard from '../../components/network/FoundPersonCard';
 
 /** The card for each kind that the server searches. */
 export const searchKinds = {
+  resources: (resource) => <ResourceCard resource={resource} />,
   threads: (thread) => <ThreadCard thread={thread} />,
   people: (person) => <FoundPersonCard person={person} />,
 };

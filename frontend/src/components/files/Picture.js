@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { themedStyles } from '../../context/ThemeContext';
+import Button from '../ui/Button';
+import Spinner from '../ui/Spinner';
+import SignedImage from './SignedImage';
+
+/** Holds its place while it loads, so that nothing jumps on a slow link. `children` lie over it. */
+export default function Picture({ url, width, height, alt, style, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isLoaded, setLoaded] = useState(false);
+  return (
+    <View style={[styles.frame, { maxWidth: width, aspectRatio: width / height }, style]}>
+      {!isLoaded && (
+        <View style={StyleSheet.absoluteFill}>
+          <Spinner size="small" />
+        </View>
+      )}
+      <SignedImage
+        url={url}
+        accessible
+        accessibilityLabel={alt || t('previews.picture')}
+        onLoad={() => setLoaded(true)}
+        style={StyleSheet.absoluteFill}
+        renderFailure={(retry) => (
+          <Button
+            variant="plain"
+            size="small"
+            icon="refresh-outline"
+            title={t('previews.loadAgain')}
+            onPress={retry}
+            style={[StyleSheet.absoluteFill, styles.frame]}
+          />
+        )}
+      />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { width: '100%', overflow: 'hidden', backgroundColor: colors.chip },
+}));

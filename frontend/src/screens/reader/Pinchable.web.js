@@ -1,0 +1,4 @@
+/** A browser answers a pinch by itself. */
+export default function Pinchable({ children }) {
+  return children;
+}

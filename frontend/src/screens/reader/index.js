@@ -1,0 +1,8 @@
+export default [
+  {
+    name: 'Reader',
+    path: 'resources/:id/preview',
+    title: 'previews.title',
+    load: () => import('./ReaderScreen'),
+  },
+];

@@ -1,0 +1,38 @@
+import { useRef, useState } from 'react';
+
+export const MAX_ZOOM = 4;
+
+/** Gives the props of the scrollers `across` and `down`, which keep the reader's place in a zoom. */
+export default function useZoom() {
+  const [zoom, setZoom] = useState(1);
+  const [scroller, list] = [useRef(), useRef()];
+  const { current: place } = useRef({ x: 0, y: 0, kept: {} });
+
+  function zoomTo(wanted) {
+    const next = Math.min(Math.max(wanted, 1), MAX_ZOOM);
+    if (next !== zoom) place.kept = { x: (place.x * next) / zoom, share: place.y / place.height };
+    setZoom(next);
+  }
+
+  function returnToPlace(_width, height) {
+    const { x, share } = place.kept;
+    Object.assign(place, { height, kept: {} });
+    if (share === undefined) return;
+    list.current.scrollToOffset({ offset: share * height, animated: false });
+    scroller.current.scrollTo({ x, animated: false });
+  }
+
+  const following = (ref, axis) => ({
+    ref,
+    tabIndex: 0,
+    scrollEventThrottle: 50,
+    onScroll: ({ nativeEvent }) => (place[axis] = nativeEvent.contentOffset[axis]),
+  });
+
+  return {
+    zoom,
+    zoomTo,
+    across: following(scroller, 'x'),
+    down: { ...following(list, 'y'), onContentSizeChange: returnToPlace },
+  };
+}
