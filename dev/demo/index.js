@@ -2,13 +2,15 @@ import { sql } from '../../backend/platform/database/sql.js';
 import { forumEvents } from './forum.js';
 import { libraryEvents } from './library.js';
 import { memberEvents } from './members.js';
+import { networkEvents } from './network.js';
+import { profileEvents } from './profiles.js';
 import { replay } from './timeline.js';
 
 /**
  * An area is a list of events, `{ daysAgo, happen(demo) }`. An event calls the server's own
  * `services` as one of the `members`, and may leave what it made in `demo` for later events.
  */
-const AREAS = [memberEvents, forumEvents, libraryEvents];
+const AREAS = [memberEvents, profileEvents, networkEvents, forumEvents, libraryEvents];
 
 /** Fills a development database that has no accounts yet, wholly or not at all. Says if it did. */
 export function addDemoData({ db, services }) {

@@ -23,15 +23,16 @@ export const lockProfile = (db, userId) =>
   db.row(sql`select * from profiles where user_id = ${userId} for no key update`);
 
 export function findProfileFor(db, viewer, userId, { inFull, parts }) {
-  const columns = parts.map(({ column, evenLimited }) => {
+  const columns = parts.map(({ column, evenLimited }, at) => {
     const value = column(viewer, sql`shown.user_id`);
-    return evenLimited ? value : sql`case when shown.in_full then ${value} end`;
+    const allowed = evenLimited ? value : sql`case when shown.in_full then ${value} end`;
+    return sql`${allowed} as ${raw(`part${at}`)}`;
   });
   return db.row(sql`
     with shown as materialized (
       select p.*, ${inFull} as in_full from profiles p
       where p.user_id = ${userId} and ${profileShownTo(viewer)})
-    select shown.*, json_build_array(${join(columns)}) as parts from shown`);
+    select shown.*, ${join(columns)} from shown`);
 }
 
 export const insertProfile = (db, profile) =>

@@ -32,7 +32,7 @@ export function createProfileService({ db, files, search, declared }, presenter)
     return {
       ...presenter.presentPage(row),
       ...mapParts(({ evenLimited, present = (value) => value }, at) =>
-        row.inFull || evenLimited ? present(row.parts[at], row) : undefined,
+        row.inFull || evenLimited ? present(row[`part${at}`], row) : undefined,
       ),
     };
   }
