@@ -1,6 +1,7 @@
 import App from '@chalkbridge/frontend/App';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { fireOnArrival } from './push/fireOnArrival';
 import { localPushChannel } from './push/localPushChannel';
 
 // The server runs on the computer that served this bundle.
@@ -11,4 +12,5 @@ function DevelopmentApp() {
   return <App serverUrl={serverUrl} pushChannel={localPushChannel} />;
 }
 
+fireOnArrival(localPushChannel);
 registerRootComponent(DevelopmentApp);

@@ -6,6 +6,7 @@ import identity from './refusals/identity.js';
 import network from './refusals/network.js';
 import library from './refusals/library.js';
 import workshops from './refusals/workshops.js';
+import news from './refusals/news.js';
 
 /** Every code that the server answers with, as `code: [status, message]`. The app translates the code. */
 export const REFUSALS = {
@@ -17,4 +18,5 @@ export const REFUSALS = {
   ...network,
   ...library,
   ...workshops,
+  ...news,
 };

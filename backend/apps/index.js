@@ -6,6 +6,7 @@ import { createIdentity } from './identity/index.js';
 import { createMail } from './mail/index.js';
 import { createLibrary } from './library/index.js';
 import { createNetwork } from './network/index.js';
+import { createNews } from './news/index.js';
 import { createNotifications } from './notifications/index.js';
 import { createPreviews } from './previews/index.js';
 import { createProfiles } from './profiles/index.js';
@@ -27,6 +28,7 @@ const DOMAINS = {
   forum: createForum,
   library: createLibrary,
   workshops: createWorkshops,
+  news: createNews,
 };
 
 /**

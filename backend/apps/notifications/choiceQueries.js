@@ -11,6 +11,11 @@ export const updateChoices = (db, userId, { mute = [], unmute = [], wantsMail = 
       wants_mail = coalesce(${wantsMail}, wants_mail)
     where id = ${userId} returning muted_toggles, wants_mail`);
 
+export const forgetChoices = (db, userId) =>
+  db.run(sql`
+    with unregistered as (delete from devices where user_id = ${userId})
+    update users set muted_toggles = default, wants_mail = default where id = ${userId}`);
+
 /** A sign-in has one token, and a token that another sign-in held moves to this one. */
 export const saveDevice = (db, sessionId, { pushToken, platform }) =>
   db.run(sql`

@@ -1,6 +1,7 @@
 import { choiceRoutes } from './choiceRoutes.js';
 import { createChoiceService } from './choiceService.js';
 import { notificationLetters } from './letters.js';
+import { memberData } from './memberData.js';
 import { notificationRoutes } from './routes.js';
 import { createNotificationService } from './service.js';
 import { createSubjects } from './subjects.js';
@@ -10,5 +11,9 @@ export function createNotifications(context) {
   const choices = createChoiceService(context);
   notificationRoutes(context.routes, service);
   choiceRoutes(context.routes, choices);
-  return { service, letters: notificationLetters(context, service, choices) };
+  return {
+    service,
+    letters: notificationLetters(context, service, choices),
+    memberData: memberData(context, service),
+  };
 }

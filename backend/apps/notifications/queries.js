@@ -59,6 +59,13 @@ export const markReadConcerning = (db, which) =>
 export const deleteConcerning = (db, which) =>
   db.rows(sql`delete from notifications where ${concerning(which)} returning id, user_id`);
 
+/** Gives those that others had not yet read. */
+export const deleteToAndFrom = (db, userId) =>
+  db.rows(sql`
+    with gone as (
+      delete from notifications where user_id = ${userId} or actor_id = ${userId} returning *)
+    select id, user_id from gone where not read and user_id <> ${userId}`);
+
 export const markRead = (db, userId, ids) =>
   db.run(sql`
     update notifications set read = true

@@ -64,6 +64,7 @@ export function createNotificationService({ db, realtime, mail, profiles, declar
     /** `which` is `{ type, refId, sourceId?, userIds? }`; `type` and `refId` may be lists. */
     settle: async (which) => tellDealtWith(await queries.markReadConcerning(db, which)),
     withdraw: async (which) => tellDealtWith(await queries.deleteConcerning(db, which)),
+    withdrawAllOf: async (userId) => tellDealtWith(await queries.deleteToAndFrom(db, userId)),
     find,
     list: async (member, query) =>
       mapPage(await queries.pageNotifications(db, subjects.ofAny(), member.id, query), present),

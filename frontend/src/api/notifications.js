@@ -1,4 +1,4 @@
-import { addEndpoints, api, paged, post } from '.';
+import { addEndpoints, api, paged, patch, post } from '.';
 import { onLive, renewOn } from './live';
 
 const TAGS = ['Notifications', 'UnreadNotifications'];
@@ -10,7 +10,15 @@ const showAsRead = ({ ids }) =>
       item.read ||= !ids || ids.includes(item.id);
   });
 
+const showSettings = ({ toggles, ...changes }) =>
+  api.util.updateQueryData('notificationSettings', undefined, (settings) => {
+    Object.assign(settings, changes);
+    Object.assign(settings.toggles, toggles);
+  });
+
 export const {
+  useNotificationSettingsQuery,
+  useChangeNotificationSettingsMutation,
   useNotificationsInfiniteQuery,
   useUnreadNotificationsQuery,
   useMarkNotificationsReadMutation,
@@ -22,6 +30,13 @@ export const {
     invalidatesTags: ['UnreadNotifications'],
     onQueryStarted(which, { dispatch, queryFulfilled }) {
       queryFulfilled.catch(dispatch(showAsRead(which)).undo);
+    },
+  }),
+  notificationSettings: build.query({ query: () => '/notifications/settings' }),
+  changeNotificationSettings: build.mutation({
+    query: (changes) => patch('/notifications/settings', changes),
+    onQueryStarted(changes, { dispatch, queryFulfilled }) {
+      queryFulfilled.catch(dispatch(showSettings(changes)).undo);
     },
   }),
 }));

@@ -17,6 +17,8 @@ import * as previews from './previews.js';
 import * as search from './search.js';
 import * as settings from './settings.js';
 import * as workshops from './workshops.js';
+import * as news from './news.js';
+import * as notifications from './notifications.js';
 
 /** Each area exports `en` and `vi`. They are merged deeply, so an area adds its own `errors`. */
 export const areas = [
@@ -39,4 +41,6 @@ export const areas = [
   profile,
   settings,
   workshops,
+  news,
+  notifications,
 ];

@@ -8,6 +8,7 @@ import ScreenFrame from './ScreenFrame';
 import { tabScreens } from './screens';
 import TabButton from './TabButton';
 import TabHeaderButtons from './TabHeaderButtons';
+import usePushedNotifications from './usePushedNotifications';
 
 const Tabs = createBottomTabNavigator();
 const SCREEN_OPTIONS = {
@@ -38,6 +39,7 @@ function TabBar({ state, navigation, insets }) {
 
 export default function AppTabs() {
   const { t } = useTranslation();
+  usePushedNotifications();
   return (
     <Tabs.Navigator
       backBehavior="history"

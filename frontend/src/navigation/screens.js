@@ -2,6 +2,7 @@ import entry from '../screens/entry';
 import forum from '../screens/forum';
 import home from '../screens/home';
 import network from '../screens/network';
+import news from '../screens/news';
 import notifications from '../screens/notifications';
 import profile from '../screens/profile';
 import reader from '../screens/reader';
@@ -20,6 +21,7 @@ const AREAS = [
   forum,
   resources,
   network,
+  news,
   profile,
   settings,
 ];

@@ -9,6 +9,7 @@ import { sendChosenLocale } from './accountLocale';
 import { connection, serverAnswered, watchConnection } from './connection';
 import { keepChatOpen } from './live';
 import { keepPreferences, loadPreferences, preferences } from './preferences';
+import { keepPushTokenKnown } from './push';
 import { keepSavedLists, savedLists } from './savedLists';
 import { accountChanged, selectUser, session, signedIn, signedOut } from './session';
 
@@ -45,6 +46,7 @@ const WATCHERS = [
   watchConnection,
   deliverLiveEvents,
   keepChatOpen,
+  keepPushTokenKnown,
 ];
 
 export async function openStore({ serverUrl, pushChannel }) {

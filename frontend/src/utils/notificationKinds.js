@@ -1,4 +1,5 @@
 import i18n from '../locales';
+import { eventNotifications } from './eventNotifications';
 import { personName } from './names';
 
 /**
@@ -14,6 +15,7 @@ const KINDS = {
     icon: 'chatbubble',
     opens: ['Thread', { id: refId, replyId: subject.replyId }],
   }),
+  ...eventNotifications,
 };
 
 /** An installed app can be older than the server, so a kind that it does not know still shows. */

@@ -1,3 +1,4 @@
+import NewsCard from '../../components/lists/NewsCard';
 import ResourceCard from '../../components/lists/ResourceCard';
 import ThreadCard from '../../components/lists/ThreadCard';
 
@@ -21,5 +22,10 @@ export const homeAreas = [
       title: 'home.resources',
       renderItem: (resource) => <ResourceCard resource={resource} />,
     },
+  },
+  {
+    screen: 'News',
+    tile: { title: 'news.title', icon: 'newspaper-outline', tone: 'info' },
+    section: { name: 'news', title: 'news.latest', renderItem: (item) => <NewsCard item={item} /> },
   },
 ];

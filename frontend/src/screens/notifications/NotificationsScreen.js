@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import {
   useMarkNotificationsReadMutation,
   useNotificationsInfiniteQuery,
@@ -8,21 +10,21 @@ import WriteButton from '../../components/forms/WriteButton';
 import NotificationCard from '../../components/lists/NotificationCard';
 import PagedList from '../../components/lists/PagedList';
 import EmptyState from '../../components/ui/EmptyState';
-import useWriteBlock from '../../hooks/useWriteBlock';
-import { describeNotification } from '../../utils/notificationKinds';
+import useOpenNotification from '../../hooks/useOpenNotification';
+import { registerForPush } from '../../store/push';
 
 export default function NotificationsScreen({ navigation }) {
   const { t } = useTranslation();
-  const block = useWriteBlock();
+  const store = useStore();
+  const open = useOpenNotification();
   const notifications = useNotificationsInfiniteQuery();
   const hasUnread = useUnreadNotificationsQuery().data?.unreadCount > 0;
   const [markRead] = useMarkNotificationsReadMutation();
 
-  function open(notification) {
-    if (!notification.read && !block) markRead({ ids: [notification.id] });
-    const { opens } = describeNotification(notification);
-    if (opens) navigation.navigate(...opens);
-  }
+  // Whoever comes here wants to be told things, which makes it the moment to ask for permission.
+  useEffect(() => {
+    if (!store.getState().preferences.allowsPush) store.dispatch(registerForPush());
+  }, [store]);
 
   return (
     <PagedList

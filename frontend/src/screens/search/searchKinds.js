@@ -1,3 +1,4 @@
+import NewsCard from '../../components/lists/NewsCard';
 import ResourceCard from '../../components/lists/ResourceCard';
 import ThreadCard from '../../components/lists/ThreadCard';
 import FoundPersonCard from '../../components/network/FoundPersonCard';
@@ -7,4 +8,5 @@ export const searchKinds = {
   resources: (resource) => <ResourceCard resource={resource} />,
   threads: (thread) => <ThreadCard thread={thread} />,
   people: (person) => <FoundPersonCard person={person} />,
+  news: (item) => <NewsCard item={item} />,
 };

@@ -10,6 +10,7 @@ import useSignOut from '../../hooks/useSignOut';
 import { preferencesChanged } from '../../store/preferences';
 import { optionsOf } from '../../utils/names';
 import AccountCard from './AccountCard';
+import NotificationsCard from './NotificationsCard';
 
 const THEMES = ['system', 'light', 'dark'];
 
@@ -35,6 +36,7 @@ export default function SettingsScreen({ navigation }) {
           onChange={(chosen) => dispatch(preferencesChanged({ theme: chosen }))}
         />
       </Card>
+      <NotificationsCard />
       <AccountCard />
       <Card>
         <MenuRow

@@ -1,0 +1,24 @@
+import { sql } from '../../platform/database/sql.js';
+import { deleteFollowsOf } from './followQueries.js';
+
+export const memberData = ({ db }, editor) => ({
+  news: {
+    async erase(userId) {
+      await deleteFollowsOf(db, userId);
+      await editor.removeAllOf(userId);
+    },
+    records: (userId) => [
+      {
+        name: 'events',
+        select: sql`
+          select id, status, title, body_html, languages, event_start, event_end, location, created_at
+          from news_items where organiser_id = ${userId}`,
+      },
+      {
+        name: 'followedEvents',
+        select: sql`select news_item_id, created_at from follows where user_id = ${userId}`,
+        key: ['news_item_id'],
+      },
+    ],
+  },
+});

@@ -1,0 +1,36 @@
+import { sql } from '../../platform/database/sql.js';
+import * as letters from './letters.js';
+import { publishedFor } from './queries.js';
+
+const eventWhere = (condition) => sql`
+  select json_build_object('title', i.title, 'eventStart', i.event_start, 'location', i.location,
+    'reason', i.decline_reason)
+  from news_items i where i.id = n.ref_id and ${condition}`;
+
+const publishedEvent = (viewer) => eventWhere(publishedFor(viewer));
+
+export const notificationKinds = {
+  eventSubmitted: {
+    toggle: 'moderation',
+    despiteBlocks: true,
+    subject: (viewer) =>
+      eventWhere(sql`(select role from users where id = ${viewer.id}) = 'moderator'`),
+  },
+  eventPublished: {
+    toggle: 'events',
+    subject: () => eventWhere(sql`i.status = 'published'`),
+    mail: letters.published,
+  },
+  eventDeclined: {
+    toggle: 'events',
+    subject: () => eventWhere(sql`i.status = 'declined'`),
+    mail: letters.declined,
+  },
+  eventChanged: { toggle: 'events', subject: publishedEvent, mail: letters.changed },
+  eventReminder: { toggle: 'events', subject: publishedEvent, mail: letters.reminder },
+  eventRemoved: {
+    toggle: 'events',
+    subject: () => eventWhere(sql`i.status = 'removed'`),
+    mail: letters.removed,
+  },
+};

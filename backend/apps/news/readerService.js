@@ -1,0 +1,44 @@
+import { mapPage } from '../../platform/database/paging.js';
+import { found, Refusal } from '../../platform/refusal.js';
+import { addFollow, deleteFollow, pageFollowed } from './followQueries.js';
+import * as queries from './queries.js';
+
+function publishedEvent(item) {
+  if (found(item).kind !== 'event' || item.status !== 'published')
+    throw new Refusal('not_an_event');
+  return item;
+}
+
+/** What any member can do: read, follow, and take an event to their own calendar. */
+export function createReaderService({ db, search }, { presentItem, presentCalendarEntry }) {
+  const pageMatches = (member, query) =>
+    search.page(query, {
+      kind: 'news',
+      idColumn: 'i.id',
+      select: queries.selectPublished(member, query),
+      facets: { kind: query.kind },
+      passages: true,
+    });
+
+  async function list(member, query) {
+    const page = query.q ? pageMatches(member, query) : queries.pagePublished(db, member, query);
+    return mapPage(await page, presentItem);
+  }
+
+  async function setFollowing(member, itemId, following) {
+    if (following) publishedEvent(await addFollow(db, member, itemId));
+    else await deleteFollow(db, member.id, itemId);
+    return { following };
+  }
+
+  return {
+    list,
+    latest: async (member) => (await queries.latestFor(db, member)).map(presentItem),
+    read: async (member, itemId) => presentItem(found(await queries.findItem(db, member, itemId))),
+    calendarEntry: async (member, itemId) =>
+      presentCalendarEntry(publishedEvent(await queries.findItem(db, member, itemId))),
+    setFollowing,
+    listFollowed: async (member, query) =>
+      mapPage(await pageFollowed(db, member, query), presentItem),
+  };
+}

@@ -1,0 +1,67 @@
+import { EVENT_PERIODS } from '@chalkbridge/rules/news';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFollowedEventsInfiniteQuery, useNewsInfiniteQuery } from '../../api/news';
+import Filters from '../../components/lists/Filters';
+import NewsCard from '../../components/lists/NewsCard';
+import NoMatches, { isFiltered } from '../../components/lists/NoMatches';
+import PagedList from '../../components/lists/PagedList';
+import EmptyState from '../../components/ui/EmptyState';
+import SearchBox from '../../components/ui/SearchBox';
+import { languageOptions, optionsOf } from '../../utils/names';
+
+/** One view of the News screen, under its `children`. Each view keeps its own filters. */
+export default function NewsList({ view, onBrowse, children }) {
+  const { t } = useTranslation();
+  const [filtersByView, setFiltersByView] = useState({});
+  const filters = filtersByView[view] ?? {};
+  const setFilters = (next) => setFiltersByView({ ...filtersByView, [view]: next });
+
+  const isMine = view === 'mine';
+  const isDated = view !== 'latest';
+  const params = isDated ? { ...filters, when: filters.when ?? 'upcoming' } : filters;
+  const published = useNewsInfiniteQuery(params, { skip: isMine });
+  const followed = useFollowedEventsInfiniteQuery(params, { skip: !isMine });
+
+  const pills = [
+    isDated && {
+      name: 'when',
+      label: t('news.when'),
+      options: optionsOf(EVENT_PERIODS, 'news.periods'),
+      standard: 'upcoming',
+    },
+    !isMine && { name: 'language', label: t('common.language'), options: languageOptions() },
+  ];
+
+  return (
+    <PagedList
+      query={isMine ? followed : published}
+      header={
+        <>
+          {children}
+          {!isMine && (
+            <SearchBox
+              key={view}
+              label={t('news.search')}
+              value={filters.q}
+              onSearch={(q) => setFilters({ ...filters, q: q || undefined })}
+            />
+          )}
+          <Filters filters={pills.filter(Boolean)} value={filters} onChange={setFilters} />
+        </>
+      }
+      renderItem={(item) => <NewsCard item={item} />}
+      empty={
+        isFiltered(filters) ? (
+          <NoMatches onClear={() => setFilters({})} />
+        ) : (
+          <EmptyState
+            icon={isDated ? 'calendar-outline' : 'newspaper-outline'}
+            message={t(`news.empty.${view}`)}
+            action={isMine && { title: t('news.browseEvents'), onPress: onBrowse }}
+          />
+        )
+      }
+    />
+  );
+}

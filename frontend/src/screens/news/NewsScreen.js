@@ -1,0 +1,48 @@
+import { canWriteNews } from '@chalkbridge/rules/news';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/ui/Button';
+import CreateButton from '../../components/ui/CreateButton';
+import Row from '../../components/ui/Row';
+import Segments from '../../components/ui/Segments';
+import useMember from '../../hooks/useMember';
+import { optionsOf } from '../../utils/names';
+import NewsList from './NewsList';
+import useWriteAction from './useWriteAction';
+
+const VIEWS = ['latest', 'events', 'mine'];
+
+export default function NewsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const canWrite = canWriteNews(useMember());
+  const write = useWriteAction();
+  const [view, setView] = useState(VIEWS[0]);
+
+  const shortcut = (screen, icon, title) => (
+    <Button
+      variant="tinted"
+      size="small"
+      icon={icon}
+      title={title}
+      onPress={() => navigation.navigate(screen)}
+      style={{ flexGrow: 1 }}
+    />
+  );
+
+  return (
+    <>
+      <NewsList view={view} onBrowse={() => setView('events')}>
+        <Row wrap>
+          {canWrite && shortcut('EventSubmissions', 'file-tray-outline', t('news.submissions'))}
+        </Row>
+        <Segments
+          label={t('news.title')}
+          options={optionsOf(VIEWS, 'news.views')}
+          value={view}
+          onChange={setView}
+        />
+      </NewsList>
+      {canWrite && <CreateButton label={write.title} onPress={write.onPress} />}
+    </>
+  );
+}
