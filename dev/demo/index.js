@@ -4,13 +4,21 @@ import { libraryEvents } from './library.js';
 import { memberEvents } from './members.js';
 import { networkEvents } from './network.js';
 import { profileEvents } from './profiles.js';
+import { reviewEvents } from './reviews.js';
 import { replay } from './timeline.js';
 
 /**
  * An area is a list of events, `{ daysAgo, happen(demo) }`. An event calls the server's own
  * `services` as one of the `members`, and may leave what it made in `demo` for later events.
  */
-const AREAS = [memberEvents, profileEvents, networkEvents, forumEvents, libraryEvents];
+const AREAS = [
+  memberEvents,
+  profileEvents,
+  networkEvents,
+  forumEvents,
+  libraryEvents,
+  reviewEvents,
+];
 
 /** Fills a development database that has no accounts yet, wholly or not at all. Says if it did. */
 export function addDemoData({ db, services }) {

@@ -9,6 +9,10 @@ export const ENGLISH_MATERIALS = {
     type: 'lessonPlan',
     levels: ['secondary'],
     tags: ['speaking', 'lớp 10', 'lớp đông'],
+    proficiency: 'A2',
+    skills: ['speaking'],
+    textbook: 'Global Success 10',
+    unit: '1',
     sections: [
       {
         heading: 'I. Mục tiêu',
@@ -49,6 +53,9 @@ export const ENGLISH_MATERIALS = {
     type: 'reference',
     levels: ['adult', 'secondary'],
     tags: ['pronunciation', 'worksheet'],
+    proficiency: 'A2',
+    skills: ['pronunciation', 'listening'],
+    licence: 'ccBy',
     sections: [
       {
         heading: 'How to play',
@@ -83,6 +90,8 @@ export const ENGLISH_MATERIALS = {
     type: 'reference',
     levels: ['centre', 'adult'],
     tags: ['IELTS', 'chữa bài'],
+    proficiency: 'B2',
+    skills: ['writing'],
     sections: [
       {
         heading: 'Ký hiệu',
@@ -116,6 +125,10 @@ export const ENGLISH_MATERIALS = {
     type: 'lessonPlan',
     levels: ['primary'],
     tags: ['lớp 3', 'trò chơi', 'từ vựng'],
+    proficiency: 'Pre-A1',
+    skills: ['vocabulary', 'speaking'],
+    textbook: 'Global Success 3',
+    unit: '16',
     sections: [
       {
         heading: 'Yêu cầu cần đạt',
@@ -145,6 +158,9 @@ export const ENGLISH_MATERIALS = {
     type: 'reference',
     levels: ['secondary'],
     tags: ['đề thi', 'đọc hiểu', 'lớp 12'],
+    proficiency: 'B1',
+    skills: ['reading'],
+    textbook: 'Global Success 12',
     sections: [
       {
         heading: 'Đọc trong 45 giây, không tra từ',

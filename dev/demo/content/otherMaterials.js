@@ -9,6 +9,9 @@ export const OTHER_MATERIALS = {
     language: 'ja',
     levels: ['adult', 'centre'],
     tags: ['敬語', 'JLPT N3', 'role play'],
+    proficiency: 'N3',
+    skills: ['speaking'],
+    licence: 'ccByNcSa',
     sections: [
       { heading: '目標', lines: ['社外からの電話を受け、担当者の不在を伝えることができる。'] },
       {
@@ -41,6 +44,8 @@ export const OTHER_MATERIALS = {
     language: 'ja',
     levels: ['centre', 'secondary'],
     tags: ['kanji', 'Hán Việt'],
+    proficiency: 'N4',
+    skills: ['vocabulary'],
     sections: [
       { heading: 'Nghe và đoán nghĩa', lines: ['ちゅうい', 'いけん', 'けっこん'] },
       { heading: 'Từ quen', lines: ['注意: chú ý', '意見: ý kiến', '結婚: kết hôn'] },
@@ -64,6 +69,8 @@ export const OTHER_MATERIALS = {
     language: 'zh',
     levels: ['university', 'adult'],
     tags: ['tones', 'HSK 1'],
+    proficiency: 'HSK1',
+    skills: ['pronunciation'],
     sections: [
       {
         heading: 'Both start high',
@@ -90,6 +97,8 @@ export const OTHER_MATERIALS = {
     language: 'ko',
     levels: ['university'],
     tags: ['문법', 'worksheet', 'TOPIK I'],
+    proficiency: 'TOPIK1',
+    skills: ['grammar'],
     sections: [
       {
         heading: 'Two habits',
@@ -120,6 +129,8 @@ export const OTHER_MATERIALS = {
     language: 'fr',
     levels: ['secondary'],
     tags: ['DELF A2', 'speaking', 'rubric'],
+    proficiency: 'A2',
+    skills: ['speaking'],
     sections: [
       {
         heading: 'Tirez un sujet (4 minutes)',
@@ -151,6 +162,8 @@ export const OTHER_MATERIALS = {
     language: 'de',
     levels: ['adult', 'centre'],
     tags: ['B1', 'Sprechen'],
+    proficiency: 'B1',
+    skills: ['speaking'],
     sections: [
       {
         heading: 'Redemittel',

@@ -1,8 +1,9 @@
+import ResourcesSection from '../resources/ResourcesSection';
 import { CertificationsSection, ExperienceSection } from './entrySections';
 import ThreadsSection from './ThreadsSection';
 
 /** What stands under a full profile's details, in order. Each is given `{ profile, isMine }`. */
-const SECTIONS = [ExperienceSection, CertificationsSection, ThreadsSection];
+const SECTIONS = [ExperienceSection, CertificationsSection, ResourcesSection, ThreadsSection];
 
 export const ProfileSections = (props) =>
   SECTIONS.map((Section, index) => <Section key={index} {...props} />);

@@ -1,0 +1,15 @@
+import { useResourcesInfiniteQuery } from '../../api/library';
+import ResourceCard from '../../components/lists/ResourceCard';
+import PortfolioSection, { PORTFOLIO_SIZE } from '../profile/PortfolioSection';
+
+export default function ResourcesSection({ profile }) {
+  return (
+    <PortfolioSection
+      profile={profile}
+      query={useResourcesInfiniteQuery({ ownerId: profile.userId, limit: PORTFOLIO_SIZE })}
+      title="library.sharedByMember"
+      screen="MemberResources"
+      renderItem={(resource) => <ResourceCard resource={resource} />}
+    />
+  );
+}
