@@ -6,6 +6,7 @@ import { networkEvents } from './network.js';
 import { profileEvents } from './profiles.js';
 import { reviewEvents } from './reviews.js';
 import { replay } from './timeline.js';
+import { workshopEvents } from './workshops.js';
 
 /**
  * An area is a list of events, `{ daysAgo, happen(demo) }`. An event calls the server's own
@@ -18,6 +19,7 @@ const AREAS = [
   forumEvents,
   libraryEvents,
   reviewEvents,
+  workshopEvents,
 ];
 
 /** Fills a development database that has no accounts yet, wholly or not at all. Says if it did. */

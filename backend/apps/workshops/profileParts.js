@@ -1,7 +1,7 @@
 import { asHours } from '@chalkbridge/rules/workshops';
 import { z } from 'zod';
 import { trainingMinutesOf } from './certificates/queries.js';
-import { hostsWorkshops } from './workshopQueries.js';
+import { listOfLatestHosted } from './workshopQueries.js';
 
 export const profileParts = {
   trainingHours: {
@@ -9,5 +9,6 @@ export const profileParts = {
     column: (viewer, member) => trainingMinutesOf(member),
     present: asHours,
   },
-  hostsWorkshops: { view: z.boolean(), column: hostsWorkshops },
+  // Most members host nothing, and this spares their profiles a request.
+  hostedWorkshops: { view: z.enum(['upcoming', 'past']).nullable(), column: listOfLatestHosted },
 };

@@ -101,9 +101,10 @@ export const reviseWorkshop = (db, workshopId, changes) =>
 export const updateWorkshop = (db, workshopId, changes) =>
   db.run(sql`update workshops set ${assignments(changes)} where id = ${workshopId}`);
 
-export const hostsWorkshops = (viewer, member) => sql`exists (
-  select from workshops w
-  where w.host_id = ${member} and w.status <> 'cancelled' and ${visibleTo(viewer, 'w.host_id')})`;
+export const listOfLatestHosted = (viewer, host) => sql`(
+  select case when w.ends_at > ${new Date()} then 'upcoming' else 'past' end from workshops w
+  where w.host_id = ${host} and w.status <> 'cancelled' and ${visibleTo(viewer, 'w.host_id')}
+  order by w.starts_at desc limit 1)`;
 
 export const selectReportedWorkshop = (id) => sql`
   select w.host_id as author_id, w.hidden, w.title, w.description as text

@@ -9,6 +9,7 @@ import reader from '../screens/reader';
 import search from '../screens/search';
 import settings from '../screens/settings';
 import resources from '../screens/resources';
+import workshops from '../screens/workshops';
 import { lazyScreen } from './lazyScreen';
 
 // Tabs appear in this order.
@@ -24,6 +25,7 @@ const AREAS = [
   news,
   profile,
   settings,
+  workshops,
 ];
 
 /**

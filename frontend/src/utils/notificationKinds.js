@@ -1,6 +1,15 @@
 import i18n from '../locales';
 import { eventNotifications } from './eventNotifications';
 import { personName } from './names';
+import { formatDateTime } from './time';
+
+const aboutWorkshop =
+  (icon) =>
+  ({ refId, subject }) => ({
+    icon,
+    opens: ['Workshop', { id: refId }],
+    values: { time: formatDateTime(subject.startsAt) },
+  });
 
 /**
  * Each kind gives its filled `icon` and the screen and params that it `opens`. Its sentence is the
@@ -16,6 +25,11 @@ const KINDS = {
     opens: ['Thread', { id: refId, replyId: subject.replyId }],
   }),
   ...eventNotifications,
+  workshopReminder: aboutWorkshop('alarm'),
+  workshopMoved: aboutWorkshop('calendar'),
+  workshopSeat: aboutWorkshop('checkmark-circle'),
+  workshopCancelled: aboutWorkshop('close-circle'),
+  workshopCertificate: aboutWorkshop('ribbon'),
 };
 
 /** An installed app can be older than the server, so a kind that it does not know still shows. */

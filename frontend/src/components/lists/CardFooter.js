@@ -6,7 +6,7 @@ import Avatar from '../ui/Avatar';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-export default function CardFooter({ person, time }) {
+export default function CardFooter({ person, time, note = timeAgo(time) }) {
   const styles = useStyles();
   return (
     <Row spread style={styles.footer}>
@@ -17,7 +17,7 @@ export default function CardFooter({ person, time }) {
         </Text>
       </Row>
       <Text variant="meta" tone="secondary">
-        {timeAgo(time)}
+        {note}
       </Text>
     </Row>
   );

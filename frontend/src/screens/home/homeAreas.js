@@ -1,6 +1,7 @@
 import NewsCard from '../../components/lists/NewsCard';
 import ResourceCard from '../../components/lists/ResourceCard';
 import ThreadCard from '../../components/lists/ThreadCard';
+import WorkshopCard from '../../components/lists/WorkshopCard';
 
 /**
  * What each area shows on Home, in order. Its `tile: { title, icon, tone }` and the "See all" of
@@ -21,6 +22,15 @@ export const homeAreas = [
       name: 'resources',
       title: 'home.resources',
       renderItem: (resource) => <ResourceCard resource={resource} />,
+    },
+  },
+  {
+    screen: 'Workshops',
+    tile: { title: 'workshops.title', icon: 'easel-outline', tone: 'primary' },
+    section: {
+      name: 'workshops',
+      title: 'workshops.onHome',
+      renderItem: (workshop) => <WorkshopCard workshop={workshop} />,
     },
   },
   {

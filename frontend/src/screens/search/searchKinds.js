@@ -2,6 +2,7 @@ import NewsCard from '../../components/lists/NewsCard';
 import ResourceCard from '../../components/lists/ResourceCard';
 import ThreadCard from '../../components/lists/ThreadCard';
 import FoundPersonCard from '../../components/network/FoundPersonCard';
+import WorkshopCard from '../../components/lists/WorkshopCard';
 
 /** The card for each kind that the server searches. */
 export const searchKinds = {
@@ -9,4 +10,5 @@ export const searchKinds = {
   threads: (thread) => <ThreadCard thread={thread} />,
   people: (person) => <FoundPersonCard person={person} />,
   news: (item) => <NewsCard item={item} />,
+  workshops: (workshop) => <WorkshopCard workshop={workshop} />,
 };

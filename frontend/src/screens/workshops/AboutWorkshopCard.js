@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import HiddenLabel from '../../components/moderation/HiddenLabel';
+import PersonLink from '../../components/profile/PersonLink';
+import Card from '../../components/ui/Card';
+import Column from '../../components/ui/Column';
+import IconDisc from '../../components/ui/IconDisc';
+import Row from '../../components/ui/Row';
+import Text from '../../components/ui/Text';
+import StandingBadge from '../../components/workshops/StandingBadge';
+import { dotted } from '../../utils/names';
+import { formatDate } from '../../utils/time';
+import { audienceOf, hoursOf, weekdayOf, zoneAt } from '../../utils/workshopFacts';
+import WorkshopMenu from './WorkshopMenu';
+
+function Fact({ icon, text, detail }) {
+  return (
+    <Row>
+      <IconDisc name={icon} size={36} />
+      <Column grow style={{ gap: 0 }}>
+        <Text variant="label">{text}</Text>
+        <Text variant="meta" tone="secondary">
+          {detail}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+export default function AboutWorkshopCard({ workshop }) {
+  const { t } = useTranslation();
+  const { startsAt, durationMin, registeredCount, capacity, waitingCount } = workshop;
+  return (
+    <Card>
+      {workshop.hidden && <HiddenLabel explained />}
+      <Row top>
+        <Column grow>
+          <StandingBadge workshop={workshop} />
+          <Text variant="header" role="heading" aria-level={2} selectable>
+            {workshop.title}
+          </Text>
+        </Column>
+        <WorkshopMenu workshop={workshop} />
+      </Row>
+      <Column gap="m">
+        <PersonLink person={workshop.host} detail={t('workshops.hostRole')} />
+        <Fact
+          icon="calendar-outline"
+          text={`${weekdayOf(workshop)}, ${formatDate(startsAt)}, ${hoursOf(workshop)}`}
+          detail={dotted(
+            t('workshops.yourZone', { zone: zoneAt(startsAt) }),
+            t('workshops.minutes', { count: durationMin }),
+          )}
+        />
+        <Fact
+          icon="people-outline"
+          text={t('workshops.seatsTaken', { registeredCount, capacity })}
+          detail={dotted(
+            audienceOf(workshop),
+            waitingCount > 0 && t('workshops.waiting', { count: waitingCount }),
+          )}
+        />
+      </Column>
+    </Card>
+  );
+}

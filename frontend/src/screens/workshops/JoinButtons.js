@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import SaveAnswerButton from '../../components/files/SaveAnswerButton';
+import Button from '../../components/ui/Button';
+import Text from '../../components/ui/Text';
+import OpenOutsideButton from './OpenOutsideButton';
+
+export default function JoinButtons({ workshop: { id, title, joinUrl } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const join = { variant: 'primary', icon: 'videocam-outline', title: t('workshops.join') };
+  return (
+    <>
+      <Text tone="secondary" numberOfLines={2} selectable>
+        {joinUrl}
+      </Text>
+      {Platform.OS === 'web' ? (
+        <OpenOutsideButton url={joinUrl} {...join} />
+      ) : (
+        <>
+          <Button {...join} onPress={() => navigation.navigate('Meeting', { id })} />
+          <OpenOutsideButton url={joinUrl} variant="outline" />
+        </>
+      )}
+      <SaveAnswerButton
+        url={`/workshops/${id}/calendar.ics`}
+        name={title}
+        format="ics"
+        variant="outline"
+        icon="calendar-outline"
+        title={t('workshops.addToCalendar')}
+      />
+    </>
+  );
+}

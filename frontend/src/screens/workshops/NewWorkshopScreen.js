@@ -1,0 +1,40 @@
+import { canHostWorkshops } from '@chalkbridge/rules/permissions';
+import { useTranslation } from 'react-i18next';
+import { useHostWorkshopMutation, useWorkshopQuery } from '../../api/workshops';
+import QueryScreen from '../../components/lists/QueryScreen';
+import EmptyState from '../../components/ui/EmptyState';
+import Screen from '../../components/ui/Screen';
+import useMember from '../../hooks/useMember';
+import WorkshopForm from './WorkshopForm';
+
+function RepeatForm({ id, ...props }) {
+  return (
+    <QueryScreen query={useWorkshopQuery(id)}>
+      {({ startsAt, registeredCount, ...workshop }) => (
+        <WorkshopForm workshop={workshop} draft={`repeatWorkshop:${id}`} {...props} />
+      )}
+    </QueryScreen>
+  );
+}
+
+/** With a `likeId` the form starts as a copy of that workshop. */
+export default function NewWorkshopScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const member = useMember();
+  const [hostWorkshop] = useHostWorkshopMutation();
+
+  async function publish(workshop) {
+    const { id } = await hostWorkshop(workshop).unwrap();
+    if (navigation.isFocused()) navigation.replace('Workshop', { id });
+  }
+
+  const form = { submitTitle: t('workshops.form.publish'), onSubmit: publish };
+  if (!canHostWorkshops(member))
+    return <EmptyState icon="lock-closed-outline" message={t('errors.cannot_host')} />;
+  if (route.params?.likeId) return <RepeatForm id={route.params.likeId} {...form} />;
+  return (
+    <Screen>
+      <WorkshopForm draft="newWorkshop" {...form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import i18n from '../locales';
+import { languageName } from './names';
+import { formatAs, formatTime } from './time';
+
+/** The offset on that date, which summer time may make different from today's. */
+export const zoneAt = (iso) => formatAs(iso, 'O');
+
+export const weekdayOf = ({ startsAt }) => formatAs(startsAt, 'EEEE');
+
+export const hoursOf = ({ startsAt, endsAt }) => `${formatTime(startsAt)}–${formatTime(endsAt)}`;
+
+export const audienceOf = ({ languages }) =>
+  languages.map((code) => languageName(code)).join(', ') || i18n.t('workshops.allLanguages');
