@@ -3,6 +3,7 @@ import common from './refusals/common.js';
 import files from './refusals/files.js';
 import forum from './refusals/forum.js';
 import identity from './refusals/identity.js';
+import jobs from './refusals/jobs.js';
 import network from './refusals/network.js';
 import library from './refusals/library.js';
 import workshops from './refusals/workshops.js';
@@ -15,6 +16,7 @@ export const REFUSALS = {
   ...files,
   ...forum,
   ...identity,
+  ...jobs,
   ...network,
   ...library,
   ...workshops,

@@ -3,6 +3,7 @@ import { createFeed } from './feed/index.js';
 import { createFiles } from './files/index.js';
 import { createForum } from './forum/index.js';
 import { createIdentity } from './identity/index.js';
+import { createJobs } from './jobs/index.js';
 import { createMail } from './mail/index.js';
 import { createLibrary } from './library/index.js';
 import { createNetwork } from './network/index.js';
@@ -28,6 +29,7 @@ const DOMAINS = {
   forum: createForum,
   library: createLibrary,
   workshops: createWorkshops,
+  jobs: createJobs,
   news: createNews,
 };
 

@@ -1,3 +1,4 @@
+import * as applications from './applications.js';
 import * as catalogue from './catalogue.js';
 import * as chat from './chat.js';
 import * as collections from './collections.js';
@@ -7,6 +8,7 @@ import * as editor from './editor.js';
 import * as entry from './entry.js';
 import * as files from './files.js';
 import * as forum from './forum.js';
+import * as jobs from './jobs.js';
 import * as library from './library.js';
 import * as moderation from './moderation.js';
 import * as network from './network.js';
@@ -32,6 +34,8 @@ export const areas = [
   files,
   forum,
   library,
+  jobs,
+  applications,
   reviews,
   previews,
   search,

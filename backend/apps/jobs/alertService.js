@@ -1,0 +1,47 @@
+import { MAX_JOB_ALERTS } from '@chalkbridge/rules/jobs';
+import { found, Refusal } from '../../platform/refusal.js';
+import * as queries from './alertQueries.js';
+import { markAnnounced } from './jobQueries.js';
+import { lockMember } from './memberQueries.js';
+
+export function createAlertService({ db, search, notifications }) {
+  const list = async (member) => ({
+    items: await queries.listAlerts(db, member.id),
+    nextCursor: null,
+  });
+
+  const save = (member, filters) =>
+    db.transaction(async (tx) => {
+      found(await lockMember(tx, member));
+      const alert = await queries.upsertAlert(tx, member.id, {
+        ...filters,
+        q: filters.q || undefined,
+      });
+      const alerts = await queries.listAlerts(tx, member.id);
+      if (alerts.length > MAX_JOB_ALERTS) throw new Refusal('too_many_alerts');
+      return alert;
+    });
+
+  const remove = async (member, id) => found(await queries.deleteAlert(db, member.id, id));
+
+  // Asking the search itself makes an alert match exactly what the board would have found.
+  const isFoundBy = async (job, q) =>
+    (await search.page({ q, limit: 1 }, queries.oneJobSource(job))).items.length > 0;
+
+  /** Tells each member once, however many of their alerts match. */
+  const announce = ({ jobId }) =>
+    db.transaction(async (tx) => {
+      const job = await markAnnounced(tx, jobId);
+      if (!job) return;
+      const groups = [];
+      for (const { q, userIds } of await queries.findWatchers(tx, job))
+        if (!q || (await isFoundBy(job, q))) groups.push(userIds);
+      await notifications.notify([...new Set(groups.flat())], {
+        type: 'jobAlert',
+        refId: jobId,
+        actorId: job.orgId,
+      });
+    });
+
+  return { list, save, remove, announce };
+}

@@ -1,0 +1,61 @@
+import { APPLICATION_STATUSES } from '@chalkbridge/rules/applications';
+import { canApplyForJobs } from '@chalkbridge/rules/permissions';
+import { found, Refusal } from '../../platform/refusal.js';
+import * as queries from './applicationQueries.js';
+import { statusOf } from './deadline.js';
+import { holdJob } from './jobQueries.js';
+
+/** The applicant's side. Each runs in a transaction that has locked the member, who shares resumes among applications. */
+export function createApplicantService({ db, files, chat, notifications }) {
+  async function takeResume(member, resumeKey) {
+    if (!(await queries.isResumeInUse(db, member.id, resumeKey)))
+      await files.take(member, resumeKey, 'resume');
+  }
+
+  async function apply(member, jobId, input) {
+    if (!canApplyForJobs(member)) throw new Refusal('cannot_apply');
+    const job = found(await holdJob(db, member, jobId));
+    if (await queries.hasApplied(db, member.id, jobId)) throw new Refusal('already_applied');
+    if (statusOf(job) === 'closed') throw new Refusal('job_closed');
+    if (job.unavailable) throw new Refusal('job_unavailable');
+
+    await takeResume(member, input.resumeKey);
+    const { id } = await queries.insertApplication(db, { ...input, jobId, applicantId: member.id });
+    await chat.openForApplication({
+      applicationId: id,
+      memberIds: [member.id, job.orgId],
+      title: job.title,
+    });
+    await notifications.notify([job.orgId], { type: 'application', refId: id, actorId: member.id });
+    return id;
+  }
+
+  async function replaceResume(member, { id, status, resumeKey: oldKey }, resumeKey) {
+    if (resumeKey === oldKey) return;
+    if (status === 'withdrawn') throw new Refusal('application_withdrawn');
+    if (status !== 'submitted') throw new Refusal('resume_viewed');
+    await takeResume(member, resumeKey);
+    await queries.updateApplication(db, id, { resumeKey, resumeSentAt: new Date() });
+    if (!(await queries.isResumeInUse(db, member.id, oldKey))) await files.remove(oldKey);
+  }
+
+  async function withdraw(member, { id, jobId, orgId }) {
+    const move = { jobId, ids: [id], from: APPLICATION_STATUSES, status: 'withdrawn' };
+    const [moved] = await queries.moveApplications(db, move);
+    if (!moved) return;
+    await chat.lockForApplication(id);
+    await notifications.notify([orgId], {
+      type: 'applicationWithdrawn',
+      refId: id,
+      actorId: member.id,
+    });
+  }
+
+  async function change(member, application, { status, resumeKey, note }) {
+    if (note !== undefined || (status && status !== 'withdrawn')) throw new Refusal('forbidden');
+    if (resumeKey) await replaceResume(member, application, resumeKey);
+    if (status) await withdraw(member, application);
+  }
+
+  return { apply, change };
+}

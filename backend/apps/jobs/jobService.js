@@ -1,0 +1,102 @@
+import { payProblem } from '@chalkbridge/rules/pay';
+import { isOrganisation } from '@chalkbridge/rules/permissions';
+import { mapPage } from '../../platform/database/paging.js';
+import { found, Refusal } from '../../platform/refusal.js';
+import { applicationIdsOf } from './applicationQueries.js';
+import { endOfDay, hasPassed, statusOf } from './deadline.js';
+import * as queries from './jobQueries.js';
+import { findPreferences } from './memberQueries.js';
+
+function closingTime({ deadline, timeZone }) {
+  const closesAt = endOfDay(deadline, timeZone);
+  if (hasPassed(closesAt)) throw Refusal.about('deadline', 'deadline_passed');
+  return closesAt;
+}
+
+export function createJobService({ db, search, scheduler, notifications, chat }, { presentJob }) {
+  function index({ id, title, description, city, levels, ...job }) {
+    const { language, country, remote, openToNewTeachers, orgId, status } = job;
+    return search.index('job', id, {
+      title,
+      description,
+      tags: [city],
+      facets: { language, level: levels, country, remote, openToNewTeachers, orgId, status },
+    });
+  }
+
+  const planClosing = ({ id, closesAt }) =>
+    scheduler.enqueue('closeJob', { jobId: id }, { runAt: closesAt, key: `closeJob:${id}` });
+
+  const retitleConversations = async ({ id, title, hidden }) =>
+    chat.retitleForApplications(await applicationIdsOf(db, id), hidden ? null : title);
+
+  async function list(member, query) {
+    const page = query.q
+      ? search.page(query, queries.searchSource(member, query))
+      : queries.pageJobs(db, member, query);
+    return mapPage(await page, presentJob);
+  }
+
+  const read = async (member, id) => presentJob(found(await queries.findJob(db, member, id)));
+
+  function post(member, input) {
+    if (!isOrganisation(member)) throw new Refusal('organisations_only');
+    return db.transaction(async (tx) => {
+      const timeZone = input.timeZone ?? (await findPreferences(tx, member)).timeZone;
+      const closesAt = closingTime({ ...input, timeZone });
+      const job = await queries.insertJob(tx, { ...input, timeZone, closesAt, orgId: member.id });
+      await index(job);
+      await planClosing(job);
+      await scheduler.enqueue('announceJob', { jobId: job.id });
+      return read(member, job.id);
+    });
+  }
+
+  const change = (member, id, changesTo) =>
+    db.transaction(async (tx) => {
+      const before = found(await queries.lockVisibleJob(tx, member, id));
+      if (before.orgId !== member.id) throw new Refusal('forbidden');
+      const job = await queries.updateJob(tx, id, changesTo(before));
+      await index(job);
+      if (job.closesAt !== before.closesAt) await planClosing(job);
+      if (job.title !== before.title) await retitleConversations(job);
+      return read(member, id);
+    });
+
+  const edit = (member, id, changes) =>
+    change(member, id, (job) => {
+      const edited = { ...job, ...changes };
+      const problem = payProblem(edited);
+      if (problem) throw Refusal.about(...problem);
+      const hasMoved = edited.deadline !== job.deadline || edited.timeZone !== job.timeZone;
+      return {
+        ...changes,
+        closesAt: hasMoved ? closingTime(edited) : job.closesAt,
+        // A later deadline alone does not reopen a job whose closing task is still to run.
+        status: statusOf(job),
+        editedAt: new Date(),
+      };
+    });
+
+  const close = (member, id) => change(member, id, () => ({ status: 'closed' }));
+
+  const reopen = (member, id, changes) =>
+    change(member, id, (job) => ({
+      ...changes,
+      closesAt: closingTime({ ...job, ...changes }),
+      status: 'open',
+    }));
+
+  const closeAtDeadline = ({ jobId }) =>
+    db.transaction(async (tx) => {
+      const job = await queries.closeIfDue(tx, jobId);
+      if (!job) return;
+      await index(job);
+      await notifications.notify([job.orgId], { type: 'jobClosed', refId: jobId });
+    });
+
+  const setHidden = async (id, hidden) =>
+    retitleConversations(await queries.updateJob(db, id, { hidden }));
+
+  return { list, read, post, edit, close, reopen, closeAtDeadline, setHidden };
+}

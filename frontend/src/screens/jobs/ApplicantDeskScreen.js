@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useApplicationQuery } from '../../api/jobs';
+import { AwaitingData, usableData } from '../../components/lists/queryState';
+import EmptyState from '../../components/ui/EmptyState';
+import Screen from '../../components/ui/Screen';
+import { themedStyles } from '../../context/ThemeContext';
+import useWideScreen from '../../hooks/useWideScreen';
+import ApplicantList from './ApplicantList';
+import ReceivedApplication from './ReceivedApplication';
+
+function OpenApplication({ id }) {
+  const query = useApplicationQuery(id);
+  const application = usableData(query);
+  return (
+    <Screen>
+      {application ? (
+        <ReceivedApplication application={application} />
+      ) : (
+        <AwaitingData query={query} />
+      )}
+    </Screen>
+  );
+}
+
+/** A wide screen shows the open application beside the list. */
+export default function ApplicantDeskScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useWideScreen();
+  const [openId, setOpenId] = useState();
+  const open = isWide ? setOpenId : (id) => navigation.navigate('Application', { id });
+
+  return (
+    <View style={styles.desk}>
+      <View style={isWide ? styles.list : styles.fill}>
+        <ApplicantList jobId={route.params.id} openId={isWide && openId} onOpen={open} />
+      </View>
+      {isWide && (
+        <View style={styles.fill}>
+          {openId ? (
+            <OpenApplication key={openId} id={openId} />
+          ) : (
+            <EmptyState icon="reader-outline" message={t('applications.pickOne')} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  desk: { flex: 1, flexDirection: 'row' },
+  list: { width: 400, borderEndWidth: 1, borderEndColor: colors.hairline },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,79 @@
+import { MAX_REVIEWED_AT_ONCE } from '@chalkbridge/rules/applications';
+import { MAX_PAGE_SIZE } from '@chalkbridge/rules/paging';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApplicantsInfiniteQuery, useJobQuery } from '../../api/jobs';
+import PagedList from '../../components/lists/PagedList';
+import { usableData } from '../../components/lists/queryState';
+import EmptyState from '../../components/ui/EmptyState';
+import ApplicantRow from './ApplicantRow';
+import DeskHeading from './DeskHeading';
+import SelectionBar from './SelectionBar';
+
+export default function ApplicantList({ jobId, openId, onOpen }) {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState();
+  const [ticked, setTicked] = useState([]);
+  const job = usableData(useJobQuery(jobId));
+  // Large pages, so that "Select all" usually means everyone.
+  const query = useApplicantsInfiniteQuery({ jobId, status, limit: MAX_PAGE_SIZE });
+
+  const selectable = (usableData(query)?.pages ?? [])
+    .flatMap((page) => page.items)
+    .filter((application) => application.status !== 'withdrawn')
+    .map(({ id }) => id);
+  // Whoever has left the list is no longer selected, so nobody is changed out of sight.
+  const selected = selectable.filter((id) => ticked.includes(id)).slice(0, MAX_REVIEWED_AT_ONCE);
+  const toggle = useCallback(
+    (id) => setTicked((ids) => (ids.includes(id) ? ids.filter((one) => one !== id) : [...ids, id])),
+    [],
+  );
+
+  function filterBy(wanted) {
+    setStatus(wanted);
+    setTicked([]);
+  }
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        header={
+          job?.applicantCounts && (
+            <DeskHeading
+              job={job}
+              status={status}
+              onFilter={filterBy}
+              onSelectAll={selectable.length > 0 && (() => setTicked(selectable))}
+            />
+          )
+        }
+        renderItem={(application) => (
+          <ApplicantRow
+            application={application}
+            isOpen={application.id === openId}
+            isSelected={selected.includes(application.id)}
+            onToggle={toggle}
+            onOpen={onOpen}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            message={t(status ? 'applications.noneWithStatus' : 'applications.noneReceived')}
+            action={
+              status && {
+                title: t('common.clearFilters'),
+                variant: 'outline',
+                onPress: () => filterBy(),
+              }
+            }
+          />
+        }
+      />
+      {selected.length > 0 && (
+        <SelectionBar jobId={jobId} ids={selected} onClear={() => setTicked([])} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { APPLICATION_STATUSES } from '@chalkbridge/rules/applications';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import SaveAnswerButton from '../../components/files/SaveAnswerButton';
+import Button from '../../components/ui/Button';
+import Column from '../../components/ui/Column';
+import Pill, { pillStyles } from '../../components/ui/Pill';
+import Row from '../../components/ui/Row';
+import Text from '../../components/ui/Text';
+import Touchable from '../../components/ui/Touchable';
+import { countApplicants } from '../../utils/jobFacts';
+import { optionsOf } from '../../utils/names';
+
+export default function DeskHeading({ job, status, onFilter, onSelectAll }) {
+  const { t } = useTranslation();
+  const total = countApplicants(job);
+  const choices = [
+    { label: t('applications.all') },
+    ...optionsOf(APPLICATION_STATUSES, 'applications.statuses'),
+  ]
+    .map((choice) => ({
+      ...choice,
+      count: choice.value ? (job.applicantCounts[choice.value] ?? 0) : total,
+    }))
+    .filter(({ value, count }) => count > 0 || value === status);
+
+  return (
+    <Column gap="xs">
+      <Text variant="title" role="heading" aria-level={2} numberOfLines={2}>
+        {job.title}
+      </Text>
+      {total > 0 && (
+        <>
+          <View role="radiogroup" aria-label={t('applications.status')} style={pillStyles.row}>
+            {choices.map(({ value, label, count }) => (
+              <Touchable
+                key={label}
+                role="radio"
+                aria-checked={value === status}
+                onPress={() => onFilter(value)}
+              >
+                <Pill label={`${label} ${count}`} selected={value === status} />
+              </Touchable>
+            ))}
+          </View>
+          <Row wrap spread>
+            <Button
+              variant="plain"
+              size="small"
+              icon="checkmark-done-outline"
+              title={t('applications.selectAll')}
+              disabled={!onSelectAll}
+              onPress={() => onSelectAll()}
+            />
+            <SaveAnswerButton
+              url={`/jobs/${job.id}/applications.csv`}
+              name={job.title}
+              format="csv"
+              variant="plain"
+              size="small"
+              icon="download-outline"
+              title={t('applications.export')}
+            />
+          </Row>
+        </>
+      )}
+    </Column>
+  );
+}
