@@ -1,6 +1,7 @@
 import entry from '../screens/entry';
 import forum from '../screens/forum';
 import home from '../screens/home';
+import jobs from '../screens/jobs';
 import network from '../screens/network';
 import news from '../screens/news';
 import notifications from '../screens/notifications';
@@ -23,6 +24,7 @@ const AREAS = [
   resources,
   network,
   news,
+  jobs,
   profile,
   settings,
   workshops,

@@ -11,6 +11,13 @@ const aboutWorkshop =
     values: { time: formatDateTime(subject.startsAt) },
   });
 
+const aboutJob = ({ refId }) => ({ icon: 'briefcase', opens: ['Job', { id: refId }] });
+const aboutApplication = ({ refId, subject: { status } }) => ({
+  icon: 'document-text',
+  opens: ['Application', { id: refId }],
+  values: status && { status: i18n.t(`applications.statuses.${status}`) },
+});
+
 /**
  * Each kind gives its filled `icon` and the screen and params that it `opens`. Its sentence is the
  * string `notifications.kinds.<type>`, which is given the actor's `name` and the kind's `values`.
@@ -30,6 +37,12 @@ const KINDS = {
   workshopSeat: aboutWorkshop('checkmark-circle'),
   workshopCancelled: aboutWorkshop('close-circle'),
   workshopCertificate: aboutWorkshop('ribbon'),
+  application: aboutApplication,
+  applicationStatus: aboutApplication,
+  applicationWithdrawn: aboutApplication,
+  employerLeft: aboutApplication,
+  jobAlert: aboutJob,
+  jobClosed: aboutJob,
 };
 
 /** An installed app can be older than the server, so a kind that it does not know still shows. */

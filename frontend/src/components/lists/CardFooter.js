@@ -6,7 +6,7 @@ import Avatar from '../ui/Avatar';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-export default function CardFooter({ person, time, note = timeAgo(time) }) {
+export default function CardFooter({ person, mark, time, note = timeAgo(time) }) {
   const styles = useStyles();
   return (
     <Row spread style={styles.footer}>
@@ -15,6 +15,7 @@ export default function CardFooter({ person, time, note = timeAgo(time) }) {
         <Text variant="meta" tone="secondary" numberOfLines={1}>
           {personName(person)}
         </Text>
+        {mark}
       </Row>
       <Text variant="meta" tone="secondary">
         {note}

@@ -33,6 +33,7 @@ export const homeAreas = [
       renderItem: (workshop) => <WorkshopCard workshop={workshop} />,
     },
   },
+  { screen: 'Jobs', tile: { title: 'jobs.title', icon: 'briefcase-outline', tone: 'success' } },
   {
     screen: 'News',
     tile: { title: 'news.title', icon: 'newspaper-outline', tone: 'info' },

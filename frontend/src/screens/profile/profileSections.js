@@ -1,3 +1,4 @@
+import OpenJobsSection from '../jobs/OpenJobsSection';
 import ResourcesSection from '../resources/ResourcesSection';
 import HostedSection from '../workshops/HostedSection';
 import TrainingSection from '../workshops/TrainingSection';
@@ -6,6 +7,7 @@ import ThreadsSection from './ThreadsSection';
 
 /** What stands under a full profile's details, in order. Each is given `{ profile, isMine }`. */
 const SECTIONS = [
+  OpenJobsSection,
   ExperienceSection,
   CertificationsSection,
   TrainingSection,

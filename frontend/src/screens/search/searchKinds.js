@@ -1,3 +1,4 @@
+import JobCard from '../../components/lists/JobCard';
 import NewsCard from '../../components/lists/NewsCard';
 import ResourceCard from '../../components/lists/ResourceCard';
 import ThreadCard from '../../components/lists/ThreadCard';
@@ -9,6 +10,7 @@ export const searchKinds = {
   resources: (resource) => <ResourceCard resource={resource} />,
   threads: (thread) => <ThreadCard thread={thread} />,
   people: (person) => <FoundPersonCard person={person} />,
+  jobs: (job) => <JobCard job={job} />,
   news: (item) => <NewsCard item={item} />,
   workshops: (workshop) => <WorkshopCard workshop={workshop} />,
 };
