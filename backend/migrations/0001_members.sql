@@ -26,6 +26,7 @@ create table users (
   created_at timestamptz(3) not null default now(),
   edited_at timestamptz(3)
 );
+create index on users (id) where role = 'moderator';
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),

@@ -3,6 +3,7 @@ import { forumEvents } from './forum.js';
 import { libraryEvents } from './library.js';
 import { memberEvents } from './members.js';
 import { networkEvents } from './network.js';
+import { newsEvents } from './news.js';
 import { profileEvents } from './profiles.js';
 import { reviewEvents } from './reviews.js';
 import { replay } from './timeline.js';
@@ -20,6 +21,7 @@ const AREAS = [
   libraryEvents,
   reviewEvents,
   workshopEvents,
+  newsEvents,
 ];
 
 /** Fills a development database that has no accounts yet, wholly or not at all. Says if it did. */

@@ -12,7 +12,7 @@ export const UNSUBSCRIBE_QUESTION = {
     title: 'Ngừng nhận email thông báo?',
     sections: [
       {
-        text: 'Chúng tôi sẽ ngừng gửi email về lời mời kết nối, tin nhắn chưa đọc, hội thảo và các thông báo khác. Bạn vẫn xem được tất cả trong ứng dụng.',
+        text: 'Chúng tôi sẽ ngừng gửi email về lời mời kết nối, tin nhắn chưa đọc, buổi tập huấn và các thông báo khác. Bạn vẫn xem được tất cả trong ứng dụng.',
       },
     ],
     button: 'Ngừng nhận email',

@@ -1,3 +1,4 @@
+import * as calendar from './calendar.js';
 import * as applications from './applications.js';
 import * as catalogue from './catalogue.js';
 import * as chat from './chat.js';
@@ -28,6 +29,7 @@ export const areas = [
   chat,
   collections,
   common,
+  calendar,
   downloads,
   editor,
   entry,

@@ -109,11 +109,11 @@ export const vi = {
     periods: { upcoming: 'Sắp tới', past: 'Đã qua' },
     statuses: { submitted: 'Chờ duyệt', published: 'Đã đăng', declined: 'Bị từ chối' },
     empty: {
-      latest: 'Chưa có tin nào. Tin tức, hội nghị và tọa đàm trực tuyến sẽ hiện ở đây.',
+      latest: 'Chưa có tin nào. Tin tức, hội thảo và tọa đàm trực tuyến sẽ hiện ở đây.',
       events: 'Chưa có sự kiện nào sắp diễn ra.',
       mine: 'Theo dõi một sự kiện để lưu vào đây và được nhắc trước một ngày.',
       queue: 'Không có sự kiện nào đang chờ duyệt.',
-      own: 'Đơn vị bạn sắp tổ chức hội nghị hay tọa đàm? Hãy báo cho các thầy cô biết.',
+      own: 'Đơn vị bạn sắp tổ chức hội thảo hay tọa đàm? Hãy báo cho các thầy cô biết.',
     },
     browseEvents: 'Xem các sự kiện',
     updated: 'đã cập nhật',

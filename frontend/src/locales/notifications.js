@@ -30,7 +30,7 @@ export const vi = {
       followedThreads: 'Thảo luận tôi theo dõi',
       connections: 'Lời mời kết nối',
       messages: 'Tin nhắn',
-      workshops: 'Hội thảo',
+      workshops: 'Tập huấn',
       applications: 'Hồ sơ ứng tuyển',
       jobAlerts: 'Việc làm mới phù hợp',
       resourceComments: 'Bình luận về tài liệu của tôi',

@@ -1,3 +1,4 @@
+import calendar from '../screens/calendar';
 import entry from '../screens/entry';
 import forum from '../screens/forum';
 import home from '../screens/home';
@@ -24,6 +25,7 @@ const AREAS = [
   resources,
   network,
   news,
+  calendar,
   jobs,
   profile,
   settings,

@@ -33,6 +33,7 @@ export default function NewsScreen({ navigation }) {
     <>
       <NewsList view={view} onBrowse={() => setView('events')}>
         <Row wrap>
+          {shortcut('MyCalendar', 'calendar-outline', t('calendar.title'))}
           {canWrite && shortcut('EventSubmissions', 'file-tray-outline', t('news.submissions'))}
         </Row>
         <Segments

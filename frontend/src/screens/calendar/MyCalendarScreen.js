@@ -1,0 +1,72 @@
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import QueryScreen from '../../components/lists/QueryScreen';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import Row from '../../components/ui/Row';
+import Text from '../../components/ui/Text';
+import { TOUCH_SIZE } from '../../styles/tokens';
+import { toDateValue } from '../../utils/dateValue';
+import { formatAs } from '../../utils/time';
+import { ENTRY_KINDS } from './entryKinds';
+import MonthCard from './MonthCard';
+import useMonthEntries from './useMonthEntries';
+
+export default function MyCalendarScreen({ navigation }) {
+  const { t } = useTranslation();
+  const thisMonth = toDateValue(startOfMonth(new Date()));
+  const [{ month, day }, show] = useState({ month: thisMonth });
+  const query = useMonthEntries(month);
+
+  const wayBack = day
+    ? { title: t('calendar.wholeMonth'), onPress: () => show({ month }) }
+    : month !== thisMonth && {
+        title: t('calendar.today'),
+        onPress: () => show({ month: thisMonth }),
+      };
+
+  function renderAgenda(entries) {
+    const shown = day ? entries.filter(({ days }) => days.includes(day)) : entries;
+    if (shown.length === 0) {
+      return (
+        <EmptyState
+          icon="calendar-clear-outline"
+          message={t(day ? 'calendar.emptyDay' : 'calendar.emptyMonth')}
+          action={{
+            title: t('calendar.findWorkshop'),
+            variant: 'outline',
+            onPress: () => navigation.navigate('Workshops'),
+          }}
+        />
+      );
+    }
+    return shown.map(({ key, kind, item }) => (
+      <Fragment key={key}>{ENTRY_KINDS[kind].renderItem(item)}</Fragment>
+    ));
+  }
+
+  const header = (
+    <>
+      <MonthCard
+        month={month}
+        entries={query.currentData || []}
+        selectedDay={day}
+        onMonthChange={(next) => show({ month: next })}
+        onDayPress={(pressed) => show({ month, day: pressed !== day && pressed })}
+      />
+      <Row spread style={{ minHeight: TOUCH_SIZE }}>
+        <Text variant="title" role="heading" aria-level={2} aria-live="polite">
+          {day ? formatAs(day, t('calendar.dayPattern')) : t('calendar.inMonth')}
+        </Text>
+        {wayBack && <Button variant="plain" size="small" {...wayBack} />}
+      </Row>
+    </>
+  );
+
+  return (
+    <QueryScreen query={query} header={header}>
+      {renderAgenda}
+    </QueryScreen>
+  );
+}

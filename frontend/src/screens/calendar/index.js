@@ -1,0 +1,8 @@
+export default [
+  {
+    name: 'MyCalendar',
+    path: 'calendar',
+    title: 'calendar.title',
+    load: () => import('./MyCalendarScreen'),
+  },
+];
