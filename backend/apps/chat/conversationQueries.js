@@ -29,9 +29,8 @@ export const pageConversations = (db, viewer, query) =>
   fetchPage(db, RECENT, query, sql`select ${columnsFor(viewer)} from ${conversationsOf(viewer)}`);
 
 const seqBeforeFirst = (condition) => sql`(
-  select coalesce(min(m.seq) - 1, c.last_seq) from messages m
-  where m.recipient_id = c.partner_id and m.conversation_id = c.id and m.read_at is null
-    and ${condition})`;
+  select coalesce(min(m.seq) - 1, c.last_seq) from ${unreadBy(sql`c.partner_id`)}
+    and m.conversation_id = c.id and ${condition})`;
 
 const findOne = (db, viewer, condition) =>
   db.row(sql`

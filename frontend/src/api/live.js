@@ -12,9 +12,20 @@ export function onLive(events, react) {
   return () => reactions.delete(reaction);
 }
 
+const renew = (tags) => (dispatch, getState) => {
+  const invalidate = () => dispatch(api.util.invalidateTags(tags));
+  // The cache ignores an invalidation of what is being fetched, though the answer may predate the event.
+  for (const running of dispatch(api.util.getRunningQueriesThunk()))
+    running.then(() => {
+      const concerned = api.util.selectInvalidatedBy(getState(), tags);
+      if (concerned.some((query) => query.queryCacheKey === running.queryCacheKey)) invalidate();
+    });
+  invalidate();
+};
+
 /** Fetches whatever provides `tags` again at each of these events, and whenever the link comes up. */
 export const renewOn = (events, tags) =>
-  onLive([...events, 'connect'], (_, { dispatch }) => dispatch(api.util.invalidateTags(tags)));
+  onLive([...events, 'connect'], (_, { dispatch }) => dispatch(renew(tags)));
 
 export const deliverLiveEvents = (store, { chat }) =>
   chat.onAny((event, payload) => {

@@ -6,6 +6,7 @@ const REFUSED_RETRY_MS = 2000;
 /**
  * The live link to the server: `open()`, `close()`, `isOpen()`, `on(event, handler)`, which gives
  * a function that stops listening, and `send(event, payload)`, which gives the acknowledgement.
+ * `signal(event, payload)` wants no answer, and is dropped while the link is down.
  * `connect` fires each time that the link comes up. `onAny(handler)` hears it and every event.
  */
 export function createChatChannel({ serverUrl, accessToken, renewToken }) {
@@ -52,6 +53,7 @@ export function createChatChannel({ serverUrl, accessToken, renewToken }) {
       socket.onAny(handler).on('connect', connected);
       return () => socket.offAny(handler).off('connect', connected);
     },
+    signal: (event, payload) => socket.connected && socket.emit(event, payload),
     send: (event, payload) => socket.timeout(ACKNOWLEDGEMENT_MS).emitWithAck(event, payload),
   };
 }

@@ -3,6 +3,7 @@ import entry from '../screens/entry';
 import forum from '../screens/forum';
 import home from '../screens/home';
 import jobs from '../screens/jobs';
+import messages from '../screens/messages';
 import network from '../screens/network';
 import news from '../screens/news';
 import notifications from '../screens/notifications';
@@ -24,6 +25,7 @@ const AREAS = [
   forum,
   resources,
   network,
+  messages,
   news,
   calendar,
   jobs,

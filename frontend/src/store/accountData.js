@@ -1,4 +1,5 @@
 import { deviceStorage } from '../channels/deviceStorage';
+import { accountKey } from './accountKey';
 import { drafts } from './drafts';
 import { selectUser } from './session';
 import { watch } from './watch';
@@ -9,12 +10,12 @@ const LAST_USER = 'lastUser';
 export const accountSlices = { drafts };
 
 const sliceNames = Object.keys(accountSlices);
-const keyOf = (userId, name) => `account:${userId}:${name}`;
+const UNSENT = [...sliceNames, 'outbox'];
 
 export const loadLastUser = () => deviceStorage.read(LAST_USER);
 
 export async function loadAccountData(userId) {
-  const read = async (name) => [name, await deviceStorage.read(keyOf(userId, name))];
+  const read = async (name) => [name, await deviceStorage.read(accountKey(userId, name))];
   const { savedLists, ...kept } = Object.fromEntries(
     await Promise.all([...sliceNames, 'savedLists'].map(read)),
   );
@@ -22,7 +23,9 @@ export async function loadAccountData(userId) {
 }
 
 export async function forgetAccount(userId, { keepUnsent }) {
-  const keys = ['savedLists', ...(keepUnsent ? [] : sliceNames)].map((name) => keyOf(userId, name));
+  const isUnsent = (key) => UNSENT.some((name) => key.startsWith(accountKey(userId, name)));
+  const stored = await deviceStorage.keysUnder(accountKey(userId));
+  const keys = stored.filter((key) => !(keepUnsent && isUnsent(key)));
   // Another browser tab may have signed a different member in.
   if ((await loadLastUser())?.id === userId) keys.push(LAST_USER);
   await deviceStorage.remove(...keys);
@@ -31,7 +34,7 @@ export async function forgetAccount(userId, { keepUnsent }) {
 export function keepAccountData(store) {
   function write(name, value) {
     const user = selectUser(store.getState());
-    if (user) deviceStorage.write(keyOf(user.id, name), value);
+    if (user) deviceStorage.write(accountKey(user.id, name), value);
   }
 
   const stops = [

@@ -6,6 +6,8 @@ import { createChatChannel } from '../channels/chat';
 import { expireSession, finishSignOuts, restoreAccount } from './account';
 import { accountSlices, keepAccountData } from './accountData';
 import { sendChosenLocale } from './accountLocale';
+import { keepMessenger } from './chat/keepMessenger';
+import { chat } from './chat/slice';
 import { connection, serverAnswered, watchConnection } from './connection';
 import { keepChatOpen } from './live';
 import { keepPreferences, loadPreferences, preferences } from './preferences';
@@ -15,6 +17,7 @@ import { accountChanged, selectUser, session, signedIn, signedOut } from './sess
 
 const combined = combineReducers({
   api: api.reducer,
+  chat,
   connection,
   preferences,
   savedLists,
@@ -45,6 +48,7 @@ const WATCHERS = [
   keepSavedLists,
   watchConnection,
   deliverLiveEvents,
+  keepMessenger,
   keepChatOpen,
   keepPushTokenKnown,
 ];

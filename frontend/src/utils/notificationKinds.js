@@ -27,6 +27,7 @@ const KINDS = {
   comment: ({ refId }) => ({ icon: 'chatbubble', opens: ['ResourceComments', { id: refId }] }),
   connectionRequest: () => ({ icon: 'person-add', opens: ['Requests'] }),
   connectionAccepted: ({ actor }) => ({ icon: 'people', opens: ['Profile', { id: actor.userId }] }),
+  message: ({ refId }) => ({ icon: 'mail', opens: ['Conversation', { id: refId }] }),
   reply: ({ refId, subject }) => ({
     icon: 'chatbubble',
     opens: ['Thread', { id: refId, replyId: subject.replyId }],

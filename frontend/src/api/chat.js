@@ -1,0 +1,29 @@
+import { addEndpoints, paged } from '.';
+import { renewOn } from './live';
+
+const TAGS = ['Conversations'];
+
+const chatApi = addEndpoints(TAGS, (build) => ({
+  conversations: build.infiniteQuery(paged(() => ({ url: '/conversations' }), TAGS)),
+  conversationWith: build.query({ query: (userId) => `/conversations/with/${userId}` }),
+  unreadMessages: build.query({ query: () => '/conversations/unread', providesTags: TAGS }),
+  message: build.query({ query: (id) => `/messages/${id}` }),
+}));
+
+export const {
+  useConversationsInfiniteQuery,
+  useLazyConversationWithQuery,
+  useMessageQuery,
+  useLazyMessageQuery,
+} = chatApi;
+
+export const useUnreadMessageCount = () => chatApi.useUnreadMessagesQuery().data?.unreadCount;
+
+const selectList = chatApi.endpoints.conversations.select();
+
+export const selectListedConversation = (state, id) =>
+  selectList(state)
+    .data?.pages.flatMap((page) => page.items)
+    .find((conversation) => conversation.id === id);
+
+renewOn(['message:new', 'message:read', 'conversation:changed'], TAGS);

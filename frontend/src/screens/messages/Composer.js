@@ -1,0 +1,103 @@
+import { messageText } from '@chalkbridge/rules/chat';
+import { check } from '@chalkbridge/rules/problems';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import FileSummary from '../../components/files/FileSummary';
+import PickerProblem from '../../components/files/PickerProblem';
+import TransferProgress from '../../components/files/TransferProgress';
+import IconButton from '../../components/ui/IconButton';
+import Notice from '../../components/ui/Notice';
+import Row from '../../components/ui/Row';
+import { themedStyles } from '../../context/ThemeContext';
+import { radius, space } from '../../styles/tokens';
+import { describeError } from '../../utils/describeError';
+import MessageInput from './MessageInput';
+import { TYPING_EVERY_MS } from './TypingLine';
+import useAttaching from './useAttaching';
+import useMessageDraft from './useMessageDraft';
+
+const SOURCES = [
+  { source: 'photos', icon: 'image-outline', label: 'chat.attachPicture' },
+  { source: 'files', icon: 'attach-outline', label: 'chat.attachFile' },
+];
+
+const enclosing = (attachment) =>
+  attachment && {
+    attachmentKey: attachment.fileKey,
+    preview: { attachment, attachmentUrl: attachment.url },
+  };
+
+export default function Composer({ conversationId }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { chat, messenger } = useStore().services;
+  const [{ text, attachment }, change, clear] = useMessageDraft(conversationId);
+  const { choose, upload, problem } = useAttaching((file) => change({ attachment: file }));
+  const input = useRef();
+  const typingToldAt = useRef(0);
+
+  const { value: words, fields } = check(messageText, text);
+  const canSend = !fields && !upload.isActive && Boolean(words || attachment);
+
+  function type(typed) {
+    change({ text: typed });
+    if (!typed || Date.now() - typingToldAt.current < TYPING_EVERY_MS) return;
+    typingToldAt.current = Date.now();
+    chat.signal('typing', { conversationId });
+  }
+
+  function send() {
+    if (!canSend) return;
+    messenger.queue({ uuid: randomUUID(), conversationId, text: words, ...enclosing(attachment) });
+    clear();
+    typingToldAt.current = 0;
+    input.current.focus();
+  }
+
+  return (
+    <>
+      <PickerProblem problem={problem} />
+      <TransferProgress transfer={upload} />
+      {attachment && (
+        <FileSummary file={attachment}>
+          <IconButton
+            icon="close"
+            label={t('common.removeItem', { name: attachment.fileName })}
+            onPress={() => change({ attachment: undefined })}
+          />
+        </FileSummary>
+      )}
+      {fields && <Notice tone="danger" message={describeError(fields.input)} />}
+      <Row style={styles.controls}>
+        {!attachment &&
+          !upload.isActive &&
+          SOURCES.map(({ source, icon, label }) => (
+            <IconButton
+              key={source}
+              icon={icon}
+              tone="primary"
+              label={t(label)}
+              onPress={() => choose(source)}
+            />
+          ))}
+        <MessageInput ref={input} value={text} onChangeText={type} onSend={send} />
+        <IconButton
+          icon="send"
+          size={20}
+          tone="onPrimary"
+          label={t('chat.send')}
+          disabled={!canSend}
+          onPress={send}
+          style={styles.send}
+        />
+      </Row>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  controls: { alignItems: 'flex-end', gap: 0 },
+  send: { marginStart: space.s, borderRadius: radius.pill, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Icon from '../../components/ui/Icon';
+import Notice from '../../components/ui/Notice';
+import Row from '../../components/ui/Row';
+import Text from '../../components/ui/Text';
+import { themedStyles } from '../../context/ThemeContext';
+import useMember from '../../hooks/useMember';
+import { readableWidth, space } from '../../styles/tokens';
+import Composer from './Composer';
+import MessageList from './MessageList';
+import TypingLine from './TypingLine';
+import useConversation from './useConversation';
+import useMessageDraft from './useMessageDraft';
+import useReading from './useReading';
+
+function useReasonToOnlyRead(conversation) {
+  const { t } = useTranslation();
+  if (useMember().status === 'suspended') return t('errors.suspended');
+  if (!conversation?.locked) return undefined;
+  return t(`chat.readOnly.${conversation.partner ? conversation.context : 'deleted'}`);
+}
+
+function ReadOnlyNotice({ conversationId, reason }) {
+  const { t } = useTranslation();
+  const [{ text }] = useMessageDraft(conversationId);
+  return (
+    <>
+      <Notice icon="lock-closed-outline" message={reason} />
+      {Boolean(text) && (
+        <Text selectable tone="secondary" numberOfLines={4}>
+          {t('chat.draft', { text })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export default function ConversationPane({ id }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const history = useReading(id);
+  const conversation = useConversation(id);
+  const reason = useReasonToOnlyRead(conversation);
+  return (
+    <>
+      {conversation?.title && (
+        <Row style={styles.job}>
+          <Icon name="briefcase-outline" size={16} tone="primary" />
+          <Text numberOfLines={2}>{t('chat.aboutJob', { title: conversation.title })}</Text>
+        </Row>
+      )}
+      <MessageList conversationId={id} history={history} />
+      <TypingLine conversationId={id} partner={conversation?.partner} />
+      {history.error?.status !== 404 && (
+        <View style={styles.foot}>
+          <View style={styles.footContent}>
+            {reason ? (
+              <ReadOnlyNotice conversationId={id} reason={reason} />
+            ) : (
+              <Composer conversationId={id} />
+            )}
+          </View>
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  job: { paddingHorizontal: space.l, paddingVertical: space.s, backgroundColor: colors.tint },
+  foot: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.card },
+  footContent: { ...readableWidth, gap: space.s, padding: space.s },
+}));

@@ -1,0 +1,18 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import ActionMenu from '../../components/modals/ActionMenu';
+import { useFeedback } from '../../context/FeedbackContext';
+import useReportAction from '../../hooks/useReportAction';
+
+export default function MessageMenu({ message: { id, text, senderId }, isMine }) {
+  const { t } = useTranslation();
+  const { toast } = useFeedback();
+  const report = useReportAction({ targetType: 'message', targetId: id, authorId: senderId });
+  const copy = text && {
+    title: t('chat.copy'),
+    icon: 'copy-outline',
+    readOnly: true,
+    onPress: () => setStringAsync(text).then(() => toast(t('chat.copied'))),
+  };
+  return <ActionMenu label={t('chat.actions')} actions={[copy, !isMine && report]} />;
+}
