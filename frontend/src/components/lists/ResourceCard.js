@@ -6,6 +6,7 @@ import { describeFile } from '../../utils/fileFacts';
 import { dotted } from '../../utils/names';
 import { audienceOf, placeInBook, TYPE_LOOKS } from '../../utils/resourceFacts';
 import HiddenLabel from '../moderation/HiddenLabel';
+import Thumbnail from '../previews/Thumbnail';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import IconDisc from '../ui/IconDisc';
@@ -26,7 +27,10 @@ export default function ResourceCard({ resource, position, menu }) {
       <Card onPress={() => navigation.navigate('Resource', { id: resource.id }, { pop: true })}>
         {resource.hidden && <HiddenLabel />}
         <Row top gap="m">
-          <IconDisc square size={52} name={icon} tone={tone} />
+          <Thumbnail
+            url={resource.thumbnailUrl}
+            fallback={<IconDisc square size={52} name={icon} tone={tone} />}
+          />
           <Column grow gap="xs">
             <Text variant="title" numberOfLines={3} style={menu && styles.clearOfMenu}>
               {position ? `${position}. ${resource.title}` : resource.title}

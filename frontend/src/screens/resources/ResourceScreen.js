@@ -1,5 +1,6 @@
 import { useResourceQuery } from '../../api/library';
 import QueryScreen from '../../components/lists/QueryScreen';
+import ResourcePreview from '../../components/previews/ResourcePreview';
 import AboutResourceCard from './AboutResourceCard';
 import LatestComments from './comments/LatestComments';
 import RatingCard from './RatingCard';
@@ -15,6 +16,7 @@ export default function ResourceScreen({ route }) {
           <ResourceHeadingCard resource={resource} fetchLink={fetchLink} />
           {resource.status !== 'uploading' && (
             <>
+              <ResourcePreview resource={resource} fetchLink={fetchLink} />
               <AboutResourceCard resource={resource} />
               <RatingCard resource={resource} />
               <LatestComments resource={resource} />
