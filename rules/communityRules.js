@@ -31,7 +31,7 @@ export const COMMUNITY_RULES = {
       },
       {
         heading: 'Moderators keep these rules',
-        text: 'They may hide content that breaks the rules and suspend the account that posted it. A suspended member can still read.',
+        text: 'Use Report to tell them of a problem. They may hide content that breaks the rules and suspend the account that posted it. A suspended member can still read.',
       },
     ],
   },
@@ -66,7 +66,7 @@ export const COMMUNITY_RULES = {
       },
       {
         heading: 'Kiểm duyệt viên giữ gìn quy tắc',
-        text: 'Kiểm duyệt viên có thể ẩn nội dung vi phạm và tạm khóa tài khoản đã đăng. Thành viên bị tạm khóa vẫn có thể đọc.',
+        text: 'Khi thấy vi phạm, hãy bấm Báo cáo. Kiểm duyệt viên có thể ẩn nội dung vi phạm và tạm khóa tài khoản đã đăng. Thành viên bị tạm khóa vẫn có thể đọc.',
       },
     ],
   },

@@ -35,7 +35,13 @@ export const accountView = z.object({
   emailConfirmed: z.boolean(),
   role: z.enum(['member', 'moderator']),
   status: z.enum(['active', 'suspended']),
-  suspension: z.object({ reason: z.string().nullable(), until: z.string().nullable() }).nullable(),
+  suspension: z
+    .object({
+      reason: z.string().nullable(),
+      until: z.string().nullable(),
+      contactEmail: z.string(),
+    })
+    .nullable(),
   locale: z.enum(LOCALES),
   timeZone: z.string(),
   createdAt: z.string(),

@@ -8,6 +8,7 @@ import network from './refusals/network.js';
 import library from './refusals/library.js';
 import workshops from './refusals/workshops.js';
 import news from './refusals/news.js';
+import moderation from './refusals/moderation.js';
 
 /** Every code that the server answers with, as `code: [status, message]`. The app translates the code. */
 export const REFUSALS = {
@@ -21,4 +22,5 @@ export const REFUSALS = {
   ...library,
   ...workshops,
   ...news,
+  ...moderation,
 };

@@ -13,6 +13,8 @@ import { createPreviews } from './previews/index.js';
 import { createProfiles } from './profiles/index.js';
 import { createSearch } from './search/index.js';
 import { createWorkshops } from './workshops/index.js';
+import { createModeration } from './moderation/index.js';
+import { createPrivacy } from './privacy/index.js';
 
 // Each domain is handed the services of those above it, which rules out cycles.
 const DOMAINS = {
@@ -31,6 +33,8 @@ const DOMAINS = {
   workshops: createWorkshops,
   jobs: createJobs,
   news: createNews,
+  moderation: createModeration,
+  privacy: createPrivacy,
 };
 
 /**

@@ -41,6 +41,9 @@ export function createRateLimits(platform) {
     },
     refund: (rule, key) => limiterFor(rule).reward(key),
     clear: (rule, key) => limiterFor(rule).delete(key),
+    /** Drops a key's count under every rule. */
+    forget: (key) =>
+      pool.query("delete from rate_limits where substr(key, strpos(key, ':') + 1) = $1", [key]),
     close: () => pool.end(),
   };
 }

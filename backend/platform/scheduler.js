@@ -2,6 +2,10 @@ import { Logger, parseCronItems, run } from 'graphile-worker';
 import { createPool } from './database/pool.js';
 import { sql } from './database/sql.js';
 
+// A task whose payload names a `userId` is flagged with it, since tasks cannot be found by payload.
+const memberFlag = (userId) => sql`('member:' || (${userId})::text)`;
+const flagsFor = (userId) => sql`array_remove(array[${memberFlag(userId)}], null)`;
+
 /** Slow tasks take turns in a lane of their own, so mail never waits for one. A stop aborts them. */
 export const slowTask = (task) => Object.assign(task, { isSlow: true });
 
@@ -33,16 +37,23 @@ export function createScheduler({ settings, log, db }) {
     enqueue: (task, payload, { runAt = new Date(), key = null, keepEarlier = false } = {}) =>
       db.run(sql`
         select from graphile_worker.add_job(${task}, ${JSON.stringify(payload)}::json,
-          run_at => ${runAt}, job_key => ${key},
+          run_at => ${runAt}, job_key => ${key}, flags => ${flagsFor(payload?.userId ?? null)},
           job_key_mode => ${keepEarlier ? 'preserve_run_at' : 'replace'})`),
 
     /** One task for each payload, in one statement. */
     enqueueEach: (task, payloads, { runAt = new Date() } = {}) =>
       db.run(sql`
         select from json_array_elements(${JSON.stringify(payloads)}::json) as given (payload),
-          graphile_worker.add_job(${task}, given.payload, run_at => ${runAt})`),
+          graphile_worker.add_job(${task}, given.payload, run_at => ${runAt},
+            flags => ${flagsFor(sql`given.payload ->> 'userId'`)})`),
 
     cancel: (key) => db.run(sql`select from graphile_worker.remove_job(${key})`),
+
+    /** Drops every task that is waiting to be done for this member. */
+    cancelAllFor: (userId) =>
+      db.run(sql`
+        select from graphile_worker.complete_jobs(
+          array(select id from graphile_worker.jobs where flags ? ${memberFlag(userId)}))`),
 
     /** `recurring` gives a cron pattern for a task's name. */
     async start({ tasks, recurring }) {

@@ -5,11 +5,12 @@ import { createUploadService } from './uploadService.js';
 
 export function createFiles(context) {
   const links = createLinks(context);
-  const { sweep, ...files } = createFileService(context, links);
+  const { sweep, removeAllOf, ...files } = createFileService(context, links);
   const uploads = createUploadService(context, links, files);
   fileRoutes(context.routes, files, uploads);
   return {
     service: { ...files, uploads, linkTo: links.linkTo },
+    memberData: { files: { erase: removeAllOf } },
     tasks: {
       sweepFiles: sweep,
       async eraseFiles({ fileKeys }) {

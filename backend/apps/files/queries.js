@@ -46,3 +46,11 @@ export const findDerived = (db, fileKey, name) =>
     select d.name as file_name, d.mime_type, d.size_bytes, f.hidden
     from derived_files d join files f on f.id = d.file_id
     where d.file_id = ${fileKey} and d.name = ${name}`);
+
+export const findKeysOwnedBy = (db, ownerId) =>
+  db.rows(sql`select id from files where owner_id = ${ownerId}`);
+
+export const findWholeFilesOwnedBy = (db, ownerId) =>
+  db.rows(sql`
+    select ${FILE} from files
+    where owner_id = ${ownerId} and status in ('confirmed', 'used') order by id`);

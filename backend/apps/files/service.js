@@ -27,6 +27,11 @@ export function createFileService({ db, fileStore, scheduler, declared }, links)
     });
   }
 
+  const removeAllOf = async (ownerId) =>
+    remove((await queries.findKeysOwnedBy(db, ownerId)).map(({ id }) => id));
+
+  const listOwn = (ownerId) => queries.findWholeFilesOwnedBy(db, ownerId);
+
   const setHidden = (oneOrMany, hidden) => queries.setFilesHidden(db, listOf(oneOrMany), hidden);
 
   const sweep = () =>
@@ -57,5 +62,5 @@ export function createFileService({ db, fileStore, scheduler, declared }, links)
     return { ...file, open: (range) => read(id, { part, range }) };
   }
 
-  return { take, remove, setHidden, sweep, read, addDerived, followLink };
+  return { take, remove, removeAllOf, listOwn, setHidden, sweep, read, addDerived, followLink };
 }

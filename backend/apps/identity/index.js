@@ -1,12 +1,15 @@
 import { createAddressService } from './addressService.js';
+import { createClosing } from './closing.js';
 import { createCodes } from './codes.js';
 import { identityLetters } from './letters.js';
 import { createPasswordCheck } from './passwordCheck.js';
 import { createPasswordService } from './passwordService.js';
+import { recordsOf } from './queries.js';
 import { identityRoutes } from './routes.js';
 import { securityRoutes } from './securityRoutes.js';
 import { createAccountService } from './service.js';
 import { createSessions } from './sessions.js';
+import { createSuspensions } from './suspensions.js';
 import { termsRoutes } from './termsRoutes.js';
 import { createTokenCarrier } from './tokenCarrier.js';
 
@@ -20,15 +23,23 @@ export function createIdentity(context) {
   const passwords = createPasswordService(context, { ...parts, accounts });
   const addresses = createAddressService(context, { ...parts, accounts });
   const carrier = createTokenCarrier(context, sessions);
+  const { endIfOver, ...suspensions } = createSuspensions(context);
 
   identityRoutes(context.routes, { accounts, carrier });
   securityRoutes(context.routes, { passwords, addresses, carrier });
   termsRoutes(context);
 
   return {
-    service: { ...accounts, authenticate: sessions.authenticate },
+    service: {
+      ...accounts,
+      authenticate: sessions.authenticate,
+      findSignedInMember: sessions.findSignedInMember,
+      closeAccount: createClosing(context, parts),
+      suspensions,
+    },
     letters: identityLetters(context, codes),
-    tasks: { sweepSessions: sessions.sweep, sweepCodes: codes.sweep },
+    memberData: { identity: { records: recordsOf } },
+    tasks: { sweepSessions: sessions.sweep, sweepCodes: codes.sweep, endSuspension: endIfOver },
     recurring: { sweepSessions: '23 20 * * *', sweepCodes: '23 * * * *' },
   };
 }

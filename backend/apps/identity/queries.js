@@ -16,3 +16,19 @@ export const updateUser = (db, userId, changes) =>
 /** Changes to one account's password, address, codes and sign-ins take turns on this lock. */
 export const lockUserByEmail = (db, email) =>
   db.row(sql`select * from users where email = ${email} for no key update`);
+
+export const lockUser = (db, userId) =>
+  db.row(sql`select * from users where id = ${userId} and status <> 'deleted' for no key update`);
+
+/** Waits for every write that has named this member, and holds back those that are about to. */
+export const lockUserAgainstWrites = (db, userId) =>
+  db.row(sql`select * from users where id = ${userId} for update`);
+
+export const recordsOf = (userId) => [
+  {
+    name: 'account',
+    select: sql`
+      select id, email, email_confirmed, role, locale, time_zone, terms_accepted_at, created_at
+      from users where id = ${userId}`,
+  },
+];

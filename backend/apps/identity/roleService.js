@@ -1,4 +1,5 @@
 import { lockUserByEmail, updateUser } from './queries.js';
+import { NOT_SUSPENDED } from './suspensions.js';
 
 /** A refusal worded for the operator. */
 export class RoleError extends Error {}
@@ -18,7 +19,7 @@ export const grantModerator = (db, email, { unconfirmed }) =>
       );
     }
     // A moderator cannot be suspended.
-    return { role: 'moderator', status: 'active', suspensionReason: null, suspendedUntil: null };
+    return { role: 'moderator', ...NOT_SUSPENDED };
   });
 
 export const revokeModerator = (db, email) => changeRole(db, email, () => ({ role: 'member' }));

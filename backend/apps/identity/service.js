@@ -5,8 +5,8 @@ import { presentAccount } from './presenter.js';
 import { findUser, insertUser, lockUserByEmail, updateUser } from './queries.js';
 
 export function createAccountService(context, { sessions, codes, passwordCheck }) {
-  const { db, rateLimits, profiles } = context;
-  const present = async (user) => presentAccount(user, await profiles.findOwn(user.id));
+  const { db, rateLimits, profiles, settings } = context;
+  const present = async (user) => presentAccount(user, await profiles.findOwn(user.id), settings);
   const readAccount = async (userId) => present(await findUser(db, userId));
   const changeAccount = async (userId, changes) => present(await updateUser(db, userId, changes));
   const withAccount = async (tokens) => ({ ...tokens, user: await readAccount(tokens.userId) });

@@ -94,5 +94,5 @@ export function createSessions({ db, settings, signer, realtime, rateLimits }) {
     await deleteTokensSpentBefore(db, longAgo);
   }
 
-  return { authenticate, open, rotate, close, endAll, sweep };
+  return { authenticate, findSignedInMember, open, rotate, close, endAll, sweep };
 }

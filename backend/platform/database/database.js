@@ -4,7 +4,7 @@ import { apiTypes, createPool } from './pool.js';
 // Each prepared statement costs memory on every connection.
 const MAX_PREPARED = 1000;
 
-const camelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+export const camelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
 function toObject(fields, values) {
   const row = {};

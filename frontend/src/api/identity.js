@@ -1,4 +1,5 @@
-import { addEndpoints, patch, post } from '.';
+import { addEndpoints, invalidateEveryTag, patch, post } from '.';
+import { onLive, renewOn } from './live';
 
 export const identityApi = addEndpoints(['Me'], (build) => {
   const posting = (url, options) =>
@@ -16,6 +17,13 @@ export const identityApi = addEndpoints(['Me'], (build) => {
     askToChangeAddress: posting('/auth/email/change'),
     changeAddress: posting('/auth/email/change/confirm'),
   };
+});
+
+renewOn(['account:changed'], ['Me']);
+
+// What a moderator did to the member's content may show on any screen.
+onLive(['notification:new'], ({ type }, { dispatch }) => {
+  if (type === 'moderation') dispatch(invalidateEveryTag);
 });
 
 export const {

@@ -75,9 +75,11 @@ export function inTurn(toRequest) {
 const write = (method) => (url, data) => ({ method, url, data });
 export const [post, put, patch, remove] = ['post', 'put', 'patch', 'delete'].map(write);
 
+export const invalidateEveryTag = (dispatch, getState) =>
+  dispatch(api.util.invalidateTags(Object.keys(getState().api.provided.tags)));
+
 /** An `onQueryStarted` for a write whose effect may show in any list. */
-export async function renewEverything(input, { dispatch, getState, queryFulfilled }) {
+export async function renewEverything(input, { dispatch, queryFulfilled }) {
   const { error } = await queryFulfilled.catch((failure) => failure);
-  if (mayHaveChanged(error))
-    dispatch(api.util.invalidateTags(Object.keys(getState().api.provided.tags)));
+  if (mayHaveChanged(error)) dispatch(invalidateEveryTag);
 }

@@ -1,7 +1,14 @@
 import { addEndpoints, paged, post, put, remove, renewEverything } from '.';
+import { onLive } from './live';
+
+const LIST_URLS = {
+  reports: '/reports',
+  hidden: '/hidden',
+  suspensions: '/suspensions',
+  log: '/moderation-log',
+};
 
 const moderation = addEndpoints(['Moderation'], (build) => {
-  const list = (url) => build.infiniteQuery(paged(() => ({ url }), ['Moderation']));
   // What a moderator changes may show in any list.
   const action = (query) => build.mutation({ query, onQueryStarted: renewEverything });
   return {
@@ -9,10 +16,9 @@ const moderation = addEndpoints(['Moderation'], (build) => {
       query: (report) => post('/reports', report),
       invalidatesTags: ['Moderation'],
     }),
-    openReports: list('/reports'),
-    hiddenContent: list('/hidden'),
-    suspensions: list('/suspensions'),
-    moderationLog: list('/moderation-log'),
+    moderationList: build.infiniteQuery(
+      paged((list) => ({ url: LIST_URLS[list] }), ['Moderation']),
+    ),
     settleReport: action(({ id, verdict, ...terms }) => post(`/reports/${id}/${verdict}`, terms)),
     restoreContent: action(({ targetType, targetId }) =>
       remove(`/hidden/${targetType}/${targetId}`),
@@ -24,12 +30,13 @@ const moderation = addEndpoints(['Moderation'], (build) => {
   };
 });
 
+onLive(['notification:new'], ({ type }, { dispatch }) => {
+  if (type === 'report') dispatch(moderation.util.invalidateTags(['Moderation']));
+});
+
 export const {
   useSendReportMutation,
-  useOpenReportsInfiniteQuery,
-  useHiddenContentInfiniteQuery,
-  useSuspensionsInfiniteQuery,
-  useModerationLogInfiniteQuery,
+  useModerationListInfiniteQuery,
   useSettleReportMutation,
   useRestoreContentMutation,
   useLiftSuspensionMutation,

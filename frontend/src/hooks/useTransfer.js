@@ -12,7 +12,7 @@ export default function useTransfer() {
   async function run(work) {
     const transfer = (current.current = new AbortController());
     const onProgress = (share) =>
-      current.current === transfer && setProgress(Math.floor(share * 100) / 100);
+      current.current === transfer && setProgress(Math.floor(Math.min(share, 1) * 100) / 100);
     onProgress(0);
     try {
       return await work({ signal: transfer.signal, onProgress });

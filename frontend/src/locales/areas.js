@@ -22,6 +22,8 @@ import * as settings from './settings.js';
 import * as workshops from './workshops.js';
 import * as news from './news.js';
 import * as notifications from './notifications.js';
+import * as privacy from './privacy.js';
+import * as reporting from './reporting.js';
 
 /** Each area exports `en` and `vi`. They are merged deeply, so an area adds its own `errors`. */
 export const areas = [
@@ -49,4 +51,6 @@ export const areas = [
   workshops,
   news,
   notifications,
+  privacy,
+  reporting,
 ];

@@ -6,6 +6,7 @@ import Text from '../components/ui/Text';
 import { themedStyles } from '../context/ThemeContext';
 import { space } from '../styles/tokens';
 import StatusBanner from './StatusBanner';
+import SuspensionBanner from './SuspensionBanner';
 
 export default function Header({
   navigation,
@@ -48,6 +49,7 @@ export default function Header({
         {headerRight?.()}
         {children}
       </View>
+      <SuspensionBanner />
       <StatusBanner />
     </View>
   );

@@ -4,9 +4,11 @@ import forum from '../screens/forum';
 import home from '../screens/home';
 import jobs from '../screens/jobs';
 import messages from '../screens/messages';
+import moderation from '../screens/moderation';
 import network from '../screens/network';
 import news from '../screens/news';
 import notifications from '../screens/notifications';
+import privacy from '../screens/privacy';
 import profile from '../screens/profile';
 import reader from '../screens/reader';
 import search from '../screens/search';
@@ -32,6 +34,8 @@ const AREAS = [
   profile,
   settings,
   workshops,
+  moderation,
+  privacy,
 ];
 
 /**

@@ -1,4 +1,4 @@
-import { api } from '../api';
+import { api, remove } from '../api';
 import { eraseLocalFiles } from '../channels/fileTransfer';
 import { forgetAccount, loadAccountData, loadLastUser } from './accountData';
 import { adoptLocaleOf, dropUnsentLocale } from './accountLocale';
@@ -49,6 +49,16 @@ export const signOut =
     await client.abandonSession();
     dispatch(dropUnsentLocale());
     await dispatch(closeAccount({ keepUnsent: false }));
+  };
+
+export const deleteAccount =
+  (request) =>
+  async (dispatch, getState, { client }) => {
+    const { id } = selectUser(getState());
+    await client.request(remove('/me', request));
+    await dispatch(signOut());
+    // The socket may have ended first, which looks like an expired sign-in and keeps the drafts.
+    await forgetAccount(id, { keepUnsent: false });
   };
 
 export function finishSignOuts(store, { client }) {

@@ -2,6 +2,7 @@ import i18n from '../locales';
 import { eventNotifications } from './eventNotifications';
 import { personName } from './names';
 import { formatDateTime } from './time';
+import { placeOf } from './placeOf';
 
 const aboutWorkshop =
   (icon) =>
@@ -44,6 +45,18 @@ const KINDS = {
   employerLeft: aboutApplication,
   jobAlert: aboutJob,
   jobClosed: aboutJob,
+  report: ({ subject }) => ({
+    icon: 'flag',
+    opens: ['Moderation'],
+    detail: i18n.t(`moderation.kinds.${subject.targetType}`),
+  }),
+  moderation: ({ subject }) => ({
+    icon: 'shield',
+    opens: placeOf(subject),
+    values: { context: subject.action },
+    detail:
+      subject.reason ?? (subject.targetType && i18n.t(`moderation.kinds.${subject.targetType}`)),
+  }),
 };
 
 /** An installed app can be older than the server, so a kind that it does not know still shows. */

@@ -72,6 +72,11 @@ export default function LoginForm({ isNew }) {
             title={t('entry.readRules')}
             onPress={() => navigation.navigate('CommunityRules')}
           />
+          <MenuRow
+            icon="lock-closed-outline"
+            title={t('privacy.notice')}
+            onPress={() => navigation.navigate('PrivacyNotice')}
+          />
           <CheckField form={form} name="accepted" label={t('entry.acceptRules')} />
         </View>
       )}

@@ -43,7 +43,7 @@ const BLANK = {
   visibility: 'public',
 };
 
-export default function OnboardingScreen() {
+export default function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const form = useProfileForm({ defaults: BLANK, draft: 'onboarding' });
@@ -82,6 +82,12 @@ export default function OnboardingScreen() {
           )}
         </View>
         <Button variant="plain" size="small" title={t('settings.signOut')} onPress={signOut} />
+        <Button
+          variant="plain"
+          size="small"
+          title={t('deletion.title')}
+          onPress={() => navigation.navigate('DeleteNewAccount')}
+        />
       </Row>
     </NarrowScreen>
   );

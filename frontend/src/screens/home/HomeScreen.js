@@ -3,6 +3,7 @@ import { useFeedQuery } from '../../api/feed';
 import ConfirmAddressPrompt from '../../components/account/ConfirmAddressPrompt';
 import CardSection from '../../components/lists/CardSection';
 import QueryScreen from '../../components/lists/QueryScreen';
+import ModerationEntry from '../../components/moderation/ModerationEntry';
 import EmptyState from '../../components/ui/EmptyState';
 import AreaTiles from './AreaTiles';
 import GreetingCard from './GreetingCard';
@@ -44,6 +45,7 @@ export default function HomeScreen({ navigation }) {
         <>
           <GreetingCard />
           <ConfirmAddressPrompt />
+          <ModerationEntry />
           <AreaTiles areas={homeAreas.filter(({ tile }) => tile)} />
         </>
       }

@@ -11,6 +11,7 @@ import { preferencesChanged } from '../../store/preferences';
 import { optionsOf } from '../../utils/names';
 import AccountCard from './AccountCard';
 import NotificationsCard from './NotificationsCard';
+import PrivacyCard from './PrivacyCard';
 
 const THEMES = ['system', 'light', 'dark'];
 
@@ -38,6 +39,7 @@ export default function SettingsScreen({ navigation }) {
       </Card>
       <NotificationsCard />
       <AccountCard />
+      <PrivacyCard />
       <Card>
         <MenuRow
           icon="reader-outline"

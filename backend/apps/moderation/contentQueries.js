@@ -1,0 +1,33 @@
+import { join, raw, sql } from '../../platform/database/sql.js';
+
+const rowOf = (kind, id) => sql`(
+  select to_jsonb(content) from (${kind.select(sql`${id}::${raw(kind.idType ?? 'bigint')}`)}) content)`;
+
+/** The present state of the target that a row of `table` names, or null when it is gone. */
+export function contentNamedBy(kinds, table) {
+  const cases = Object.entries(kinds).map(
+    ([type, kind]) => sql`when ${raw(`'${type}'`)} then ${rowOf(kind, raw(`${table}.target_id`))}`,
+  );
+  return sql`case ${raw(table)}.target_type ${join(cases, ' ')} end`;
+}
+
+/** What a report keeps of content: the part that only its author can change. */
+export const copyOf = (content) => sql`${content} - 'hidden' - 'author_id'`;
+
+/** A copy holds no bytes, so its file shows only while it is still stored. */
+export const withFile = (content) => sql`${content} || jsonb_build_object('file', (
+  select json_build_object('fileKey', stored.id::text, 'fileName', stored.file_name,
+    'mimeType', stored.mime_type, 'sizeBytes', stored.size_bytes)
+  from files stored where stored.id = (${content} ->> 'file_key')::bigint))`;
+
+export const findContent = (db, kind, id) =>
+  db.row(sql`
+    select found ->> 'author_id' as author_id, (found -> 'hidden')::boolean as hidden,
+      found ->> 'parent_id' as parent_id, ${copyOf(sql`found`)} as copy
+    from ${rowOf(kind, id)} as one (found)`);
+
+/** Moderators who act on one target take turns. */
+export const lockTarget = (db, { targetType, targetId }) =>
+  db.run(
+    sql`select pg_advisory_xact_lock(hashtextextended(${`moderation ${targetType} ${targetId}`}, 0))`,
+  );

@@ -1,0 +1,30 @@
+import { sql } from '../../platform/database/sql.js';
+
+export const notificationKinds = {
+  report: {
+    toggle: 'moderation',
+    burst: true,
+    subject: () => sql`
+      select json_build_object('targetType', report.target_type)
+      from reports report, users reader
+      where report.id = n.ref_id and reader.id = n.user_id and reader.role = 'moderator'`,
+    mail: {
+      afterMinutes: 15,
+      en: (report, { appLink }) => ({
+        subject: 'A report is waiting on Chalkbridge',
+        paragraphs: ['A member has reported something. Please take a look:', appLink('moderation')],
+      }),
+      vi: (report, { appLink }) => ({
+        subject: 'Có báo cáo đang chờ xử lý trên Chalkbridge',
+        paragraphs: ['Một thành viên vừa gửi báo cáo. Mời bạn xem tại:', appLink('moderation')],
+      }),
+    },
+  },
+
+  moderation: {
+    subject: () => sql`
+      select json_build_object('action', entry.action, 'reason', entry.reason,
+        'targetType', entry.target_type, 'targetId', entry.target_id, 'parentId', entry.parent_id)
+      from moderation_log entry where entry.id = n.ref_id`,
+  },
+};

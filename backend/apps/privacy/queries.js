@@ -1,0 +1,23 @@
+import { camelCase } from '../../platform/database/database.js';
+import { empty, join, raw, sql } from '../../platform/database/sql.js';
+
+/** A slow request and the task that takes over from it take turns on this lock. */
+export const lockMember = (db, userId) =>
+  db.run(sql`select pg_advisory_xact_lock(hashtextextended(${`erasing ${userId}`}, 0))`);
+
+const PAGE_SIZE = 200;
+
+/** Every row of `select`. Between pages it holds no connection, however slow the reader is. */
+export async function* everyRow(db, { select, key = ['id'] }) {
+  const columns = raw(key.join(', '));
+  let after = empty;
+  for (;;) {
+    const rows = await db.rows(
+      sql`select * from (${select}) own ${after} order by ${columns} limit ${PAGE_SIZE}`,
+      { planEachTime: true },
+    );
+    yield* rows;
+    if (rows.length < PAGE_SIZE) return;
+    after = sql`where (${columns}) > (${join(key.map((column) => rows.at(-1)[camelCase(column)]))})`;
+  }
+}
