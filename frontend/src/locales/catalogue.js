@@ -28,7 +28,7 @@ export const en = {
     noTextbook: 'No resource names such a book yet.',
     unit: 'Unit',
     unitPrompt: 'For example 3, or Review 1',
-    numberedUnit: 'Unit {{unit}}',
+    numberedUnit: 'Unit\u00a0{{unit}}',
     licence: 'Licence',
     licences: { classroom: 'Classroom use only', ...CREATIVE_COMMONS },
     licenceTerms: {
@@ -67,7 +67,7 @@ export const vi = {
     noTextbook: 'Chưa có tài liệu nào ghi tên sách này.',
     unit: 'Bài',
     unitPrompt: 'Ví dụ: 3 hoặc Review 1',
-    numberedUnit: 'Bài {{unit}}',
+    numberedUnit: 'Bài\u00a0{{unit}}',
     licence: 'Giấy phép',
     licences: { classroom: 'Chỉ dùng để dạy học', ...CREATIVE_COMMONS },
     licenceTerms: {

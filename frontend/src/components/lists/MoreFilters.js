@@ -20,13 +20,16 @@ export default function MoreFilters({ filters }) {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Sheet title={t('common.moreFilters')} onClose={close}>
+        <Sheet
+          title={t('common.moreFilters')}
+          onClose={close}
+          footer={<Button title={t('common.done')} onPress={close} />}
+        >
           {filters.map((filter) => (
             <Field key={filter.name} label={filter.label}>
               {filter.control?.(filter) ?? <PillChoices {...filter} />}
             </Field>
           ))}
-          <Button title={t('common.done')} onPress={close} />
         </Sheet>
       )}
     </>

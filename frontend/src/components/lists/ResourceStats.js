@@ -21,7 +21,7 @@ export default function ResourceStats({ resource: { ratingAvg, ratingCount, down
       {ratingCount > 0 && (
         <Stat
           icon="star"
-          tone="warning"
+          tone="star"
           label={t('ratings.average', { average: formatRating(ratingAvg) })}
           figure={formatRating(ratingAvg)}
         />

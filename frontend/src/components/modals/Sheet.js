@@ -10,7 +10,7 @@ import Text from '../ui/Text';
 import Overlay from './Overlay';
 
 /** A panel at the foot of a phone, and in the middle of a wide screen. It shows while it is mounted. */
-export default function Sheet({ title, onClose, children }) {
+export default function Sheet({ title, onClose, footer, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useWideScreen();
@@ -32,6 +32,7 @@ export default function Sheet({ title, onClose, children }) {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -56,5 +57,6 @@ const useStyles = themedStyles((colors) => ({
   },
   floating: { borderRadius: radius.card, marginBottom: space.xl },
   heading: { paddingStart: space.l, paddingEnd: space.xs, paddingTop: space.s },
+  footer: { padding: space.m, borderTopWidth: 1, borderTopColor: colors.hairline },
   body: { gap: space.m, padding: space.l, paddingTop: space.s },
 }));

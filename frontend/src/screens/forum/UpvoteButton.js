@@ -3,23 +3,16 @@ import { useSetUpvoteMutation } from '../../api/forum';
 import Button from '../../components/ui/Button';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
-import { useFeedback } from '../../context/FeedbackContext';
 import useMember from '../../hooks/useMember';
+import useQuickWrite from '../../hooks/useQuickWrite';
 import useWriteBlock from '../../hooks/useWriteBlock';
-import { describeError } from '../../utils/describeError';
 
 /** The author, who cannot vote, sees only the count. */
 export default function UpvoteButton({ thread: { id, authorId, upvotes, upvoted } }) {
   const { t } = useTranslation();
-  const { toast } = useFeedback();
   const block = useWriteBlock();
   const isMine = useMember().id === authorId;
-  const [setUpvote] = useSetUpvoteMutation();
-
-  async function toggle() {
-    const { error } = await setUpvote({ id, upvoted: !upvoted });
-    if (error) toast(describeError(error));
-  }
+  const setUpvote = useQuickWrite(useSetUpvoteMutation());
 
   if (isMine && upvotes === 0) return null;
   return (
@@ -31,7 +24,7 @@ export default function UpvoteButton({ thread: { id, authorId, upvotes, upvoted 
           variant={upvoted ? 'primary' : 'tinted'}
           size="small"
           disabled={block}
-          onPress={toggle}
+          onPress={() => setUpvote({ id, upvoted: !upvoted })}
         />
       )}
       {upvotes > 0 && <Text tone="secondary">{t('forum.upvotes', { count: upvotes })}</Text>}

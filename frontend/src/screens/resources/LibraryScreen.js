@@ -23,7 +23,7 @@ export default function LibraryScreen({ navigation }) {
         header={
           <Column gap="xs">
             <LibraryFilters value={filters} onChange={setFilters} />
-            {!filters.q && <Shelves />}
+            {!isFiltered(filters) && <Shelves />}
           </Column>
         }
         renderItem={(resource) => <ResourceCard resource={resource} />}

@@ -29,7 +29,7 @@ function MyRating({ resource: { id, myStars } }) {
               aria-checked={stars === myStars}
               label={t('ratings.stars', { count: stars })}
               icon={stars <= myStars ? 'star' : 'star-outline'}
-              tone={stars <= myStars ? 'warning' : 'secondary'}
+              tone={stars <= myStars ? 'star' : 'secondary'}
               size={30}
               disabled={block}
               onPress={() => rate({ id, stars })}
@@ -58,7 +58,7 @@ export default function RatingCard({ resource }) {
     <Card title={t('ratings.title')}>
       {resource.ratingCount > 0 ? (
         <Row>
-          <Icon name="star" size={24} tone="warning" />
+          <Icon name="star" size={24} tone="star" />
           <Text variant="figure">{formatRating(resource.ratingAvg)}</Text>
           <Text tone="secondary">{t('ratings.count', { count: resource.ratingCount })}</Text>
         </Row>

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import ResourceStats from '../../components/lists/ResourceStats';
 import HiddenLabel from '../../components/moderation/HiddenLabel';
 import PersonLink from '../../components/profile/PersonLink';
 import Badge from '../../components/ui/Badge';
 import Card from '../../components/ui/Card';
+import Column from '../../components/ui/Column';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
 import useMember from '../../hooks/useMember';
+import { space } from '../../styles/tokens';
 import { describeFile } from '../../utils/fileFacts';
 import { audienceOf, TYPE_LOOKS } from '../../utils/resourceFacts';
 import { timeAgo } from '../../utils/time';
@@ -39,11 +42,13 @@ export default function ResourceHeadingCard({ resource, fetchLink }) {
         <ResourceStats resource={resource} />
       </Row>
       {resource.status !== 'uploading' && (
-        <>
+        <Column style={styles.actions}>
           <ResourceDownload resource={resource} fetchLink={fetchLink} />
           <GatherButtons resource={resource} />
-        </>
+        </Column>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ actions: { marginTop: space.s } });
