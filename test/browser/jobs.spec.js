@@ -33,7 +33,6 @@ test('acceptance 9: an organisation sees the teacher who applied, and a second a
     await chooseFile(button(page, 'Choose a file'), 'CV Lan.pdf', await makePdf());
   await button(laptop, 'Send application').click();
   await expect(shown(laptop, 'Submitted')).toBeVisible();
-  await chooseFile(card(lan, /Change/), 'CV 2.pdf', await makePdf());
   await button(lan, 'Send application').click();
   await expect(shown(lan, 'You have already applied')).toBeVisible();
 
@@ -88,6 +87,7 @@ test('an organisation reviews applicants, exports them, and closes and reopens t
   await button(desk, 'Select all').click();
   await button(desk, 'Set status of those selected').click();
   await button(desk, 'Not selected').click();
+  await button(desk, 'Change and notify').click();
   await expect(desk.getByRole('radio', { name: 'Not selected 2' })).toBeVisible();
 
   const [download] = await Promise.all([
@@ -99,7 +99,9 @@ test('an organisation reviews applicants, exports them, and closes and reopens t
     /"Nguyễn, Thị Ánh","Shortlisted".*"Demo on Monday".*\r\n"\t=1\+1","Not selected"/,
   );
 
+  await button(desk, 'More actions').click();
   await button(desk, 'See job').click();
+  await expect(button(desk, 'Review applicants')).toBeVisible();
   await button(desk, 'More actions').click();
   await button(desk, 'Close job').click();
   await expect(shown(desk, 'Close this job?')).toBeVisible();

@@ -13,12 +13,12 @@ function shapeOfPay(min, max) {
 /** "15,000,000–20,000,000 VND a month", or undefined when the job names no pay. */
 export function describePay({ payMin: min, payMax: max, payCurrency: currency, payPeriod }) {
   if (!min && !max) return undefined;
-  const unit = i18n.t(`jobs.payUnits.${payPeriod}`, { currency });
+  const rate = i18n.t(`jobs.payRates.${payPeriod}`, { currency });
   const minimumFractionDigits = min % 1 || max % 1 ? 2 : 0;
   return i18n.t(`jobs.payShapes.${shapeOfPay(min, max)}`, {
     min,
     max,
-    unit,
+    rate,
     minimumFractionDigits,
   });
 }

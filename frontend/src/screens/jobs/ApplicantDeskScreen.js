@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useApplicationQuery } from '../../api/jobs';
 import { AwaitingData, usableData } from '../../components/lists/queryState';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
 import { themedStyles } from '../../context/ThemeContext';
-import useWideScreen from '../../hooks/useWideScreen';
 import ApplicantList from './ApplicantList';
 import ReceivedApplication from './ReceivedApplication';
+
+// The side rail, the list, and at least a phone's width for the application.
+const TWO_PANES_WIDTH = 1000;
 
 function OpenApplication({ id }) {
   const query = useApplicationQuery(id);
@@ -28,7 +30,7 @@ function OpenApplication({ id }) {
 export default function ApplicantDeskScreen({ navigation, route }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isWide = useWideScreen();
+  const isWide = useWindowDimensions().width >= TWO_PANES_WIDTH;
   const [openId, setOpenId] = useState();
   const open = isWide ? setOpenId : (id) => navigation.navigate('Application', { id });
 

@@ -5,13 +5,15 @@ import { useMarkViewedMutation } from '../../api/jobs';
 import StatusBadge from '../../components/jobs/StatusBadge';
 import PersonLink from '../../components/profile/PersonLink';
 import Card from '../../components/ui/Card';
+import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
 import useWriteBlock from '../../hooks/useWriteBlock';
 import { dotted, roleAndCountry } from '../../utils/names';
 import { formatDate } from '../../utils/time';
 import ApplicantProfile from './ApplicantProfile';
-import ApplicationLinks from './ApplicationLinks';
+import ApplicationMenu from './ApplicationMenu';
 import ApplicationPapers from './ApplicationPapers';
+import ConversationButton from './ConversationButton';
 import NoteForm from './NoteForm';
 import SetStatusButton from './SetStatusButton';
 
@@ -30,15 +32,19 @@ export default function ReceivedApplication({ application }) {
   return (
     <>
       <Card>
-        <PersonLink person={applicant} size={50} detail={roleAndCountry(applicant)} />
+        <Row>
+          <PersonLink person={applicant} size={50} detail={roleAndCountry(applicant)} />
+          <ApplicationMenu application={application} />
+        </Row>
         <Text tone="secondary">
           {dotted(jobTitle, t('applications.appliedOn', { date: formatDate(createdAt) }))}
         </Text>
         <StatusBadge status={status} />
         {isWithdrawn && <Text>{t('applications.theyWithdrew')}</Text>}
-        <ApplicationLinks application={application}>
+        <Row wrap>
           {!isWithdrawn && <SetStatusButton jobId={jobId} ids={[id]} current={status} />}
-        </ApplicationLinks>
+          <ConversationButton id={application.conversationId} />
+        </Row>
       </Card>
       <ApplicationPapers application={application} />
       <NoteForm key={application.note} application={application} />

@@ -6,6 +6,7 @@ import WriteButton from '../../components/forms/WriteButton';
 import { useFeedback } from '../../context/FeedbackContext';
 import useFilePicker from '../../hooks/useFilePicker';
 import useUpload from '../../hooks/useUpload';
+import { describeError } from '../../utils/describeError';
 
 export default function ReplaceResumeButton({ id }) {
   const { t } = useTranslation();
@@ -18,8 +19,9 @@ export default function ReplaceResumeButton({ id }) {
     const file = await pick();
     if (!file) return;
     const { fileKey } = await upload.send(file);
-    await changeApplication({ id, resumeKey: fileKey }).unwrap();
-    toast(t('applications.resumeReplaced'));
+    const { error } = await changeApplication({ id, resumeKey: fileKey });
+    // If it was viewed meanwhile, this button goes and could not show the refusal.
+    toast(error ? describeError(error) : t('applications.resumeReplaced'));
   }
 
   return (

@@ -1,30 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { useChangeApplicationMutation } from '../../api/jobs';
 import StatusBadge from '../../components/jobs/StatusBadge';
-import ActionMenu from '../../components/modals/ActionMenu';
 import PersonLink from '../../components/profile/PersonLink';
 import Card from '../../components/ui/Card';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
-import { useFeedback } from '../../context/FeedbackContext';
 import { formatDate } from '../../utils/time';
-import ApplicationLinks from './ApplicationLinks';
+import ApplicationMenu from './ApplicationMenu';
 import ApplicationPapers from './ApplicationPapers';
+import ConversationButton from './ConversationButton';
 import ReplaceResumeButton from './ReplaceResumeButton';
 
 export default function SentApplication({ application }) {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
-  const [changeApplication] = useChangeApplicationMutation();
   const { id, jobTitle, organisation, status, createdAt } = application;
-
-  async function withdraw() {
-    const question = {
-      ...t('applications.withdrawQuestion', { returnObjects: true }),
-      destructive: true,
-    };
-    if (await confirm(question)) await changeApplication({ id, status: 'withdrawn' }).unwrap();
-  }
 
   return (
     <>
@@ -34,22 +22,13 @@ export default function SentApplication({ application }) {
             person={organisation}
             detail={t('applications.appliedOn', { date: formatDate(createdAt) })}
           />
-          <ActionMenu
-            actions={[
-              status !== 'withdrawn' && {
-                title: t('applications.withdraw'),
-                icon: 'arrow-undo-outline',
-                destructive: true,
-                onPress: withdraw,
-              },
-            ]}
-          />
+          <ApplicationMenu isMine application={application} />
         </Row>
         <StatusBadge isMine status={status} />
         <Text tone="secondary">
           {organisation ? t(`applications.meanings.${status}`) : t('applications.employerLeft')}
         </Text>
-        <ApplicationLinks application={application} />
+        <ConversationButton id={application.conversationId} />
       </Card>
       <ApplicationPapers application={application}>
         {status === 'submitted' && organisation && <ReplaceResumeButton id={id} />}

@@ -13,13 +13,22 @@ import { describeError } from '../../utils/describeError';
 
 export default function SetStatusButton({ jobId, ids, current, label, onChanged }) {
   const { t } = useTranslation();
-  const { toast } = useFeedback();
+  const { confirm, toast } = useFeedback();
   const block = useWriteBlock();
   const [isChoosing, setChoosing] = useState(false);
   const [review, { isLoading }] = useReviewSeveralMutation();
 
   async function choose(status) {
     setChoosing(false);
+    const question = {
+      title: t('applications.changeSeveral', {
+        total: ids.length,
+        status: t(`applications.statuses.${status}`),
+      }),
+      message: t('applications.changeSeveralWarning'),
+      confirmLabel: t('applications.changeAndNotify'),
+    };
+    if (ids.length > 1 && !(await confirm(question))) return;
     const { data, error } = await review({ jobId, ids, status });
     if (data) onChanged?.();
     toast(
@@ -39,7 +48,7 @@ export default function SetStatusButton({ jobId, ids, current, label, onChanged 
       />
       {isChoosing && (
         <Sheet title={t('applications.setStatus')} onClose={() => setChoosing(false)}>
-          <Text tone="secondary">{t('applications.willBeTold', { count: ids.length })}</Text>
+          <Text tone="secondary">{t('applications.willBeTold')}</Text>
           {REVIEW_STATUSES.filter((status) => status !== current).map((status) => (
             <MenuRow
               key={status}
