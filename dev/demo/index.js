@@ -1,5 +1,6 @@
 import { sql } from '../../backend/platform/database/sql.js';
 import { forumEvents } from './forum.js';
+import { jobEvents } from './jobs.js';
 import { libraryEvents } from './library.js';
 import { memberEvents } from './members.js';
 import { networkEvents } from './network.js';
@@ -19,6 +20,7 @@ const AREAS = [
   networkEvents,
   forumEvents,
   libraryEvents,
+  jobEvents,
   reviewEvents,
   workshopEvents,
   newsEvents,
