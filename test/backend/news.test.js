@@ -149,6 +149,19 @@ test('deleting an event tells its followers, and leaves nothing to open', async 
   assert.equal(await moderator.refusal('GET', `/news/${event.id}`), '404 not_found');
 });
 
+test("a deleted organisation's events go, and its followers are told without its words", async () => {
+  const [school, minh] = [await addCentre(), await server.addMember()];
+  const event = await followedEvent(minh, {}, school);
+  const waiting = await addEvent(school);
+  await school.delete('/me', { password: school.password });
+  await server.finishTasks();
+
+  const [{ type, subject }] = await toldOf(minh, event);
+  assert.deepEqual([type, subject.title, subject.location], ['eventRemoved', '', null]);
+  assert.deepEqual(await idsIn(minh, '/follows'), []);
+  assert.equal(await moderator.refusal('GET', `/news/${waiting.id}`), '404 not_found');
+});
+
 test('one reminder comes a day ahead, moves with the event, and the event then passes', async (t) => {
   const minh = await server.addMember();
   const kept = await followedEvent(minh, { eventStart: inDays(2) });

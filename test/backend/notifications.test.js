@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { sql } from '../../backend/platform/database/sql.js';
 import { createApiClient } from '../support/apiClient.js';
+import { connect } from '../support/connections.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -93,6 +95,16 @@ test('three hundred members are notified, and their mail queued, in two statemen
   assert.deepEqual({ statements, told }, { statements: 2, told: 300 });
 });
 
+test("paging reaches each notification once, and another's cursor shows none of theirs", async () => {
+  const [minh, lan] = [await server.addMember(), await server.addMember()];
+  for (let count = 0; count < 3; count += 1)
+    await server.services.notifications.notify([lan.id], CHANGE);
+  const { items, nextCursor } = await lan.get('/notifications?limit=2');
+  const rest = await lan.get(`/notifications?cursor=${nextCursor}`);
+  assert.deepEqual([...items, ...rest.items], (await lan.get('/notifications')).items);
+  assert.deepEqual((await minh.get(`/notifications?cursor=${nextCursor}`)).items, []);
+});
+
 test('a push token follows its latest sign-in, and goes when that one signs out', async () => {
   const owners = async () =>
     (await server.db.rows(sql`select push_token, user_id from devices`)).map(Object.values);
@@ -107,4 +119,64 @@ test('a push token follows its latest sign-in, and goes when that one signs out'
   assert.deepEqual(await owners(), [['renewed', lan.id]]);
   await phone.post('/auth/signout', { refreshToken });
   assert.deepEqual(await owners(), []);
+});
+
+async function writeTo(reader) {
+  const writer = await server.addMember();
+  await connect(writer, reader);
+  const { conversationId } = await writer.get(`/profiles/${reader.id}`);
+  const socket = await server.connectSocket(writer);
+  await socket.emitWithAck('message:send', {
+    uuid: randomUUID(),
+    conversationId,
+    text: 'Chào chị',
+  });
+  return { writer, notification: { type: 'message', refId: conversationId, actorId: writer.id } };
+}
+
+const unreadOf = async (member) => (await member.get('/notifications/unread')).unreadCount;
+
+test('a burst makes one notification, and reading it ends the burst', async () => {
+  const lan = await server.addMember();
+  const { writer, notification } = await writeTo(lan);
+  const repeat = () => server.services.notifications.notify([lan.id], notification);
+  await repeat();
+  assert.equal(await unreadOf(lan), 1);
+  await lan.post('/notifications/read');
+  await Promise.all([repeat(), repeat(), repeat()]);
+  assert.equal(await unreadOf(lan), 1);
+
+  await writer.delete('/me', { password: writer.password });
+  await server.finishTasks();
+  assert.deepEqual((await lan.get('/notifications')).items, []);
+});
+
+test('a block stops ordinary notifications, but not those that must arrive', async () => {
+  const centre = await server.addMember({ accountType: 'organisation' });
+  await centre.put(`/blocks/${moderator.id}`);
+  await server.services.notifications.notify([moderator.id], { ...CHANGE, actorId: centre.id });
+  await centre.post('/news', event);
+  const { items } = await moderator.get('/notifications');
+  assert.deepEqual(
+    items.map(({ type }) => type),
+    ['eventSubmitted'],
+  );
+});
+
+test('a delayed mail leaves after 15 minutes, unless read or switched off by then', async (t) => {
+  const readers = await Promise.all([1, 2, 3].map(() => server.addMember()));
+  for (const reader of readers) await writeTo(reader);
+  await readers[1].post('/notifications/read');
+  await readers[2].patch(SETTINGS, { toggles: { messages: false } });
+
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
+  async function mailsAfter(minutes) {
+    t.mock.timers.tick(minutes * 60_000);
+    await server.finishTasks();
+    return readers.map(
+      ({ email }) => server.inbox.to(email).filter(({ subject }) => /message/.test(subject)).length,
+    );
+  }
+  assert.deepEqual(await mailsAfter(10), [0, 0, 0]);
+  assert.deepEqual(await mailsAfter(6), [1, 0, 0]);
 });

@@ -6,7 +6,7 @@ const WORDS = {
 /** One letter carries every kind: the kind gives the words, and this adds the way to unsubscribe. */
 export function notificationLetters({ declared }, notifications, choices) {
   async function load({ notificationId }, recipient) {
-    const notification = await notifications.find(recipient.id, notificationId);
+    const notification = await notifications.find(notificationId);
     if (!notification) return undefined;
     const { mail, toggle } = declared('notificationKinds')[notification.type];
     if (mail.afterMinutes && notification.read) return undefined;

@@ -3,33 +3,40 @@ import { empty, matching, sql } from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
 import { blockedEitherWay } from '../visibility/index.js';
 
-const NEWEST = ordering('desc', ['n.id', 'id', 'bigint']);
+const NEWEST = ordering('desc', ['n.user_id', 'userId', 'bigint'], ['n.id', 'id', 'bigint']);
 const COLUMNS = sql`n.id, n.user_id, n.type, n.ref_id, n.read, n.created_at, ${person('n.actor_id')} as actor`;
 
-// The subselect hides the number of ids, so PostgreSQL keeps one plan.
+// A subselect hides a value from the planner, so PostgreSQL keeps one plan for these long statements.
+const opaque = (id) => sql`(select ${id}::bigint)`;
 const anyOf = (ids) => sql`any(array(select unnest(${ids}::bigint[])))`;
 
 // "offset 0" keeps the planner from working each subject out twice.
-const visibleNotifications = (subject, userId) => sql`
+const visibleNotifications = (subject) => sql`
   notifications n, lateral (select ${subject} as subject offset 0) about
-  where n.user_id = (select ${userId}::bigint) and about.subject is not null`;
+  where about.subject is not null`;
 
+// Given `=`, the planner expects few rows, and works out the subject of all a busy member's
+// notifications before sorting them. Given a range, it walks the index and stops at a full page.
 export const pageNotifications = (db, subject, userId, query) =>
   fetchPage(
     db,
     NEWEST,
     query,
-    sql`select ${COLUMNS}, about.subject from ${visibleNotifications(subject, userId)}`,
+    sql`
+      select ${COLUMNS}, about.subject from ${visibleNotifications(subject)}
+        and n.user_id between ${opaque(userId)} and ${opaque(userId)}`,
   );
 
 export const countUnread = (db, subject, userId) =>
   db.row(sql`
-    select count(*)::int as unread_count
-    from (select from ${visibleNotifications(subject, userId)} and not n.read limit 100) unread`);
+    select count(*)::int as unread_count from (
+      select from ${visibleNotifications(subject)} and n.user_id = ${opaque(userId)} and not n.read
+      limit 100) unread`);
 
-export const findNotification = (db, subject, userId, id) =>
-  db.row(sql`
-    select ${COLUMNS}, about.subject from ${visibleNotifications(subject, userId)} and n.id = ${id}`);
+export const findNotification = (db, subject, id) =>
+  db.row(
+    sql`select ${COLUMNS}, about.subject from ${visibleNotifications(subject)} and n.id = ${id}`,
+  );
 
 export function insertNotifications(db, kind, subject, userIds, notification) {
   const { type, refId, sourceId = null, actorId = null, detail = null } = notification;

@@ -54,8 +54,8 @@ export function createNotificationService({ db, realtime, mail, profiles, declar
       realtime.tell([userId], 'notification:read', { ids });
   }
 
-  async function find(userId, id) {
-    const row = await queries.findNotification(db, subjects.ofAny(), userId, id);
+  async function find(id) {
+    const row = await queries.findNotification(db, subjects.ofAny(), id);
     return row && present(row);
   }
 

@@ -33,7 +33,8 @@ export const en = {
     reviewedFirst:
       'A moderator reads each event before it is published. We will tell you the result.',
     onlyTimes:
-      'This event is published, so you can change only its times. Its followers will be told. For other changes, ask a moderator.',
+      'This event is published, so you can change only its times. Its followers will be told.',
+    otherChanges: 'For other changes, write to {{contactEmail}}',
     awaitingReview: 'Awaiting review. Only the organiser and moderators can see this event.',
     declinedBecause: 'Not published. The moderator wrote: {{reason}}',
     editAndResubmit: 'Edit and submit again',
@@ -131,8 +132,8 @@ export const vi = {
     whoWrites: 'Tin tức do kiểm duyệt viên soạn; các tổ chức có thể gửi sự kiện của mình.',
     reviewedFirst:
       'Kiểm duyệt viên sẽ xem sự kiện trước khi đăng. Chúng tôi sẽ báo kết quả cho bạn.',
-    onlyTimes:
-      'Sự kiện đã đăng nên bạn chỉ đổi được thời gian. Người theo dõi sẽ được báo. Nếu cần sửa nội dung khác, hãy liên hệ kiểm duyệt viên.',
+    onlyTimes: 'Sự kiện đã đăng nên bạn chỉ đổi được thời gian. Người theo dõi sẽ được báo.',
+    otherChanges: 'Nếu cần sửa nội dung khác, hãy gửi thư đến {{contactEmail}}',
     awaitingReview: 'Đang chờ duyệt. Chỉ đơn vị tổ chức và kiểm duyệt viên xem được sự kiện này.',
     declinedBecause: 'Chưa được duyệt. Kiểm duyệt viên cho biết: {{reason}}',
     editAndResubmit: 'Sửa và gửi lại',

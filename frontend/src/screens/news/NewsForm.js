@@ -3,6 +3,7 @@ import { isModerator } from '@chalkbridge/rules/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useContactQuery } from '../../api/privacy';
 import RichTextField from '../../components/editor/RichTextField';
 import ChoiceField from '../../components/forms/ChoiceField';
 import DateField from '../../components/forms/DateField';
@@ -33,6 +34,16 @@ const valuesOf = (item) =>
 const withoutHiddenFields = ({ eventStart, eventEnd, location, ...article }) =>
   article.kind === 'event' ? { ...article, eventStart, eventEnd, location } : article;
 
+function OnlyTimesNotice() {
+  const { t } = useTranslation();
+  const operator = useContactQuery().data;
+  return (
+    <Notice
+      message={`${t('news.onlyTimes')} ${operator ? t('news.otherChanges', { ...operator }) : ''}`}
+    />
+  );
+}
+
 export default function NewsForm({ item, draft, submitTitle, onSubmit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -56,8 +67,9 @@ export default function NewsForm({ item, draft, submitTitle, onSubmit }) {
 
   return (
     <Column gap="l">
-      {!isModerator(member) && (
-        <Notice message={t(canReword(member, item) ? 'news.reviewedFirst' : 'news.onlyTimes')} />
+      {!canReword(member, item) && <OnlyTimesNotice />}
+      {canReword(member, item) && !isModerator(member) && (
+        <Notice message={t('news.reviewedFirst')} />
       )}
       {isModerator(member) && !item.id && (
         <ChoiceField {...fieldOf('kind')} options={optionsOf(NEWS_KINDS, 'news.kinds')} />

@@ -7,11 +7,12 @@ import NewsCard from '../../components/lists/NewsCard';
 import NoMatches, { isFiltered } from '../../components/lists/NoMatches';
 import PagedList from '../../components/lists/PagedList';
 import EmptyState from '../../components/ui/EmptyState';
+import Row from '../../components/ui/Row';
 import SearchBox from '../../components/ui/SearchBox';
 import { languageOptions, optionsOf } from '../../utils/names';
 
-/** One view of the News screen, under its `children`. Each view keeps its own filters. */
-export default function NewsList({ view, onBrowse, children }) {
+/** One view of the News screen. Each view keeps its own filters, and `children` stand beside them. */
+export default function NewsList({ view, onBrowse, tabs, children }) {
   const { t } = useTranslation();
   const [filtersByView, setFiltersByView] = useState({});
   const filters = filtersByView[view] ?? {};
@@ -38,7 +39,7 @@ export default function NewsList({ view, onBrowse, children }) {
       query={isMine ? followed : published}
       header={
         <>
-          {children}
+          {tabs}
           {!isMine && (
             <SearchBox
               key={view}
@@ -47,7 +48,10 @@ export default function NewsList({ view, onBrowse, children }) {
               onSearch={(q) => setFilters({ ...filters, q: q || undefined })}
             />
           )}
-          <Filters filters={pills.filter(Boolean)} value={filters} onChange={setFilters} />
+          <Row wrap spread style={{ gap: 0 }}>
+            <Filters filters={pills.filter(Boolean)} value={filters} onChange={setFilters} />
+            {children}
+          </Row>
         </>
       }
       renderItem={(item) => <NewsCard item={item} />}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/ui/Button';
 import CreateButton from '../../components/ui/CreateButton';
-import Row from '../../components/ui/Row';
 import Segments from '../../components/ui/Segments';
 import useMember from '../../hooks/useMember';
 import { optionsOf } from '../../utils/names';
@@ -20,28 +19,30 @@ export default function NewsScreen({ navigation }) {
 
   const shortcut = (screen, icon, title) => (
     <Button
-      variant="tinted"
+      variant="plain"
       size="small"
       icon={icon}
       title={title}
       onPress={() => navigation.navigate(screen)}
-      style={{ flexGrow: 1 }}
     />
   );
 
   return (
     <>
-      <NewsList view={view} onBrowse={() => setView('events')}>
-        <Row wrap>
-          {shortcut('MyCalendar', 'calendar-outline', t('calendar.title'))}
-          {canWrite && shortcut('EventSubmissions', 'file-tray-outline', t('news.submissions'))}
-        </Row>
-        <Segments
-          label={t('news.title')}
-          options={optionsOf(VIEWS, 'news.views')}
-          value={view}
-          onChange={setView}
-        />
+      <NewsList
+        view={view}
+        onBrowse={() => setView('events')}
+        tabs={
+          <Segments
+            label={t('news.title')}
+            options={optionsOf(VIEWS, 'news.views')}
+            value={view}
+            onChange={setView}
+          />
+        }
+      >
+        {shortcut('MyCalendar', 'calendar-outline', t('calendar.title'))}
+        {canWrite && shortcut('EventSubmissions', 'file-tray-outline', t('news.submissions'))}
       </NewsList>
       {canWrite && <CreateButton label={write.title} onPress={write.onPress} />}
     </>
