@@ -57,16 +57,16 @@ test('a video goes on when its link expires, and one that cannot be played says 
   open,
 }) => {
   const lan = await server.addMember();
-  const { id, sizeBytes } = await shareVideo(lan, 'minute-vp9.mp4');
+  const { id } = await shareVideo(lan, 'minute-vp9.mp4');
   const page = await open(`resources/${id}`, lan);
 
   // As with a long video, only the beginning has arrived when the link expires.
   const expired = Promise.withResolvers();
   await page.route('**/original?*', (route) => expired.promise.then(() => route.continue()));
-  const firstHalf = { headers: { range: `bytes=0-${Math.floor(sizeBytes / 2)}` } };
+  const beginning = { headers: { range: 'bytes=0-65535' } };
   await page.route(
     '**/original?*',
-    async (route) => route.fulfill({ response: await route.fetch(firstHalf) }),
+    async (route) => route.fulfill({ response: await route.fetch(beginning) }),
     { times: 1 },
   );
 

@@ -32,7 +32,7 @@ export const vi = {
       threads: 'Thảo luận',
       people: 'Thành viên',
       jobs: 'Việc làm',
-      workshops: 'Hội thảo',
+      workshops: 'Tập huấn',
       news: 'Tin tức & Sự kiện',
     },
   },

@@ -24,16 +24,18 @@ export default function Picture({ url, width, height, alt, style, children }) {
         accessibilityLabel={alt || t('previews.picture')}
         onLoad={() => setLoaded(true)}
         style={StyleSheet.absoluteFill}
-        renderFailure={(retry) => (
-          <Button
-            variant="plain"
-            size="small"
-            icon="refresh-outline"
-            title={t('previews.loadAgain')}
-            onPress={retry}
-            style={[StyleSheet.absoluteFill, styles.frame]}
-          />
-        )}
+        renderFailure={({ retry, isRenewing }) =>
+          !isRenewing && (
+            <Button
+              variant="plain"
+              size="small"
+              icon="refresh-outline"
+              title={t('previews.loadAgain')}
+              onPress={retry}
+              style={[StyleSheet.absoluteFill, styles.frame]}
+            />
+          )
+        }
       />
       {children}
     </View>

@@ -9,12 +9,12 @@ import { selectOnline } from '../../store/connection';
 const sourceOf = (uri) => uri && { uri, cacheKey: uri.split('?')[0] };
 
 /**
- * A picture behind a signed link. When it fails, `renderFailure(retry)` takes its place until the
+ * A picture behind a signed link. When it fails, `renderFailure` takes its place until the
  * link is renewed or the connection returns.
  */
 export default function SignedImage({ url, renderFailure, ...props }) {
   const toServer = useServerLink();
-  const renew = useLinkRenewal();
+  const { renew, isRenewing } = useLinkRenewal();
   const attempt = `${url} ${useSelector(selectOnline)}`;
   const [failed, setFailed] = useState();
 
@@ -28,7 +28,7 @@ export default function SignedImage({ url, renderFailure, ...props }) {
     setFailed(attempt);
   }
 
-  if (failed === attempt) return renderFailure?.(retry);
+  if (failed === attempt) return renderFailure?.({ retry, isRenewing });
   if (failed) setFailed(undefined);
   return <Image source={sourceOf(toServer(url))} onError={fail} {...props} />;
 }
