@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { connect } from './connections.js';
 import { eventually } from './eventually.js';
+import { connectSocket } from './members.js';
 
 /** Two connected members and their conversation. */
 export async function addColleagues(server) {
@@ -14,7 +15,7 @@ export async function addColleagues(server) {
 
 /** A member's socket in a conversation. `offer` gives the acknowledgement, and `say` the message. */
 export async function joinChat(server, member, conversationId) {
-  const socket = await server.connectSocket(member);
+  const socket = await connectSocket(server, member);
   const signal = (event, more) => socket.emitWithAck(event, { conversationId, ...more });
   const offer = (text, more) => signal('message:send', { uuid: randomUUID(), text, ...more });
   return Object.assign(socket, {

@@ -24,6 +24,18 @@ async function noTaskIsDue(db, { previews = false } = {}) {
   return !due;
 }
 
+async function launch(settings, parts) {
+  const running = createServer({
+    settings,
+    purpose: 'production',
+    mailer: createSmtpMailer(settings),
+    fileStore: createFolderStore(settings),
+    ...parts,
+  });
+  await running.start();
+  return running;
+}
+
 /** The production server on a throw-away database, a temporary folder and a real SMTP listener. */
 export async function startTestServer({ env, ...parts } = {}) {
   const [database, inbox, filesDir] = await Promise.all([
@@ -43,14 +55,7 @@ export async function startTestServer({ env, ...parts } = {}) {
     LOG_LEVEL: 'error',
     ...env,
   });
-  const running = createServer({
-    settings,
-    purpose: 'production',
-    mailer: createSmtpMailer(settings),
-    fileStore: createFolderStore(settings),
-    ...parts,
-  });
-  await running.start();
+  const running = await launch(settings, parts);
 
   const server = {
     ...running,
@@ -63,6 +68,12 @@ export async function startTestServer({ env, ...parts } = {}) {
     finishTasks: () => eventually(() => noTaskIsDue(running.db), 'the task queue'),
     finishPreviews: () =>
       eventually(() => noTaskIsDue(running.db, { previews: true }), 'the previews', 120_000),
+    /** A second server on the same database. It must be stopped first. */
+    async startAnother() {
+      const otherPort = await freePort();
+      const other = await launch({ ...settings, port: otherPort }, parts);
+      return { ...other, url: `http://127.0.0.1:${otherPort}` };
+    },
     async stop() {
       await running.stop();
       await Promise.all([database.drop(), inbox.stop(), rm(filesDir, { recursive: true })]);

@@ -14,7 +14,7 @@ export default function WebLink({ href, tone = 'primary', children }) {
       ? { href, hrefAttrs: NEW_TAB }
       : { onPress: () => Linking.openURL(href).catch(() => toast(t('editor.linkNotOpened'))) };
   return (
-    <Text role="link" variant="reading" tone={tone} style={styles.underline} {...opening}>
+    <Text role="link" variant="reading" tone={tone} style={styles.link} {...opening}>
       {children}
     </Text>
   );

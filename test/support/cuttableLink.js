@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+import net from 'node:net';
+
+/**
+ * A relay in front of a test server. `cut` breaks every connection and refuses new ones, `stall`
+ * leaves them open but silent, as a lost signal does, and `mend` undoes either.
+ */
+export async function startCuttableLink(server) {
+  const sockets = new Set();
+  let isCut = false;
+
+  function carry(from, to) {
+    sockets.add(from);
+    from.on('data', (bytes) => to.write(bytes));
+    from.on('error', () => {});
+    from.on('close', () => {
+      sockets.delete(from);
+      to.end();
+    });
+  }
+
+  const relay = net.createServer({ noDelay: true }, (near) => {
+    if (isCut) return near.destroy();
+    const far = net.connect({ port: server.settings.port, host: '127.0.0.1', noDelay: true });
+    carry(near, far);
+    carry(far, near);
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+
+  function cut() {
+    isCut = true;
+    sockets.forEach((socket) => socket.destroy());
+  }
+
+  return {
+    url: `http://127.0.0.1:${relay.address().port}`,
+    cut,
+    stall: () => sockets.forEach((socket) => socket.pause()),
+    mend() {
+      isCut = false;
+      sockets.forEach((socket) => socket.resume());
+    },
+    stop() {
+      cut();
+      relay.close();
+    },
+  };
+}
