@@ -1,6 +1,7 @@
 export default {
   not_another_member: [400, 'A member cannot connect with or block themselves.'],
   cannot_connect: [403, 'This member cannot be sent a request.'],
+  own_profile_hidden: [403, 'A member whose profile is hidden cannot send requests.'],
   already_connected: [409, 'These members are already connected.'],
   request_pending: [409, 'A request to this member is already waiting.'],
   request_answered: [409, 'This request has already been answered.'],

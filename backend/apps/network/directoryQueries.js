@@ -1,5 +1,5 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { empty, join, raw, sql } from '../../platform/database/sql.js';
+import { empty, join, matching, raw, sql } from '../../platform/database/sql.js';
 import { IS_PUBLIC, person, profileShownTo } from '../profiles/index.js';
 import { blockedEitherWay } from '../visibility/index.js';
 import { relation } from './pairQueries.js';
@@ -11,12 +11,18 @@ const BY_BLOCKED = ordering('desc', ['b.blocked_id', 'id', 'bigint']);
 export const findableBy = (viewer) =>
   sql`p.user_id <> ${viewer.id} and not p.hidden and not ${blockedEitherWay(viewer.id, sql`p.user_id`)}`;
 
-export const selectPeople = (viewer, card, { language, level, country }) => sql`
+function teachingIn({ language, country }) {
+  if (language) {
+    const filters = matching({ 'l.language': language, 'l.country': country });
+    return sql`and exists (select from profile_languages l where l.user_id = p.user_id and ${filters})`;
+  }
+  return country ? sql`and ${IS_PUBLIC} and p.country = ${country}` : empty;
+}
+
+export const selectPeople = (viewer, card, { level, ...place }) => sql`
   select p.user_id as id, ${card} as card, ${relation(viewer, sql`p.user_id`)} as relation
-  from profiles p where ${findableBy(viewer)}
-    ${language ? sql`and p.languages @> ${[language]}` : empty}
-    ${level ? sql`and ${IS_PUBLIC} and p.levels @> ${[level]}` : empty}
-    ${country ? sql`and ${IS_PUBLIC} and p.country = ${country}` : empty}`;
+  from profiles p where ${findableBy(viewer)} ${teachingIn(place)}
+    ${level ? sql`and ${IS_PUBLIC} and p.levels @> ${[level]}` : empty}`;
 
 const SIDES = {
   incoming: { own: 'addressee_id', other: 'requester_id' },
@@ -63,7 +69,7 @@ export function mutualCount(viewer, member) {
 export const summarise = (db, viewer) =>
   db.row(sql`
     select ${connectionCount(viewer.id)} as connection_count, count(*)::int as incoming_count
-    from ${connectionsOf(viewer, { status: 'pending', direction: 'incoming' })}`);
+    from (select from ${connectionsOf(viewer, { status: 'pending', direction: 'incoming' })} limit 100) waiting`);
 
 export const pageBlocks = (db, viewer, query) =>
   fetchPage(

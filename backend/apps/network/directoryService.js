@@ -4,21 +4,24 @@ import * as queries from './directoryQueries.js';
 import { findSuggestions } from './suggestionQueries.js';
 
 export function createDirectoryService({ db, search, profiles }, presenter) {
-  const pageOrSearch = (query, order, select, facets) =>
+  const pageOrSearch = (query, order, select, source) =>
     query.q
-      ? search.page(query, { kind: PERSON_KIND, idColumn: 'p.user_id', select, facets })
+      ? search.page(query, { kind: PERSON_KIND, idColumn: 'p.user_id', select, ...source })
       : fetchPage(db, order, query, select);
 
   async function findPeople(viewer, query) {
     const facets = { language: query.language, level: query.level, country: query.country };
     const select = queries.selectPeople(viewer, profiles.card(viewer), facets);
-    const page = await pageOrSearch(query, queries.NEWEST_MEMBER, select, facets);
+    const page = await pageOrSearch(query, queries.NEWEST_MEMBER, select, { facets });
     return mapPage(page, presenter.presentFound);
   }
 
   async function listConnections(viewer, query) {
     const select = queries.selectConnections(viewer, profiles.card(viewer), query);
-    const page = await pageOrSearch(query, queries.NEWEST_CONNECTION, select);
+    const page = await pageOrSearch(query, queries.NEWEST_CONNECTION, select, {
+      order: queries.NEWEST_CONNECTION,
+      fewRows: true,
+    });
     return mapPage(page, presenter.presentConnection);
   }
 

@@ -34,9 +34,9 @@ export async function lockPair(db, one, other) {
 export const findStanding = (db, viewer, otherId) =>
   db.row(sql`
     select ${relation(viewer, otherId)} as relation,
-      hidden or ${blockedEitherWay(viewer.id, otherId)} as barred
-    from (select bool_or(hidden) as hidden from profiles
-      where user_id in (${viewer.id}, ${otherId})) either`);
+      hidden or ${blockedEitherWay(viewer.id, otherId)} as barred,
+      (select hidden from profiles where user_id = ${viewer.id}) as viewer_hidden
+    from profiles where user_id = ${otherId}`);
 
 export const findConnection = (db, viewer, id) =>
   db.row(sql`
@@ -64,7 +64,7 @@ export const declineRequest = (db, id) =>
     where id = ${id} returning *, 'incoming' as direction`);
 
 export const deleteLiveConnection = (db, one, other) =>
-  db.row(sql`delete from connections c where ${liveBetween(one, other)} returning status`);
+  db.row(sql`delete from connections c where ${liveBetween(one, other)} returning *`);
 
 export const insertBlock = (db, block) =>
   db.run(sql`insert into blocks ${columnValues(block)} on conflict do nothing`);

@@ -29,8 +29,18 @@ export function createPairService({ db, realtime, notifications, declared }) {
       await watcher[change]?.(...memberIds);
   }
 
+  const stopAsking = ({ id, addresseeId }) =>
+    notifications.withdraw({ type: 'connectionRequest', refId: id, userIds: [addresseeId] });
+
+  async function decline(id) {
+    const request = await queries.declineRequest(db, id);
+    await stopAsking(request);
+    return request;
+  }
+
   async function connect(id) {
     const connection = await queries.acceptRequest(db, id);
+    await stopAsking(connection);
     await announce('connected', membersOf(connection));
     await notifications.notify([connection.requesterId], {
       type: 'connectionAccepted',
@@ -42,13 +52,19 @@ export function createPairService({ db, realtime, notifications, declared }) {
 
   async function part(memberIds) {
     const ended = await queries.deleteLiveConnection(db, ...memberIds);
+    if (ended?.status === 'pending') await stopAsking(ended);
     if (ended?.status === 'accepted') await announce('parted', memberIds);
   }
 
   const ask = (member, addresseeId) =>
     withPair([member.id, addresseeId], async () => {
-      const { relation, barred } = await queries.findStanding(db, member, addresseeId);
+      const { relation, barred, viewerHidden } = await queries.findStanding(
+        db,
+        member,
+        addresseeId,
+      );
       const { connection, canAskFrom } = presentRelation(relation);
+      if (viewerHidden) throw new Refusal('own_profile_hidden');
       if (barred) throw new Refusal('cannot_connect');
       if (connection?.status === 'accepted') throw new Refusal('already_connected');
       if (connection?.direction === 'incoming') return connect(connection.id);
@@ -95,7 +111,7 @@ export function createPairService({ db, realtime, notifications, declared }) {
   return {
     ask,
     accept: answerWith('accepted', connect),
-    decline: answerWith('declined', (id) => queries.declineRequest(db, id)),
+    decline: answerWith('declined', decline),
     remove,
     block,
     unblock,

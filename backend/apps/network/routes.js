@@ -39,7 +39,10 @@ export function directoryRoutes(routes, directory) {
 
   routes.get(
     '/connections/summary',
-    { summary: 'Count my connections and the requests that wait for me', returns: networkSummary },
+    {
+      summary: 'Count my connections and up to 100 requests that wait for me',
+      returns: networkSummary,
+    },
     ({ member }) => directory.summarise(member),
   );
 

@@ -5,7 +5,8 @@ import { liveBetween } from './pairQueries.js';
 
 // Candidates come from samples of these sizes, so the cost does not grow with anyone's circle.
 const CIRCLE_SAMPLE = raw('20');
-const CANDIDATES_PER_SOURCE = raw('30');
+const LANGUAGE_SAMPLE = raw('200');
+const CANDIDATES_PER_LANGUAGE = raw('12');
 const SUGGESTIONS = raw('20');
 
 const latestColleaguesOf = (member) => sql`(
@@ -20,11 +21,12 @@ const isStranger = (viewer, member) => sql`
   (select c.id from connections c where ${liveBetween(viewer.id, member)}) is null
   and not (${declined(viewer.id, member)} or ${declined(member, viewer.id)}) is true`;
 
-const newestTeachingAlike = (viewer, condition) => sql`(
-  select p.user_id, 0 from profiles p
-  where p.languages && (select languages from me) and ${condition}
-    and ${isStranger(viewer, sql`p.user_id`)}
-  order by p.user_id desc limit ${CANDIDATES_PER_SOURCE})`;
+const newestTeachingAlike = (viewer, condition) => sql`
+  select alike.user_id, 0 from me, unnest(me.languages) code, lateral (
+    select user_id from (
+      select l.user_id from profile_languages l where l.language = code and ${condition}
+      order by l.user_id desc limit ${LANGUAGE_SAMPLE}) newest
+    where ${isStranger(viewer, sql`newest.user_id`)} limit ${CANDIDATES_PER_LANGUAGE}) alike`;
 
 /** A connections-only profile is chosen and ranked by its languages alone. */
 export const findSuggestions = (db, viewer, card) =>
@@ -39,8 +41,8 @@ export const findSuggestions = (db, viewer, card) =>
       (select user_id, paths from (select * from nearby offset 0) closest
         where ${isStranger(viewer, sql`closest.user_id`)}
           and (select ${IS_PUBLIC} from profiles p where p.user_id = closest.user_id)
-        limit ${CANDIDATES_PER_SOURCE})
-      union all ${newestTeachingAlike(viewer, sql`${IS_PUBLIC} and p.country = (select country from me)`)}
+        limit ${SUGGESTIONS})
+      union all ${newestTeachingAlike(viewer, sql`l.country = me.country`)}
       union all ${newestTeachingAlike(viewer, sql`true`)}
     ), best as (
       select p.*, 3 * (p.languages && me.languages)::int + case when ${IS_PUBLIC}

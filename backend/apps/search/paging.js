@@ -16,7 +16,7 @@ const countingHits = (hits) =>
   new Map(hits.filter((hit) => hit.counts).map((hit) => [hit.id, hit]));
 
 /** Takes hits in growing batches until the domain's select has let a page of them through. */
-export async function pageByTier(db, source, conditions, { cursor, limit }) {
+async function pageByTier(db, source, conditions, { cursor, limit }) {
   const matches = [];
   let position = cursor ? decodeCursor(POSITION, cursor) : queries.START;
   let wanted = limit + 1 + SPARE_HITS;
@@ -41,7 +41,7 @@ export async function pageByTier(db, source, conditions, { cursor, limit }) {
 }
 
 /** A common word fills its page from the top of the order. Otherwise every match is sorted. */
-export async function pageInOrder(db, source, conditions, query) {
+async function pageInOrder(db, source, conditions, query) {
   const pageOf = (select) => fetchPage(db, source.order, query, select);
   const pageAmong = (ids) => pageOf(queries.selectAmong(source, ids));
 
@@ -55,4 +55,12 @@ export async function pageInOrder(db, source, conditions, query) {
     if (leading.length > query.limit) return pageAmong(leading.map((row) => row.id));
   }
   return pageOf(queries.selectEveryMatch(source, conditions));
+}
+
+const pageRowByRow = (db, source, conditions, query) =>
+  fetchPage(db, source.order, query, queries.selectTestingEach(source, conditions));
+
+export function pagerFor({ fewRows, order }) {
+  if (fewRows) return pageRowByRow;
+  return typeof order === 'object' ? pageInOrder : pageByTier;
 }

@@ -57,6 +57,9 @@ const matchingDocuments = (source, { anywhere }, idColumn) => sql`
   search_documents d where d.kind = ${source.kind} and d.ref_id = ${raw(idColumn)}
     and ts_match_vq(d.terms, ${anywhere}::tsquery) and ${isVisible(source)}`;
 
+export const selectTestingEach = (source, conditions) => sql`
+  ${source.select} and (select true from ${matchingDocuments(source, conditions, source.idColumn)} limit 1)`;
+
 /** The first matches among the rows that come next in the domain's own order. */
 export const leadingMatches = (db, source, conditions, { cursor, limit }) =>
   db.rows(sql`

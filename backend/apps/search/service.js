@@ -1,7 +1,7 @@
 import { mapPage } from '../../platform/database/paging.js';
 import { documentRow, partRow } from './documents.js';
 import { conditionsFor, placeTerms, readKeywords } from './keywords.js';
-import { pageByTier, pageInOrder } from './paging.js';
+import { pagerFor } from './paging.js';
 import { findPassage, trimPiece } from './passages.js';
 import * as queries from './queries.js';
 import { facetTerms } from './terms.js';
@@ -31,6 +31,7 @@ export function createSearchService({ db }) {
    * - `select`: ends inside its where clause, and alone decides what the viewer may see.
    * - `facets`: those of the select's filters that were indexed too, which keeps a rare one fast.
    * - `order`: `'relevance'` (the default), `'newest'`, or one of the domain's own orderings.
+   * - `fewRows`: the select gives a small share of its kind, so each row is tested, in its ordering.
    * - `visiblePart(idColumn)`: the condition on which a part leads to its thing.
    * - `passages`: whether each row gets the `passage` that matched.
    */
@@ -38,8 +39,7 @@ export function createSearchService({ db }) {
     const keywords = readKeywords(query.q);
     if (keywords.length === 0) return { items: [], nextCursor: null };
     const conditions = conditionsFor(query.q, keywords, source);
-    const pageMatches = typeof source.order === 'object' ? pageInOrder : pageByTier;
-    const matches = await pageMatches(db, source, conditions, query);
+    const matches = await pagerFor(source)(db, source, conditions, query);
     if (!source.passages || matches.items.length === 0) return matches;
     return withPassages(matches, source, keywords, conditions);
   }

@@ -11,9 +11,9 @@ export const blockedEitherWay = (one, other) => sql`exists (
   select from blocks where (blocker_id = ${one} and blocked_id = ${other})
     or (blocker_id = ${other} and blocked_id = ${one}))`;
 
-/** Each side is an id or an SQL fragment. */
+/** Each side is an id or an SQL fragment. "offset 0" keeps the planner from hashing a whole circle. */
 export const areConnected = (one, other) =>
-  sql`exists (select from colleagues pair where pair.user_id = ${one} and pair.other_id = ${other})`;
+  sql`exists (select from colleagues pair where pair.user_id = ${one} and pair.other_id = ${other} offset 0)`;
 
 /**
  * Hidden content is for its author and moderators, and a blocked member's is not for the blocker.

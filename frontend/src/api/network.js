@@ -1,5 +1,5 @@
 import { addEndpoints, api, paged, post, put, remove, renewEverything } from '.';
-import { onLive, renewOn } from './live';
+import { renewOn } from './live';
 
 const RELATIONS = ['People', 'Connections', 'Profile'];
 
@@ -60,7 +60,3 @@ export const {
 }));
 
 renewOn(['network:changed'], RELATIONS);
-// A request's notification goes when the request is answered or withdrawn.
-onLive(['network:changed'], (_, { dispatch }) =>
-  dispatch(api.util.invalidateTags(['Notifications'])),
-);

@@ -59,6 +59,7 @@ export const en = {
   errors: {
     not_another_member: 'This is your own profile.',
     cannot_connect: 'You cannot send this member a request.',
+    own_profile_hidden: 'You cannot send requests while a moderator has your profile hidden.',
     already_connected: 'You are already connected.',
     request_pending: 'Your request is already waiting for an answer.',
     request_answered: 'This request has already been answered.',
@@ -127,6 +128,7 @@ export const vi = {
   errors: {
     not_another_member: 'Đây là hồ sơ của chính bạn.',
     cannot_connect: 'Bạn không thể gửi lời mời cho thành viên này.',
+    own_profile_hidden: 'Bạn không thể gửi lời mời khi hồ sơ đang bị ẩn.',
     already_connected: 'Hai bạn đã kết nối rồi.',
     request_pending: 'Lời mời của bạn đang chờ trả lời.',
     request_answered: 'Lời mời này đã được trả lời.',

@@ -13,4 +13,4 @@ export default function AnswerButtons({ person, request }) {
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 140 } });
