@@ -1,4 +1,5 @@
 import { sql } from '../../backend/platform/database/sql.js';
+import { chatEvents } from './chat.js';
 import { forumEvents } from './forum.js';
 import { jobEvents } from './jobs.js';
 import { libraryEvents } from './library.js';
@@ -18,6 +19,7 @@ const AREAS = [
   memberEvents,
   profileEvents,
   networkEvents,
+  chatEvents,
   forumEvents,
   libraryEvents,
   jobEvents,

@@ -23,10 +23,11 @@ export function createStorage() {
 }
 
 /** Loses what the server sends back while `losses` has a count left for it. */
-const losing = (channel, losses) => ({
+const losing = (channel, losses, answers) => ({
   ...channel,
   async send(...event) {
     const answer = await channel.send(...event);
+    answers.push(answer);
     if (losses.acknowledgements === 0) return answer;
     losses.acknowledgements -= 1;
     throw new Error('The acknowledgement was lost.');
@@ -46,6 +47,7 @@ export async function startChatDevice(server, member, conversationId, storage = 
     request: ({ url, params }) => http.get(`${url}?${new URLSearchParams(params)}`),
   };
   const losses = { acknowledgements: 0, events: 0 };
+  const answers = [];
 
   function launch() {
     const store = configureStore({ reducer: { chat: chatState }, middleware: () => [] });
@@ -54,7 +56,7 @@ export async function startChatDevice(server, member, conversationId, storage = 
       accessToken: async () => member.accessToken,
       renewToken: member.signInAgain,
     });
-    const chat = losing(channel, losses);
+    const chat = losing(channel, losses, answers);
     const messenger = openMessenger({ userId: member.id, store, chat, client, storage });
     chat.open();
     return { store, chat, messenger, leave: messenger.follow(conversationId) };
@@ -70,6 +72,7 @@ export async function startChatDevice(server, member, conversationId, storage = 
 
   return {
     losses,
+    answers,
     history: () => selectHistory(app.store.getState(), conversationId),
     outbox: () => selectOutbox(app.store.getState()),
     write: (text, more) =>

@@ -21,9 +21,9 @@ export function openOutbox({ storage, prefix, chat, onChange, onSent }) {
 
   /** Gives whether the next one may follow. */
   async function sendFirst() {
-    const entry = shelf.entries().find(({ refusal }) => !refusal);
+    const entry = shelf.next();
     if (!entry || isClosed || !chat.isOpen()) return false;
-    const { queuedAt, preview, ...message } = entry;
+    const { place, queuedAt, preview, ...message } = entry;
     const answer = await chat.send('message:send', message).catch(() => UNANSWERED);
     if (isClosed) return false;
 
@@ -34,7 +34,7 @@ export function openOutbox({ storage, prefix, chat, onChange, onSent }) {
       retry = setTimeout(flush, (answer.retryAfterSeconds ?? RETRY_SECONDS) * 1000);
       return false;
     } else {
-      await shelf.put({ ...entry, refusal: answer.fields?.text ?? { code: answer.code } });
+      await shelf.markRefused(entry, answer.fields?.text ?? { code: answer.code });
     }
     return true;
   }
@@ -55,9 +55,7 @@ export function openOutbox({ storage, prefix, chat, onChange, onSent }) {
   return {
     /** `preview` holds what only this device needs to draw the message until it is sent. */
     queue({ refusal, ...message }) {
-      // A clock that was set back must not let a message overtake those before it.
-      const queuedAt = Math.max(Date.now(), (shelf.entries().at(-1)?.queuedAt ?? 0) + 1);
-      const saving = shelf.put({ ...message, queuedAt });
+      const saving = shelf.add({ ...message, queuedAt: Date.now() });
       flush();
       return saving;
     },

@@ -1,4 +1,7 @@
-const inOrder = (one, other) => one.queuedAt - other.queuedAt || (one.uuid < other.uuid ? -1 : 1);
+const UNPLACED = Number.MAX_SAFE_INTEGER;
+
+const inOrder = (one, other) => one.place - other.place;
+const isPlaced = ({ place }) => place !== UNPLACED;
 
 /**
  * The unsent messages in the device's storage. Each has a key of its own, so that two browser tabs
@@ -25,20 +28,38 @@ export function openShelf({ storage, prefix, onChange }) {
       .catch(console.error)
       .then(() => onChange(entries())));
 
-  function set(uuid, entry) {
+  function show(uuid, entry) {
     unsaved.set(uuid, entry);
     onChange(entries());
-    return inTurn(async () => {
-      await (entry ? storage.write(prefix + uuid, entry) : storage.remove(prefix + uuid));
-      await read();
-      if (unsaved.get(uuid) === entry) unsaved.delete(uuid);
+  }
+
+  async function save(uuid, entry) {
+    await (entry ? storage.write(prefix + uuid, entry) : storage.remove(prefix + uuid));
+    await read();
+    if (unsaved.get(uuid) === entry) unsaved.delete(uuid);
+  }
+
+  function set(uuid, entry) {
+    show(uuid, entry);
+    return inTurn(() => save(uuid, entry));
+  }
+
+  /** Its place comes from the storage, since a clock can go back and another tab may have added more. */
+  function add(message) {
+    show(message.uuid, { ...message, place: UNPLACED });
+    inTurn(read);
+    return inTurn(() => {
+      const entry = { ...message, place: (entries().findLast(isPlaced)?.place ?? 0) + 1 };
+      unsaved.set(entry.uuid, entry);
+      return save(entry.uuid, entry);
     });
   }
 
   return {
-    entries,
+    next: () => entries().find((entry) => isPlaced(entry) && !entry.refusal),
     reload: () => inTurn(read),
-    put: (entry) => set(entry.uuid, entry),
+    add,
+    markRefused: (entry, refusal) => set(entry.uuid, { ...entry, refusal }),
     remove: (uuid) => set(uuid, null),
   };
 }
