@@ -48,6 +48,7 @@ const contentView = z.object({
   bodyHtml: z.string().nullish(),
   opening: z.string().nullable().describe('The first lines in plain text, if there are many more.'),
   parentId: z.string().nullable(),
+  isFileGone: z.boolean(),
   file: z
     .object({
       fileKey: z.string(),

@@ -7,7 +7,7 @@ export const PRIVACY_NOTICE = {
     sections: [
       {
         heading: 'What is kept',
-        text: 'Your e-mail address, a hash of your password, your app language, time zone and notification choices; your profile; what you post, upload and send; and your votes, ratings, saved items, downloads, connections, blocks, registrations, applications and reports. If your phone gives the app a notification token, that is kept until you sign out.',
+        text: 'Your e-mail address, a hash of your password, your app language, time zone and notification choices; your profile; what you post, upload and send; and your votes, ratings, saved items, downloads, connections, blocks, registrations, applications, job alerts and reports. If your phone gives the app a notification token, that is kept until you sign out.',
       },
       {
         heading: 'Who sees your profile and posts',
@@ -35,7 +35,7 @@ export const PRIVACY_NOTICE = {
       },
       {
         heading: 'Taking your data, and leaving',
-        text: 'In Settings you can download your data or delete your account, even while suspended. Deleting removes your profile, resources, files, sent messages, applications, certificates, ratings and votes. Forum posts stay as “Deleted member” unless you choose to erase them too. Others keep the messages that they wrote to you, and whatever they have downloaded. If something of yours has been reported, moderators keep a copy of its text until the report is settled.',
+        text: 'In Settings you can download your data or delete your account, even while suspended. Deleting removes your profile, resources, files, sent messages, applications, certificates, ratings and votes. Forum posts stay as “Deleted member” unless you choose to erase them too. Workshops and jobs that others took part in stay in their records, without your name. Others keep the messages that they wrote to you, and whatever they have downloaded. If something of yours has been reported, moderators keep a copy of its text until the report is settled.',
       },
     ],
     contact: {
@@ -50,7 +50,7 @@ export const PRIVACY_NOTICE = {
     sections: [
       {
         heading: 'Những gì được lưu',
-        text: 'Địa chỉ email, bản băm của mật khẩu, ngôn ngữ ứng dụng, múi giờ và lựa chọn thông báo; hồ sơ của bạn; nội dung bạn đăng, tải lên và gửi đi; cùng các lượt bình chọn, đánh giá, mục đã lưu, lượt tải về, kết nối, danh sách chặn, đăng ký hội thảo, đơn ứng tuyển và báo cáo. Nếu điện thoại cấp mã nhận thông báo, mã đó được lưu đến khi bạn đăng xuất.',
+        text: 'Địa chỉ email, bản băm của mật khẩu, ngôn ngữ ứng dụng, múi giờ và lựa chọn thông báo; hồ sơ của bạn; nội dung bạn đăng, tải lên và gửi đi; cùng các lượt bình chọn, đánh giá, mục đã lưu, lượt tải về, kết nối, danh sách chặn, đăng ký hội thảo, đơn ứng tuyển, đăng ký nhận tin việc làm và báo cáo. Nếu điện thoại cấp mã nhận thông báo, mã đó được lưu đến khi bạn đăng xuất.',
       },
       {
         heading: 'Ai xem được hồ sơ và bài đăng',
@@ -78,7 +78,7 @@ export const PRIVACY_NOTICE = {
       },
       {
         heading: 'Tải dữ liệu và rời đi',
-        text: 'Trong Cài đặt, bạn có thể tải dữ liệu về hoặc xóa tài khoản, kể cả khi đang bị tạm khóa. Khi xóa tài khoản, hồ sơ, tài liệu, tệp, tin nhắn đã gửi, đơn ứng tuyển, chứng nhận, đánh giá và bình chọn của bạn đều bị xóa. Bài trên diễn đàn vẫn còn dưới tên “Thành viên đã xóa”, trừ khi bạn chọn xóa luôn. Người khác vẫn giữ tin nhắn họ đã viết cho bạn và những gì họ đã tải về. Nếu nội dung của bạn đang bị báo cáo, kiểm duyệt viên giữ bản sao phần chữ đến khi xử lý xong.',
+        text: 'Trong Cài đặt, bạn có thể tải dữ liệu về hoặc xóa tài khoản, kể cả khi đang bị tạm khóa. Khi xóa tài khoản, hồ sơ, tài liệu, tệp, tin nhắn đã gửi, đơn ứng tuyển, chứng nhận, đánh giá và bình chọn của bạn đều bị xóa. Bài trên diễn đàn vẫn còn dưới tên “Thành viên đã xóa”, trừ khi bạn chọn xóa luôn. Hội thảo và tin tuyển dụng đã có người tham gia vẫn nằm trong lịch sử của họ, nhưng không còn tên bạn. Người khác vẫn giữ tin nhắn họ đã viết cho bạn và những gì họ đã tải về. Nếu nội dung của bạn đang bị báo cáo, kiểm duyệt viên giữ bản sao phần chữ đến khi xử lý xong.',
       },
     ],
     contact: {

@@ -10,6 +10,7 @@ import { profileEvents } from './profiles.js';
 import { reviewEvents } from './reviews.js';
 import { replay } from './timeline.js';
 import { workshopEvents } from './workshops.js';
+import { moderationEvents } from './moderation.js';
 
 /**
  * An area is a list of events, `{ daysAgo, happen(demo) }`. An event calls the server's own
@@ -26,6 +27,7 @@ const AREAS = [
   reviewEvents,
   workshopEvents,
   newsEvents,
+  moderationEvents,
 ];
 
 /** Fills a development database that has no accounts yet, wholly or not at all. Says if it did. */

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, test } from 'node:test';
 import { sql } from '../../backend/platform/database/sql.js';
+import { connect } from '../support/connections.js';
 import { eventually } from '../support/eventually.js';
 import { hide, report, suspend } from '../support/moderation.js';
 import { startTestServer } from '../support/testServer.js';
+import { download, upload } from '../support/uploads.js';
 
 const DAY_MS = 24 * 3_600_000;
 const THREAD = { title: 'Cheap certificates', bodyHtml: '<p>Pay me first</p>', language: 'en' };
@@ -120,6 +123,30 @@ test('a hidden reply leaves excerpts, search, counts and notifications, until it
   await minh.delete(`/replies/${reply.id}`);
   assert.deepEqual(await seenByLan(), [0, 0, 0, 0, 0]);
   assert.deepEqual(await itemsAt(moderator, '/hidden'), []);
+});
+
+test('a message can be reported after a block, and moderators see it alone', async (t) => {
+  await connect(lan, minh);
+  const [{ id: conversationId }] = await itemsAt(minh, '/conversations');
+  const socket = await server.connectSocket(minh);
+  t.after(() => socket.close());
+  const send = (message) =>
+    socket.emitWithAck('message:send', { uuid: randomUUID(), conversationId, ...message });
+  await send({ text: 'A private word' });
+  const { fileKey } = await upload(minh, { purpose: 'attachment' });
+  const { message } = await send({ text: 'An insult', attachmentKey: fileKey });
+  const input = { targetType: 'message', targetId: message.id, reason: 'Abuse' };
+  assert.equal(await moderator.refusal('POST', '/reports', input), '404 not_found');
+
+  await lan.put(`/blocks/${minh.id}`);
+  await lan.post('/reports', input);
+  const [queued] = await itemsAt(moderator, '/reports');
+  assert.doesNotMatch(JSON.stringify(queued), /private word/);
+  assert.equal((await download(queued.content.file.url)).status, 200);
+
+  await minh.delete('/me', { password: minh.password });
+  const [{ content, since }] = await itemsAt(moderator, '/reports');
+  assert.deepEqual([content.text, content.isFileGone, since], ['An insult', true, 'deleted']);
 });
 
 test('a suspension binds at once, reaches an open app, and can be lifted', async (t) => {

@@ -10,7 +10,8 @@ export const findUserByEmail = (db, email) =>
 
 export const updateUser = (db, userId, changes) =>
   db.row(
-    sql`update users set ${assignments({ ...changes, editedAt: new Date() })} where id = ${userId} returning *`,
+    sql`update users set ${assignments({ ...changes, editedAt: new Date() })}
+    where id = ${userId} and status <> 'deleted' returning *`,
   );
 
 /** Changes to one account's password, address, codes and sign-ins take turns on this lock. */

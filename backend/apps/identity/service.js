@@ -1,5 +1,5 @@
 import { hash } from '@node-rs/argon2';
-import { Refusal } from '../../platform/refusal.js';
+import { found, Refusal } from '../../platform/refusal.js';
 import { SIGN_UPS } from './limits.js';
 import { presentAccount } from './presenter.js';
 import { findUser, insertUser, lockUserByEmail, updateUser } from './queries.js';
@@ -8,7 +8,8 @@ export function createAccountService(context, { sessions, codes, passwordCheck }
   const { db, rateLimits, profiles, settings } = context;
   const present = async (user) => presentAccount(user, await profiles.findOwn(user.id), settings);
   const readAccount = async (userId) => present(await findUser(db, userId));
-  const changeAccount = async (userId, changes) => present(await updateUser(db, userId, changes));
+  const changeAccount = async (userId, changes) =>
+    present(found(await updateUser(db, userId, changes)));
   const withAccount = async (tokens) => ({ ...tokens, user: await readAccount(tokens.userId) });
   const enter = async (userId) => withAccount(await sessions.open(userId));
 

@@ -19,6 +19,7 @@ export function createModerationPresenter({ profiles: { presentPerson }, files }
       bodyHtml,
       opening: openingOf(text, bodyHtml),
       parentId: parentId?.toString() ?? null,
+      isFileGone: Boolean(content.file_key) && !file,
       file: file && { ...file, url: files.linkTo(file.fileKey, { evenHidden: true }) },
     };
   }

@@ -1,6 +1,6 @@
 import axios from 'axios';
-import { randomUUID } from 'expo-crypto';
 import { tokenStorage } from '../channels/tokenStorage';
+import { randomUUID } from '../channels/uuid';
 import { createTokenKeeper } from './tokenKeeper';
 
 const TIMEOUT_MS = 15_000;

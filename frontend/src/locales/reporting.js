@@ -58,7 +58,7 @@ export const vi = {
   },
   suspension: {
     title: 'Đang bị tạm khóa',
-    until: 'Bạn vẫn đọc được nhưng không thể đăng. Hết hạn: {{end}}.',
+    until: 'Bạn vẫn đọc được nhưng không thể đăng cho đến {{end}}.',
     noEnd: 'Bạn vẫn đọc được nhưng không thể đăng cho đến khi được mở khóa.',
     reason: 'Lý do: {{reason}}',
     contact: 'Để hỏi hoặc khiếu nại, hãy gửi thư đến {{contactEmail}}',

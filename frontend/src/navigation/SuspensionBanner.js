@@ -12,7 +12,10 @@ import { space, TOUCH_SIZE } from '../styles/tokens';
 // The header is in the first download, which date-fns is too large to join.
 const END_FORMATS = {
   en: ['en-GB', { dateStyle: 'medium', timeStyle: 'short' }],
-  vi: ['vi', { dateStyle: 'long', timeStyle: 'short' }],
+  vi: [
+    'vi',
+    { day: '2-digit', month: '2-digit', year: 'numeric', hour: '2-digit', minute: '2-digit' },
+  ],
 };
 
 /** Under every header while the member is suspended. Once read, it folds to one line. */

@@ -1,19 +1,15 @@
 const itself =
   (screen) =>
   ({ targetId }) => [screen, { id: targetId }];
-const itsParent =
-  (screen) =>
-  ({ parentId }) =>
-    parentId && [screen, { id: parentId }];
 
+// A message has none, since its conversation stays closed to moderators.
 const PLACES = {
   thread: itself('Thread'),
   reply: ({ targetId, parentId }) => parentId && ['Thread', { id: parentId, replyId: targetId }],
   resource: itself('Resource'),
-  comment: itsParent('ResourceComments'),
+  comment: ({ parentId }) => parentId && ['ResourceComments', { id: parentId }],
   collection: itself('Collection'),
   profile: itself('Profile'),
-  message: itsParent('Conversation'),
   job: itself('Job'),
   workshop: itself('Workshop'),
 };

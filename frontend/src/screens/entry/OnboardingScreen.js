@@ -69,7 +69,7 @@ export default function OnboardingScreen({ navigation }) {
           <Button title={t('onboarding.next')} onPress={next} />
         )}
       </StepCard>
-      <Row spread>
+      <Row spread wrap>
         <View>
           {index > 0 && (
             <Button

@@ -45,6 +45,7 @@ export default function QuotedContent({ content, fetchLink }) {
           style={styles.picture}
         />
       )}
+      {content.isFileGone && <Text tone="secondary">{t('moderation.fileGone')}</Text>}
       {file && <FileSummary file={file} />}
       {file && fetchLink && (
         <DownloadButton file={file} fetchLink={fetchLink} variant="tinted" size="small" />

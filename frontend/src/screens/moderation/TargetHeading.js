@@ -12,8 +12,7 @@ export default function TargetHeading({ person, target, parentId, isGone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { targetType } = target;
-  // A conversation stays closed to moderators.
-  const place = !isGone && targetType !== 'message' && placeOf({ ...target, parentId });
+  const place = !isGone && placeOf({ ...target, parentId });
   return (
     <Row style={styles.heading}>
       <PersonLink person={person} detail={targetType && t(`moderation.kinds.${targetType}`)} />
