@@ -3,8 +3,6 @@ import http from 'node:http';
 import net from 'node:net';
 import { pipeline } from 'node:stream';
 
-const ignore = () => {};
-
 /**
  * Airplane mode for a browser opened with `contextOptions`. Chromium's own offline mode may leave an
  * open WebSocket working, so all traffic also passes a proxy that leads only to the test server.
@@ -19,14 +17,15 @@ export async function startNetworkSwitch(server) {
     if (!url.startsWith(`${server.url}/`)) return response.destroy();
     const onward = http.request({ ...target, method, headers, path: url.slice(server.url.length) });
     onward.on('response', (answer) =>
-      pipeline(answer, response.writeHead(answer.statusCode, answer.headers), ignore),
+      answer.pipe(response.writeHead(answer.statusCode, answer.headers)),
     );
+    response.on('close', () => onward.destroy());
     request.pipe(onward).on('error', () => response.destroy());
   });
   proxy.on('connect', ({ url }, near) => {
     if (`http://${url}` !== server.url) return near.destroy();
     near.write('HTTP/1.1 200 OK\r\n\r\n');
-    pipeline(near, net.connect(target), near, ignore);
+    pipeline(near, net.connect(target), near, () => {});
   });
   proxy.on('connection', (socket) => (isOff ? socket.destroy() : sockets.add(socket)));
   await once(proxy.listen(0, '127.0.0.1'), 'listening');

@@ -22,7 +22,7 @@ export default function AttachmentImage({ message, ...props }) {
     <Image
       key={renewal.fulfilledTimeStamp}
       source={{ uri, cacheKey: uri.split('?')[0] }}
-      alt={message.attachment.fileName}
+      accessibilityLabel={message.attachment.fileName}
       onError={() => setHasFailed(true)}
       style={StyleSheet.absoluteFill}
       {...props}

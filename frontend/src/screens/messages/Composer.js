@@ -1,9 +1,9 @@
 import { messageText } from '@chalkbridge/rules/chat';
 import { check } from '@chalkbridge/rules/problems';
-import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { randomUUID } from '../../channels/uuid';
 import FileSummary from '../../components/files/FileSummary';
 import PickerProblem from '../../components/files/PickerProblem';
 import TransferProgress from '../../components/files/TransferProgress';

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Avatar from '../../components/ui/Avatar';
 import Card from '../../components/ui/Card';
 import CountBadge from '../../components/ui/CountBadge';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
+import { themedStyles } from '../../context/ThemeContext';
 import { selectOutbox } from '../../store/chat/slice';
 import { space } from '../../styles/tokens';
 import { dotted, personName } from '../../utils/names';
@@ -34,6 +35,7 @@ function useLastLine({ id, lastMessage, partner, locked, unreadCount }) {
 
 export default function ConversationCard({ conversation, isOpen, onPress }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { partner, title, unreadCount, lastMessageAt } = conversation;
   const isUnread = unreadCount > 0;
   const { line, tone = isUnread ? 'text' : 'secondary' } = useLastLine(conversation);
@@ -43,9 +45,9 @@ export default function ConversationCard({ conversation, isOpen, onPress }) {
   return (
     <Card
       onPress={onPress}
-      tinted={isOpen}
+      aria-current={isOpen}
       label={dotted(personName(partner), job, unread, line, moment)}
-      style={styles.card}
+      style={[styles.card, isOpen && styles.open]}
     >
       <Avatar person={partner} />
       <View style={styles.words}>
@@ -73,8 +75,9 @@ export default function ConversationCard({ conversation, isOpen, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m },
+  open: { boxShadow: `0 0 0 2px ${colors.primary}` },
   words: { flex: 1 },
   moment: { flexShrink: 0 },
-});
+}));
