@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { strFromU8, unzipSync } from 'fflate';
 import { sql } from '../../backend/platform/database/sql.js';
 import { addOrganisation, applyFor, postJob, uploadResume } from '../support/jobs.js';
 import { startTestServer } from '../support/testServer.js';
@@ -232,6 +233,19 @@ test('a hidden job leaves the board and its applicants’ lists, and editing doe
     '/conversations',
   ])
     assert.doesNotMatch(JSON.stringify(await teacher.get(path)), /zebra42/, path);
+});
+
+test('each side’s data download holds its own words and not the other’s', async () => {
+  const agency = await addOrganisation(server);
+  const { teacher, application } = await newApplication(agency);
+  await agency.patch(at(application), { note: 'zebra42' });
+  async function wordsFor(member) {
+    const { bytes } = await download((await member.get('/me/archive')).downloadUrl);
+    const texts = Object.values(unzipSync(bytes)).map((file) => strFromU8(file));
+    return texts.join().match(/zebra42|start in April/g);
+  }
+  assert.deepEqual(await wordsFor(teacher), ['start in April']);
+  assert.deepEqual(await wordsFor(agency), ['zebra42']);
 });
 
 test('deleting an account removes its applications, or closes its jobs and tells who was waiting', async () => {
