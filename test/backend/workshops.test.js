@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from '../../backend/platform/database/sql.js';
+import { hide } from '../support/moderation.js';
 import { startTestServer } from '../support/testServer.js';
 import {
   hostWorkshop,
@@ -165,8 +166,7 @@ test('blocking a host hides their workshops, but not news of a seat already held
 test('a hidden workshop is left to its host and moderators, edited or not', async () => {
   const workshop = await hostWorkshop(centre, { title: 'zebra42', registered: [lan] });
   await centre.patch(workshop.path, { durationMin: 60 });
-  const target = { targetType: 'workshop', targetId: workshop.id, reason: 'Spam' };
-  await moderator.post(`/reports/${(await minh.post('/reports', target)).id}/hide`);
+  await hide(moderator, 'workshop', workshop.id, minh);
 
   assert.equal((await centre.patch(workshop.path, { capacity: 5 })).hidden, true);
   assert.equal((await moderator.get(workshop.path)).hidden, true);

@@ -43,7 +43,9 @@ export const seatFirstInLine = (db, workshopId, count) =>
     sql`
       with served as (
         delete from waitlist where id = any(array(
-          select id from waitlist where workshop_id = ${workshopId} order by id limit ${count}))
+          select place.id from waitlist place join users u on u.id = place.user_id
+          where place.workshop_id = ${workshopId} and u.status <> 'deleted'
+          order by place.id limit ${count}))
         returning workshop_id, user_id),
       counted as (
         update workshops set registered_count = registered_count + (select count(*) from served),
