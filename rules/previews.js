@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pageOf, pageQuery } from './paging.js';
 
-export const PREVIEW_PROBLEMS = ['password', 'tooHeavy', 'unreadable', 'empty'];
+const PREVIEW_PROBLEMS = ['password', 'tooHeavy', 'unreadable', 'empty'];
 
 export const previewQuery = pageQuery;
 

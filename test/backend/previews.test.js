@@ -7,6 +7,7 @@ import sharp from 'sharp';
 import { runCapped } from '../../backend/apps/previews/cappedProcess.js';
 import { sql } from '../../backend/platform/database/sql.js';
 import { makeEndlessPdf, makeZipBomb } from '../support/heavyFiles.js';
+import { hide } from '../support/moderation.js';
 import {
   makeDocx,
   makeDocxFromXml,
@@ -161,13 +162,7 @@ test('a preview and its words go with a hidden or deleted resource', async () =>
     items[0].drawing.zoomUrl,
     (await find('zebra42'))[0].thumbnailUrl,
   ];
-  const moderator = await server.addMember({ role: 'moderator' });
-  const report = await minh.post('/reports', {
-    targetType: 'resource',
-    targetId: id,
-    reason: 'Copied',
-  });
-  await moderator.post(`/reports/${report.id}/hide`);
+  await hide(await server.addMember({ role: 'moderator' }), 'resource', id, minh);
 
   for (const link of links) assert.equal(await statusOf(link), 404);
   assert.equal(await minh.refusal('GET', `/resources/${id}/preview`), '404 not_found');
