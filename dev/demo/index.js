@@ -37,6 +37,10 @@ export function addDemoData({ db, services }) {
       select from installation where purpose = 'development' and not exists (select from users)`);
     if (!isUnused) return false;
     await replay(AREAS.flat(), { db, services, members: {}, threads: {}, resources: {} });
+    // What happened weeks ago is not mailed now.
+    await db.run(sql`
+      select from graphile_worker.complete_jobs(array(
+        select id from graphile_worker.jobs where task_identifier = 'deliverMail'))`);
     return true;
   });
 }

@@ -9,7 +9,7 @@ const eveningIn = (days) =>
 export const workshopEvents = WORKSHOPS.map(
   ({ by, daysAgo, inDays, registered, waiting = [], ...details }) => ({
     daysAgo,
-    async happen({ db, members, services: { workshops, notifications } }) {
+    async happen({ db, members, services: { workshops } }) {
       const { id } = await workshops.host(
         members[by],
         workshopInput.parse({
@@ -26,8 +26,6 @@ export const workshopEvents = WORKSHOPS.map(
       await db.run(sql`
       update workshops set starts_at = ${eveningIn(inDays)}, status = 'finished' where id = ${id}`);
       await workshops.attendance.mark(members[by], id, attendanceInput.parse({ everyone: true }));
-      // Otherwise weeks-old certificates would be mailed at the first start.
-      await notifications.withdraw({ type: 'workshopCertificate', refId: id });
     },
   }),
 );
