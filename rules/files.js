@@ -80,6 +80,7 @@ export const fileClaim = z.object({
   fileName: characters({ min: 1, max: 255 }, (name) => name.replace(NOT_IN_A_NAME, '').trim()),
   mimeType: z.string().max(255).nullish(),
   sizeBytes: z.int().min(0),
+  durationMs: z.int32().min(1).nullish(),
 });
 
 export const fileKey = id;
@@ -96,9 +97,10 @@ export const fileView = z.object({
   sizeBytes: z.number(),
 });
 
-/** Only a picture has a width and a height. */
+/** Only a picture has a width and a height, and only a recording a duration. */
 export const confirmedFile = fileView.extend({
   url: z.string(),
   width: z.number().nullable(),
   height: z.number().nullable(),
+  durationMs: z.number().nullable(),
 });

@@ -10,6 +10,7 @@ create table files (
   size_bytes integer not null,
   width integer,
   height integer,
+  duration_ms integer,
   hidden boolean not null default false,
   sweep_at timestamptz(3),
   created_at timestamptz(3) not null default now()

@@ -11,4 +11,9 @@ const executablePath = process.env.CHROMIUM_PATH || onPath;
 if (!executablePath)
   throw new Error('Chromium was not found. Put it on PATH or set CHROMIUM_PATH.');
 
-export const launchOptions = { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+const FAKE_MICROPHONE = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
+
+export const launchOptions = {
+  executablePath,
+  args: ['--disable-gpu', '--disable-quic', ...FAKE_MICROPHONE],
+};

@@ -1,7 +1,13 @@
-import { assignments, columnValues, matching, sql } from '../../platform/database/sql.js';
+import { assignments, columnValues, matching, raw, sql } from '../../platform/database/sql.js';
 
 const FILE = sql`
-  id as file_key, purpose, status, file_name, mime_type, size_bytes, width, height, hidden`;
+  id as file_key, purpose, status, file_name, mime_type, size_bytes, width, height, duration_ms, hidden`;
+
+/** A recording for `presentClip`, or null. `keyColumn` is qualified, such as `r.voice_key`. */
+export const clipOf = (keyColumn) => sql`(
+  select json_build_object('fileKey', clip.id::text, 'fileName', clip.file_name,
+    'mimeType', clip.mime_type, 'sizeBytes', clip.size_bytes, 'durationMs', clip.duration_ms)
+  from files clip where clip.id = ${raw(keyColumn)})`;
 
 export const lockOwner = (db, ownerId) =>
   db.row(sql`select email_confirmed from users where id = ${ownerId} for no key update`);
@@ -23,6 +29,12 @@ export const lockOwnFile = (db, ownerId, id) =>
 export const updateFile = (db, conditions, changes) =>
   db.row(sql`
     update files set ${assignments(changes)} where ${matching(conditions)} returning ${FILE}`);
+
+export const markUsed = (db, ownerId, id, purposes) =>
+  db.row(sql`
+    update files set status = 'used', sweep_at = null
+    where ${matching({ id, ownerId, status: 'confirmed' })} and purpose = any(${purposes})
+    returning ${FILE}`);
 
 export const setFilesHidden = (db, fileKeys, hidden) =>
   db.run(sql`update files set hidden = ${hidden} where id = any(${fileKeys})`);

@@ -6,13 +6,9 @@ const listOf = (fileKeys) => [fileKeys].flat().filter(Boolean).map(String);
 
 /** What other domains do with files. Each call joins the caller's transaction. */
 export function createFileService({ db, fileStore, scheduler, declared }, links) {
-  /** Claims a member's confirmed upload, once. A refusal stands beside `field`. */
+  /** Claims a member's confirmed upload of this purpose (or these), once. A refusal stands beside `field`. */
   async function take(member, fileKey, purpose, field = `${purpose}Key`) {
-    const file = await queries.updateFile(
-      db,
-      { id: fileKey ?? null, ownerId: member.id, purpose, status: 'confirmed' },
-      { status: 'used', sweepAt: null },
-    );
+    const file = await queries.markUsed(db, member.id, fileKey ?? null, [purpose].flat());
     if (!file) throw Refusal.about(field, 'file_unavailable');
     return file;
   }

@@ -21,11 +21,18 @@ export function createUploadService({ db, fileStore }, links, files) {
     if (usedBytes + sizeBytes > STORAGE_BYTES.confirmed) throw new Refusal('storage_full');
   }
 
-  async function announce(member, { purpose, fileName, mimeType, sizeBytes }) {
+  async function announce(member, { purpose, fileName, mimeType, sizeBytes, durationMs }) {
     refuseFor(claimProblem(purpose, { fileName, mimeType, sizeBytes }));
     return db.transaction(async (tx) => {
       await checkQuota(tx, member, sizeBytes);
-      const upload = { ownerId: member.id, purpose, fileName, sizeBytes, ...atStep('announced') };
+      const upload = {
+        ownerId: member.id,
+        purpose,
+        fileName,
+        sizeBytes,
+        durationMs,
+        ...atStep('announced'),
+      };
       const file = await queries.insertFile(tx, upload);
       return { ...file, uploadUrl: links.uploadLink(file.fileKey) };
     });

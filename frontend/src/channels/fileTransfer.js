@@ -4,6 +4,7 @@ import { eraseKeptFiles } from './keptFiles';
 
 const DOWNLOADS = 'downloads';
 const PICKERS_COPIES = ['DocumentPicker', 'ImagePicker'];
+const RECORDINGS = ['Audio', 'ExpoAudio'];
 
 // A picker reports a picture's size from before it was converted.
 export const sizeOf = ({ uri }) => new File(uri).size;
@@ -46,7 +47,7 @@ export async function saveBytes(bytes, { fileName, mimeType }) {
 /** So that the next person to use this phone finds none of the member's files. */
 export function eraseLocalFiles() {
   eraseKeptFiles();
-  for (const name of [DOWNLOADS, ...PICKERS_COPIES]) {
+  for (const name of [DOWNLOADS, ...PICKERS_COPIES, ...RECORDINGS]) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();
   }

@@ -19,6 +19,7 @@ import * as reviews from './reviews.js';
 import * as previews from './previews.js';
 import * as search from './search.js';
 import * as settings from './settings.js';
+import * as voice from './voice.js';
 import * as workshops from './workshops.js';
 import * as news from './news.js';
 import * as notifications from './notifications.js';
@@ -48,6 +49,7 @@ export const areas = [
   shell,
   profile,
   settings,
+  voice,
   workshops,
   news,
   notifications,
