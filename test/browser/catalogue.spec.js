@@ -48,12 +48,13 @@ test('a resource is catalogued at upload, found by those filters, and edited', a
   await button(page, 'Remove Unit 14').click();
   await expect(shown(page, 'Self-introductions')).toBeVisible();
 
+  await button(page, 'Remove Minna no Nihongo I').click();
   await button(page, 'My uploads').click();
   await button(page, 'Actions for Te-form').click();
   await button(page, 'Edit').click();
   await field(page, 'Title').fill('Te-form song');
   await button(page, 'Save changes').click();
-  await expect(page.getByRole('button', { name: /Te-form song.*JLPT N5.*Unit 14/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Te-form song.*JLPT N5.*Unit\s14/ })).toBeVisible();
 });
 
 test('a colleague downloads, rates, saves and comments, and the owner is told', async ({
