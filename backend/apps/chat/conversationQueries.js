@@ -10,8 +10,8 @@ const RECENT = ordering(
 );
 const CHANGED = sql`id, array[first_id, second_id] as member_ids`;
 
-// As a union, each half is read in order from its own index.
-export const conversationsOf = (member) => sql`(
+// As a union, each half can use its own index.
+const conversationsOf = (member) => sql`(
     select first_id as user_id, second_id as partner_id, * from conversations
     union all select second_id, first_id, * from conversations) c
   where c.user_id = ${member.id}`;

@@ -4,7 +4,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * What this device knows of a conversation. From its first message up to `syncedSeq` nothing is
  * missing. A number may still be unused, since messages get hidden and deleted.
  */
-export const NO_HISTORY = { messages: [], syncedSeq: 0, deliveredSeq: 0, readSeq: 0 };
+const NO_HISTORY = { messages: [], syncedSeq: 0, deliveredSeq: 0, readSeq: 0 };
 
 const historyIn = (state, id) => (state.histories[id] ??= { ...NO_HISTORY });
 
@@ -51,9 +51,8 @@ const slice = createSlice({
       if (error.status === 404) delete state.histories[id];
       historyIn(state, id).error = error;
     },
-    messageArrived({ histories }, { payload: message }) {
-      if (histories[message.conversationId])
-        addMessages(histories[message.conversationId], [message]);
+    messageArrived(state, { payload: message }) {
+      addMessages(historyIn(state, message.conversationId), [message]);
     },
     marksRose({ histories }, { payload: { conversationId, ...numbers } }) {
       if (histories[conversationId]) raise(histories[conversationId], numbers);
