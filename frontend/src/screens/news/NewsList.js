@@ -50,7 +50,9 @@ export default function NewsList({ view, onBrowse, tabs, children }) {
           )}
           <Row wrap spread style={{ gap: 0 }}>
             <Filters filters={pills.filter(Boolean)} value={filters} onChange={setFilters} />
-            {children}
+            <Row wrap style={{ gap: 0, maxWidth: '100%' }}>
+              {children}
+            </Row>
           </Row>
         </>
       }
