@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { cardReference } from './cards.js';
 import { id, paragraphs } from './fields.js';
 import { confirmedFile, fileKey } from './files.js';
 import { pageQuery } from './paging.js';
@@ -17,8 +18,9 @@ export const messageInput = inConversation
     uuid: messageId,
     text: messageText.nullish().transform((text) => text ?? ''),
     attachmentKey: fileKey.nullish(),
+    card: cardReference.nullish(),
   })
-  .refine(({ text, attachmentKey }) => text || attachmentKey, {
+  .refine(({ text, attachmentKey, card }) => text || attachmentKey || card, {
     error: 'required',
     path: ['text'],
   });
@@ -38,6 +40,7 @@ export const messageView = z.object({
   attachmentKey: z.string().nullable(),
   attachmentUrl: z.string().nullable(),
   attachment: confirmedFile.omit({ fileKey: true, url: true }).nullable(),
+  card: cardReference.nullable(),
   hidden: z.boolean(),
   sentAt: z.string(),
   deliveredAt: z.string().nullable(),
@@ -58,7 +61,9 @@ export const conversationView = z.object({
   locked: z.boolean(),
   unreadCount: z.number(),
   lastMessageAt: z.string().nullable(),
-  lastMessage: messageView.pick({ senderId: true, text: true, attachment: true }).nullable(),
+  lastMessage: messageView
+    .pick({ senderId: true, text: true, attachment: true, card: true })
+    .nullable(),
   lastSeq: z.number(),
   revision: z.number(),
   deliveredSeq: z.number().optional(),

@@ -1,8 +1,10 @@
+import { createCards } from './cards/index.js';
 import { createChat } from './chat/index.js';
 import { createFeed } from './feed/index.js';
 import { createFiles } from './files/index.js';
 import { createForum } from './forum/index.js';
 import { createIdentity } from './identity/index.js';
+import { createImpact } from './impact/index.js';
 import { createJobs } from './jobs/index.js';
 import { createMail } from './mail/index.js';
 import { createLibrary } from './library/index.js';
@@ -27,7 +29,9 @@ const DOMAINS = {
   notifications: createNotifications,
   network: createNetwork,
   chat: createChat,
+  cards: createCards,
   feed: createFeed,
+  impact: createImpact,
   forum: createForum,
   library: createLibrary,
   workshops: createWorkshops,

@@ -78,7 +78,7 @@ create table ratings (
   user_id bigint not null references users,
   stars smallint not null check (stars between 1 and 5),
   created_at timestamptz(3) not null default now(),
-  primary key (resource_id, user_id)
+  primary key (resource_id, user_id) include (created_at)
 );
 create index on ratings (user_id);
 
@@ -87,7 +87,7 @@ create table downloads (
   resource_id bigint not null references resources on delete cascade,
   user_id bigint not null references users,
   created_at timestamptz(3) not null default now(),
-  primary key (resource_id, user_id)
+  primary key (resource_id, user_id) include (created_at)
 );
 create index on downloads (user_id);
 

@@ -25,10 +25,13 @@ create table messages (
   recipient_id bigint not null,
   text text not null,
   attachment_key bigint references files on delete set null,
+  card_kind text,
+  card_id bigint,
   hidden boolean not null default false,
   sent_at timestamptz(3) not null,
   delivered_at timestamptz(3),
   read_at timestamptz(3),
+  check ((card_kind is null) = (card_id is null)),
   unique (conversation_id, seq)
 );
 create index on messages (sender_id, sent_at);

@@ -1,12 +1,11 @@
-import { Readable } from 'node:stream';
 import { formatOfName } from '@chalkbridge/rules/files';
-import { uploadInput } from '@chalkbridge/rules/library';
 import { ENGLISH_MATERIALS } from './content/englishMaterials.js';
 import { OTHER_MATERIALS } from './content/otherMaterials.js';
 import { PEOPLE } from './content/people.js';
 import { writeDocx } from './documents/docx.js';
 import { writePdf } from './documents/pdf.js';
 import { writePptx } from './documents/pptx.js';
+import { uploadBytes } from './uploads.js';
 
 const WRITERS = { pdf: writePdf, docx: writeDocx, pptx: writePptx };
 
@@ -17,12 +16,7 @@ export async function uploadDocument({ services, members }, { by, sections, ...d
     byline: `${PEOPLE[by].displayName} (fictional demo member)`,
     sections,
   });
-  const { id } = await services.library.beginUpload(
-    members[by],
-    uploadInput.parse({ language: 'en', sizeBytes: bytes.length, ...details }),
-  );
-  await services.files.uploads.receive(id, { chunks: Readable.from([bytes]).iterator() });
-  return services.library.confirmUpload(members[by], id);
+  return uploadBytes(services, members[by], bytes, { language: 'en', ...details });
 }
 
 export const libraryEvents = [ENGLISH_MATERIALS, OTHER_MATERIALS]

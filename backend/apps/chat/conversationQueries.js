@@ -1,7 +1,7 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { sql } from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
-import { ATTACHMENT, IS_LOCKED, shownTo, unreadBy } from './fragments.js';
+import { ATTACHMENT, CARD, IS_LOCKED, shownTo, unreadBy } from './fragments.js';
 
 const RECENT = ordering(
   'desc',
@@ -21,7 +21,8 @@ const columnsFor = (viewer) => sql`
   c.application_id, c.title, ${IS_LOCKED} as locked, c.last_seq, c.revision, c.active_at,
   (select count(*)::int from ${unreadBy(viewer.id)} and m.conversation_id = c.id) as unread_count,
   (select json_build_object(
-      'senderId', m.sender_id::text, 'text', left(m.text, 140), 'attachment', ${ATTACHMENT})
+      'senderId', m.sender_id::text, 'text', left(m.text, 140), 'attachment', ${ATTACHMENT},
+      'card', ${CARD})
     from messages m where m.conversation_id = c.id and ${shownTo(viewer)}
     order by m.seq desc limit 1) as last_message`;
 

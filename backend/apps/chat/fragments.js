@@ -7,8 +7,11 @@ export const IS_LOCKED = sql`(c.locked or ${blockedEitherWay(sql`c.first_id`, sq
 
 export const ATTACHMENT = sql`(
   select json_build_object('fileName', f.file_name, 'mimeType', f.mime_type,
-    'sizeBytes', f.size_bytes, 'width', f.width, 'height', f.height)
+    'sizeBytes', f.size_bytes, 'width', f.width, 'height', f.height, 'durationMs', f.duration_ms)
   from files f where f.id = m.attachment_key)`;
+
+export const CARD = sql`case when m.card_id is not null
+  then json_build_object('kind', m.card_kind, 'id', m.card_id::text) end`;
 
 /** A block leaves the messages readable, so that they can still be reported. */
 export const shownTo = (viewer) => sql`(not m.hidden or m.sender_id = ${viewer.id})`;

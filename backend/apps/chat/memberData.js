@@ -13,7 +13,8 @@ export const memberData = ({ db }, conversations) => ({
         name: 'messages',
         key: ['conversation_id', 'seq'],
         select: sql`
-          select id, conversation_id, seq, recipient_id, text, attachment_key, hidden, sent_at
+          select id, conversation_id, seq, recipient_id, text, attachment_key, card_kind, card_id,
+            hidden, sent_at
           from messages where sender_id = ${userId}`,
       },
     ],

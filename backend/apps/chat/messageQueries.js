@@ -1,7 +1,7 @@
 import { MESSAGES_A_MINUTE } from '@chalkbridge/rules/chat';
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { empty, raw, sql } from '../../platform/database/sql.js';
-import { ATTACHMENT, IS_LOCKED, shownTo, unreadBy } from './fragments.js';
+import { ATTACHMENT, CARD, IS_LOCKED, shownTo, unreadBy } from './fragments.js';
 
 const BY_SEQ = ['m.seq', 'seq', 'integer'];
 const OLDEST = ordering('asc', BY_SEQ);
@@ -9,7 +9,7 @@ const NEWEST = ordering('desc', BY_SEQ);
 
 const MESSAGE = sql`
   m.id, m.conversation_id, m.seq, m.sender_id, m.recipient_id, m.text, m.attachment_key,
-  ${ATTACHMENT} as attachment, m.hidden, m.sent_at, m.delivered_at, m.read_at`;
+  ${ATTACHMENT} as attachment, ${CARD} as card, m.hidden, m.sent_at, m.delivered_at, m.read_at`;
 
 const visibleMessages = (viewer) =>
   sql`messages m where ${viewer.id} in (m.sender_id, m.recipient_id) and ${shownTo(viewer)}`;
@@ -26,7 +26,12 @@ export const findMessageAtLimit = (db, senderId) => db.row(messageAtLimit(sender
  * Checks, numbers and stores in one statement, so a uuid that races its own repeat rolls the number
  * back too. Gives nothing when a check fails.
  */
-export const insertMessage = (db, senderId, { uuid, conversationId, text, attachmentKey }, now) =>
+export const insertMessage = (
+  db,
+  senderId,
+  { uuid, conversationId, text, attachmentKey, card },
+  now,
+) =>
   db.row(sql`
     with numbered as (
       update conversations c set last_seq = last_seq + 1, active_at = ${now}
@@ -36,8 +41,9 @@ export const insertMessage = (db, senderId, { uuid, conversationId, text, attach
       returning c.id, c.last_seq,
         case c.first_id when ${senderId} then c.second_id else c.first_id end as recipient_id)
     insert into messages as m
-      (id, conversation_id, seq, sender_id, recipient_id, text, attachment_key, sent_at)
-    select ${uuid}, id, last_seq, ${senderId}, recipient_id, ${text}, ${attachmentKey ?? null}, ${now}
+      (id, conversation_id, seq, sender_id, recipient_id, text, attachment_key, card_kind, card_id, sent_at)
+    select ${uuid}, id, last_seq, ${senderId}, recipient_id, ${text}, ${attachmentKey ?? null},
+      ${card?.kind ?? null}, ${card?.id ?? null}, ${now}
     from numbered
     returning ${MESSAGE}, not exists (
       select from numbered, ${unreadBy(sql`numbered.recipient_id`)}

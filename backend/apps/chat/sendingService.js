@@ -21,7 +21,7 @@ export function createSendingService(context, { presentMessage }, conversations)
       refuse(member, input.conversationId);
     if (!input.attachmentKey) return insert();
     return db.transaction(async () => {
-      await files.take(member, input.attachmentKey, 'attachment');
+      await files.take(member, input.attachmentKey, ['attachment', 'voice'], 'attachmentKey');
       return insert();
     });
   }

@@ -1,4 +1,5 @@
 import { threadCard } from '@chalkbridge/rules/forum';
+import { cardKinds } from './cardKinds.js';
 import { contentKinds } from './contentKinds.js';
 import { feedSections } from './feedSections.js';
 import { memberData } from './memberData.js';
@@ -21,6 +22,7 @@ export function createForum(context) {
     searchKinds: { threads: { card: threadCard, page: threads.list } },
     feedSections: feedSections(context, presenter),
     notificationKinds,
+    cardKinds,
     contentKinds: contentKinds(context, replies),
     memberData: memberData(context, threadSearch),
   };

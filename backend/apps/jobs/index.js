@@ -3,6 +3,7 @@ import { createAlertService } from './alertService.js';
 import { hasAppliedTo, isResumeShared } from './applicationQueries.js';
 import { applicationRoutes } from './applicationRoutes.js';
 import { createApplicationService } from './applicationService.js';
+import { cardKinds } from './cardKinds.js';
 import { contentKinds } from './contentKinds.js';
 import { alertRoutes, jobRoutes } from './jobRoutes.js';
 import { createJobService } from './jobService.js';
@@ -28,5 +29,6 @@ export function createJobs(context) {
     contentKinds: contentKinds(context, posts),
     memberData: memberData(context),
     notificationKinds,
+    cardKinds,
   };
 }

@@ -17,7 +17,7 @@ const cardFor = (viewer) => sql`
     from (select status, count(*) from applications where job_id = j.id group by status) counts
   ) end as applicant_counts`;
 
-const isOpen = () => sql`(j.status = 'open' and j.closes_at > ${new Date()})`;
+export const isOpen = () => sql`(j.status = 'open' and j.closes_at > ${new Date()})`;
 const STATUS_CONDITIONS = {
   open: isOpen,
   closed: () => sql`not ${isOpen()}`,

@@ -1,9 +1,10 @@
 import { payProblem } from '@chalkbridge/rules/pay';
 import { isOrganisation } from '@chalkbridge/rules/permissions';
 import { mapPage } from '../../platform/database/paging.js';
+import { endOfDay } from '../../platform/days.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { applicationIdsOf } from './applicationQueries.js';
-import { endOfDay, hasPassed, statusOf } from './deadline.js';
+import { hasPassed, statusOf } from './deadline.js';
 import * as queries from './jobQueries.js';
 import { findPreferences } from './memberQueries.js';
 

@@ -3,8 +3,10 @@ import { collectionRoutes } from './collectionRoutes.js';
 import { createCollectionService } from './collectionService.js';
 import { commentRoutes } from './commentRoutes.js';
 import { createCommentService } from './commentService.js';
+import { cardKinds } from './cardKinds.js';
 import { contentKinds } from './contentKinds.js';
 import { feedSections } from './feedSections.js';
+import { impactMeasures } from './impactMeasures.js';
 import { memberData } from './memberData.js';
 import { notificationKinds } from './notificationKinds.js';
 import { createLibraryPresenter } from './presenter.js';
@@ -28,6 +30,8 @@ export function createLibrary(context) {
     feedSections: feedSections(context, presenter),
     searchKinds: { resources: { card: resourceCard, page: resources.list } },
     notificationKinds,
+    cardKinds,
+    impactMeasures,
     contentKinds: contentKinds(context),
     memberData: memberData(context),
   };

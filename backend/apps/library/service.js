@@ -45,10 +45,10 @@ export function createResourceService(
     nextCursor: null,
   });
 
-  function beginUpload(member, { purpose, ...input }) {
+  function beginUpload(member, { purpose, durationMs, ...input }) {
     checkScale(input);
     return db.transaction(async (tx) => {
-      const file = await files.uploads.announce(member, { purpose, ...factsOf(input) });
+      const file = await files.uploads.announce(member, { purpose, durationMs, ...factsOf(input) });
       const id = file.fileKey;
       const resource = { ...withKeys(input), ...factsOf(file), id, ownerId: member.id };
       if (purpose === 'resource') await queries.insertResource(tx, resource);

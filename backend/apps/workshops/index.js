@@ -2,6 +2,7 @@ import { workshopCard } from '@chalkbridge/rules/workshops';
 import { createAttendanceService } from './attendanceService.js';
 import { certificateRoutes } from './certificates/routes.js';
 import { createCertificateService } from './certificates/service.js';
+import { cardKinds } from './cardKinds.js';
 import { contentKinds } from './contentKinds.js';
 import { memberData } from './memberData.js';
 import { notificationKinds } from './notificationKinds.js';
@@ -33,6 +34,7 @@ export function createWorkshops(context) {
     searchKinds: { workshops: { card: workshopCard, page: searchUpcoming } },
     feedSections: { workshops: { card: workshopCard, list: workshops.listForHome } },
     notificationKinds,
+    cardKinds,
     profileParts,
     contentKinds: contentKinds(context, seats),
     memberData: memberData(context, workshops, seats),

@@ -37,13 +37,13 @@ const CARD = sql`
     select count(*)::int from waitlist ahead where ahead.workshop_id = w.id and ahead.id <= place.id)
   end as waitlist_position`;
 
-const withOwnPlace = (viewer) => sql`
+export const withOwnPlace = (viewer) => sql`
   workshops w
   left join registrations seat on seat.workshop_id = w.id and seat.user_id = ${viewer.id}
   left join waitlist place on place.workshop_id = w.id and place.user_id = ${viewer.id}`;
 
 // Blocking the host does not take away a place that the member already holds.
-const isVisible = (viewer) => sql`(${visibleTo(viewer, 'w.host_id')}
+export const isVisible = (viewer) => sql`(${visibleTo(viewer, 'w.host_id')}
   or (not w.hidden and (seat.user_id is not null or place.id is not null)))`;
 
 const isPaused = () => sql`(w.hidden or ${isSuspendedNow('w.host_id')})`;

@@ -1,0 +1,33 @@
+import { IMPACT_MONTHS, MEASURES } from '@chalkbridge/rules/impact';
+import { dayIn, endOfDay } from '../../platform/days.js';
+import { countByPeriod, findTimeZone } from './queries.js';
+
+function recentMonths(timeZone) {
+  const [year, current] = dayIn(timeZone, Date.now()).split('-').map(Number);
+  return Array.from({ length: IMPACT_MONTHS }, (_, index) => {
+    const day = (date) => dayIn('UTC', Date.UTC(year, current - IMPACT_MONTHS + index, date));
+    return { month: day(1).slice(0, 7), start: endOfDay(day(0), timeZone) };
+  });
+}
+
+function tally(rows) {
+  const counts = Object.fromEntries(MEASURES.map((measure) => [measure, 0]));
+  for (const { measure, count } of rows) counts[measure] += count;
+  return counts;
+}
+
+/** Domains declare `impactMeasures`. Each is `(memberId) => sql`, with a row and its time `at` for each event. */
+export const createImpactService = ({ db, declared }) => ({
+  async read({ id }) {
+    const months = recentMonths((await findTimeZone(db, id)).timeZone);
+    const starts = months.map(({ start }) => start);
+    const rows = await countByPeriod(db, declared('impactMeasures'), id, starts);
+    return {
+      totals: tally(rows),
+      months: months.map(({ month }, index) => ({
+        month,
+        ...tally(rows.filter(({ period }) => period === index)),
+      })),
+    };
+  },
+});
