@@ -1,7 +1,9 @@
 import { createSmtpMailer } from './platform/mail/smtpMailer.js';
 import { readSettings, SettingsError } from './platform/settings.js';
-import { createFolderStore } from './platform/storage/folderStore.js';
+import { openFileStore } from './platform/storage/fileStore.js';
 import { createServer } from './server.js';
+
+const STOP_LIMIT_MS = 20_000;
 
 function causeOf(error) {
   const { syscall, message } = error.errors?.[0] ?? error;
@@ -11,19 +13,28 @@ function causeOf(error) {
   return error instanceof SettingsError ? message : error;
 }
 
+async function stop(server) {
+  // A hung database or mail server must not hold up a restart. Unfinished tasks are taken over.
+  setTimeout(() => {
+    console.error('Chalkbridge stopped without finishing its work.');
+    process.exit(1);
+  }, STOP_LIMIT_MS);
+  await server.stop();
+  process.exit();
+}
+
 try {
   const settings = readSettings(process.env);
   const server = createServer({
     settings,
     purpose: 'production',
     mailer: createSmtpMailer(settings),
-    fileStore: createFolderStore(settings),
+    fileStore: await openFileStore(settings),
   });
   await server.start();
   // Ctrl-C arrives twice: from the terminal, and passed on by npm.
   let stopping;
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.on(signal, () => (stopping ??= server.stop()));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop(server)));
   console.log(
     `Chalkbridge is listening on ${settings.host}:${settings.port} for ${settings.publicUrl}`,
   );

@@ -3,6 +3,7 @@ import http from 'node:http';
 import { createDomains } from './apps/index.js';
 import { createDatabase } from './platform/database/database.js';
 import { prepareDatabase } from './platform/database/migrate.js';
+import { drain } from './platform/draining.js';
 import { createGate } from './platform/gate.js';
 import { createHttpApp } from './platform/http/httpApp.js';
 import { forgetOldAnswers } from './platform/http/idempotency.js';
@@ -16,7 +17,8 @@ import { createScheduler } from './platform/scheduler.js';
 import { createSigner } from './platform/signing.js';
 
 const SILENCE_MS = 5 * 60_000;
-const STOP_GRACE_MS = 8000;
+// Longer than proxies keep an idle connection, or one would be reused just as it closes.
+const KEEP_ALIVE_MS = 125_000;
 
 /**
  * Puts the platform and the domains together. `purpose` is `production` or `development`;
@@ -61,6 +63,7 @@ export function createServer({
   // A video may take hours on a weak signal, so only silence ends a request.
   httpServer.requestTimeout = 0;
   httpServer.timeout = SILENCE_MS;
+  httpServer.keepAliveTimeout = KEEP_ALIVE_MS;
   realtime.attach(httpServer);
 
   return {
@@ -80,11 +83,10 @@ export function createServer({
     },
 
     async stop() {
-      // A slow transfer would otherwise hold up a restart for as long as it lasts.
-      const cutOff = setTimeout(() => httpServer.closeAllConnections(), STOP_GRACE_MS);
-      await realtime.close();
-      clearTimeout(cutOff);
+      await drain(httpServer, realtime);
       await scheduler.close();
+      // Only now, since the last requests and tasks still tell members on other servers.
+      await realtime.close();
       await Promise.all([rateLimits.close(), db.close()]);
     },
   };

@@ -1,5 +1,6 @@
 import { check } from '@chalkbridge/rules/problems';
 import { REFUSALS } from '@chalkbridge/rules/refusals';
+import { isOutage } from './outage.js';
 
 // Raised by the database for a write that names a member who has just deleted their account.
 const NO_DATA_FOUND = 'P0002';
@@ -40,5 +41,6 @@ export function asRefusal(error, log) {
   if (error.type === 'entity.too.large') return new Refusal('body_too_large');
   if (error.status >= 400 && error.status < 500) return new Refusal('malformed_request');
   log.error({ err: error }, 'request failed');
+  if (isOutage(error)) return new Refusal('unavailable', { retryAfterSeconds: 2 });
   return new Refusal('server_error');
 }

@@ -1,6 +1,7 @@
-import { Logger, parseCronItems, run } from 'graphile-worker';
-import { createPool } from './database/pool.js';
+import { parseCronItems } from 'graphile-worker';
 import { sql } from './database/sql.js';
+import { openLane } from './schedulerLane.js';
+import { watchForAbandonedTasks } from './schedulerTakeover.js';
 
 // A task whose payload names a `userId` is flagged with it, since tasks cannot be found by payload.
 const memberFlag = (userId) => sql`('member:' || (${userId})::text)`;
@@ -14,22 +15,11 @@ export const slowTask = (task) => Object.assign(task, { isSlow: true });
  * run again after a failure, so each one checks that its work is still due.
  */
 export function createScheduler({ settings, log, db }) {
-  const pool = createPool({ settings, log }, { max: 5 });
-  const runners = [];
-  const logger = new Logger(
-    () => (level, message) => log[level === 'error' ? 'warn' : 'debug'](message),
-  );
+  const running = [];
 
-  const openLane = async (tasks, options) =>
-    runners.push(
-      await run({
-        pgPool: pool,
-        noHandleSignals: true,
-        useNodeTime: true,
-        taskList: Object.fromEntries(tasks),
-        logger,
-        ...options,
-      }),
+  const addLane = async (tasks, options) =>
+    running.push(
+      await openLane({ settings, log }, { taskList: Object.fromEntries(tasks), ...options }),
     );
 
   return {
@@ -59,22 +49,20 @@ export function createScheduler({ settings, log, db }) {
     async start({ tasks, recurring }) {
       const quick = Object.entries(tasks).filter(([, task]) => !task.isSlow);
       const slow = Object.entries(tasks).filter(([, task]) => task.isSlow);
-      await openLane(quick, {
+      await addLane(quick, {
         concurrency: 4,
         parsedCronItems: parseCronItems(
           Object.entries(recurring).map(([task, match]) => ({ task, match })),
         ),
       });
-      await openLane(slow, {
+      await addLane(slow, {
         concurrency: 1,
         parsedCronItems: [],
         gracefulShutdownAbortTimeout: 0,
       });
+      running.push(watchForAbandonedTasks({ db, log }));
     },
 
-    async close() {
-      await Promise.all(runners.map((runner) => runner.stop()));
-      await pool.end();
-    },
+    close: () => Promise.all(running.map((part) => part.close())),
   };
 }

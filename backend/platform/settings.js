@@ -31,15 +31,41 @@ const environment = z
     when: () => true,
   });
 
+const s3Environment = z.object({
+  S3_ENDPOINT: address(/^https?$/, 'https://s3.chalkbridge.example'),
+  S3_BUCKET: required.regex(/^[\w.-]+$/, "must be a bucket's name"),
+  S3_ACCESS_KEY_ID: required,
+  S3_SECRET_ACCESS_KEY: required,
+  S3_REGION: z.string().default('us-east-1'),
+});
+
 export class SettingsError extends Error {}
 
-export function readSettings(variables) {
+function read(schema, variables) {
   const given = Object.entries(variables).filter(([, value]) => value?.trim());
-  const { data: env, error } = environment.safeParse(Object.fromEntries(given));
+  const { data, error } = schema.safeParse(Object.fromEntries(given));
   if (error)
     throw new SettingsError(
       error.issues.map((issue) => `${issue.path[0]} ${issue.message}`).join('\n'),
     );
+  return data;
+}
+
+/** One of them asks for all, so that a forgotten one never sends files to a local folder. */
+export function readS3Settings(variables) {
+  if (!Object.keys(s3Environment.shape).some((name) => variables[name]?.trim())) return undefined;
+  const env = read(s3Environment, variables);
+  return {
+    endpoint: env.S3_ENDPOINT,
+    bucket: env.S3_BUCKET,
+    accessKeyId: env.S3_ACCESS_KEY_ID,
+    secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+    region: env.S3_REGION,
+  };
+}
+
+export function readSettings(variables) {
+  const env = read(environment, variables);
   return {
     databaseUrl: env.DATABASE_URL,
     tokenSecret: env.TOKEN_SECRET,
@@ -50,6 +76,7 @@ export function readSettings(variables) {
     host: env.HOST,
     port: env.PORT,
     filesDir: path.resolve(env.FILES_DIR),
+    s3: readS3Settings(variables),
     trustProxy: /^\d+$/.test(env.TRUST_PROXY)
       ? Number(env.TRUST_PROXY)
       : (env.TRUST_PROXY ?? false),

@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import net from 'node:net';
 
 /**
- * A relay in front of a test server. `cut` breaks every connection and refuses new ones, `stall`
+ * A relay to a `net.connect` target. `cut` breaks every connection and refuses new ones, `stall`
  * leaves them open but silent, as a lost signal does, and `mend` undoes either.
  */
-export async function startCuttableLink(server) {
+export async function startRelay(target) {
   const sockets = new Set();
   let isCut = false;
 
@@ -21,7 +21,7 @@ export async function startCuttableLink(server) {
 
   const relay = net.createServer({ noDelay: true }, (near) => {
     if (isCut) return near.destroy();
-    const far = net.connect({ port: server.settings.port, host: '127.0.0.1', noDelay: true });
+    const far = net.connect({ ...target, noDelay: true });
     carry(near, far);
     carry(far, near);
   });
@@ -46,3 +46,6 @@ export async function startCuttableLink(server) {
     },
   };
 }
+
+export const startCuttableLink = ({ settings }) =>
+  startRelay({ host: '127.0.0.1', port: settings.port });

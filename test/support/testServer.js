@@ -5,7 +5,7 @@ import path from 'node:path';
 import { sql } from '../../backend/platform/database/sql.js';
 import { createSmtpMailer } from '../../backend/platform/mail/smtpMailer.js';
 import { readSettings } from '../../backend/platform/settings.js';
-import { createFolderStore } from '../../backend/platform/storage/folderStore.js';
+import { openFileStore } from '../../backend/platform/storage/fileStore.js';
 import { createServer } from '../../backend/server.js';
 import { createThrowAwayDatabase } from '../../dev/localDatabase.js';
 import { createApiClient } from './apiClient.js';
@@ -29,7 +29,7 @@ async function launch(settings, parts) {
     settings,
     purpose: 'production',
     mailer: createSmtpMailer(settings),
-    fileStore: createFolderStore(settings),
+    fileStore: await openFileStore(settings),
     ...parts,
   });
   await running.start();

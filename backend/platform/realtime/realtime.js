@@ -17,6 +17,8 @@ export function createRealtime({ settings, db, log, admit }) {
   const declared = [];
   const arrivals = new Map();
   const greeters = [];
+  const inHand = new Set();
+  let isDraining = false;
   const logFailure = (err) => log.warn({ err }, 'work for a socket failed');
 
   io.use(async (socket, next) => {
@@ -50,14 +52,18 @@ export function createRealtime({ settings, db, log, admit }) {
     let waiting = 0;
     socket.onAny((name, ...parts) => {
       const event = declared.find((candidate) => candidate.name === name);
-      if (!event) return;
+      // An event that gets no answer is sent again, to whichever server the device finds next.
+      if (!event || isDraining) return;
       const acknowledge = typeof parts.at(-1) === 'function' ? parts.pop() : () => {};
       if (waiting === MAX_WAITING_EVENTS) return acknowledge(BUSY);
       waiting += 1;
-      turn = turn.then(async () => {
+      const answered = turn.then(async () => {
         acknowledge(await answer(socket, event, parts[0]));
         waiting -= 1;
+        inHand.delete(answered);
       });
+      inHand.add(answered);
+      turn = answered;
     });
   }
 
@@ -71,6 +77,7 @@ export function createRealtime({ settings, db, log, admit }) {
   }
 
   io.on('connection', (socket) => {
+    if (isDraining) return socket.conn.close();
     socket.join([memberRoom(socket.data.id), sessionRoom(socket.data.sessionId)]);
     const expiry = setTimeout(
       () => socket.disconnect(true),
@@ -104,6 +111,13 @@ export function createRealtime({ settings, db, log, admit }) {
     endSessions(sessionIds) {
       if (sessionIds.length > 0)
         db.afterCommit(() => io.in(sessionIds.map(sessionRoom)).disconnectSockets(true));
+    },
+
+    /** Answers the events in hand, then drops each device in the way that makes it reconnect. */
+    async drain() {
+      isDraining = true;
+      await Promise.all(inHand);
+      for (const socket of io.sockets.sockets.values()) socket.conn.close();
     },
 
     attach: (httpServer) => io.attach(httpServer),
