@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { id, oneOf } from './fields.js';
 import { MAX_PAGE_SIZE } from './paging.js';
 
-const kind = oneOf(['resource', 'thread', 'job', 'workshop']);
+export const CARD_KINDS = ['resource', 'thread', 'job', 'workshop'];
+
+const kind = oneOf(CARD_KINDS);
 
 /** All that a message stores of a card. */
 export const cardReference = z.object({ kind, id });

@@ -21,9 +21,14 @@ export const useUnreadMessageCount = () => chatApi.useUnreadMessagesQuery().data
 
 const selectList = chatApi.endpoints.conversations.select();
 
+const selectListed = (state) => selectList(state).data?.pages.flatMap((page) => page.items) ?? [];
+
 export const selectListedConversation = (state, id) =>
-  selectList(state)
-    .data?.pages.flatMap((page) => page.items)
-    .find((conversation) => conversation.id === id);
+  selectListed(state).find((conversation) => conversation.id === id);
+
+export const selectListedConversationWith = (state, userId) =>
+  selectListed(state).find(
+    ({ context, partner }) => context === 'connection' && partner?.userId === userId,
+  );
 
 renewOn(['message:new', 'message:read', 'conversation:changed'], TAGS);

@@ -9,10 +9,12 @@ import * as editor from './editor.js';
 import * as entry from './entry.js';
 import * as files from './files.js';
 import * as forum from './forum.js';
+import * as impact from './impact.js';
 import * as jobs from './jobs.js';
 import * as library from './library.js';
 import * as moderation from './moderation.js';
 import * as network from './network.js';
+import * as sharing from './sharing.js';
 import * as shell from './shell.js';
 import * as profile from './profile.js';
 import * as reviews from './reviews.js';
@@ -49,6 +51,8 @@ export const areas = [
   shell,
   profile,
   settings,
+  impact,
+  sharing,
   voice,
   workshops,
   news,

@@ -75,8 +75,6 @@ export const en = {
     qr: {
       title: 'My QR code',
       hint: 'A colleague can point their phone’s camera at this code to open your profile and connect.',
-      copy: 'Copy link',
-      copied: 'Link copied.',
     },
   },
   errors: {
@@ -162,8 +160,6 @@ export const vi = {
     qr: {
       title: 'Mã QR của tôi',
       hint: 'Đồng nghiệp chỉ cần quét mã này bằng camera điện thoại để mở hồ sơ của bạn và kết nối.',
-      copy: 'Sao chép liên kết',
-      copied: 'Đã sao chép liên kết.',
     },
   },
   errors: {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useConfirmUploadMutation } from '../../api/library';
+import useOwnFileLink from '../../hooks/useOwnFileLink';
 import { describeError } from '../../utils/describeError';
 import PickerProblem from '../files/PickerProblem';
 import TransferProgress from '../files/TransferProgress';
@@ -13,14 +13,13 @@ import VoicePlayer from './VoicePlayer';
 /** Shows a `useVoiceRecorder` at work, and then its `clip`, to listen to or discard. */
 export default function VoiceRecorder({ recorder, clip }) {
   const { t } = useTranslation();
-  const [confirmUpload] = useConfirmUploadMutation();
+  const fetchOwnLink = useOwnFileLink();
   const { take, problem, block, discard } = recorder;
   const recorded = take ?? clip;
 
-  // Confirming one's own file again changes nothing, and gives a new link.
   async function fetchLink() {
     if (take) throw { code: 'cannot_play' };
-    return (await confirmUpload(clip.fileKey).unwrap()).url;
+    return fetchOwnLink(clip.fileKey);
   }
 
   if (recorder.isRecording) return <RecordingBar meter={recorder.meter} onStop={recorder.stop} />;

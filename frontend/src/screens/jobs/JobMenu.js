@@ -4,13 +4,15 @@ import { useCloseJobMutation } from '../../api/jobs';
 import ActionMenu from '../../components/modals/ActionMenu';
 import { useFeedback } from '../../context/FeedbackContext';
 import useReportAction from '../../hooks/useReportAction';
+import useShareActions from '../../hooks/useShareActions';
 
-export default function JobMenu({ job: { id, orgId, status }, isOwn }) {
+export default function JobMenu({ job: { id, title, orgId, status, hidden }, isOwn }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm } = useFeedback();
   const [closeJob] = useCloseJobMutation();
   const report = useReportAction({ targetType: 'job', targetId: id, authorId: orgId });
+  const share = useShareActions({ kind: 'job', id, title, isShareable: !hidden });
 
   async function close() {
     if (await confirm(t('jobs.closeQuestion', { returnObjects: true })))
@@ -20,6 +22,7 @@ export default function JobMenu({ job: { id, orgId, status }, isOwn }) {
   return (
     <ActionMenu
       actions={[
+        ...share,
         isOwn && {
           title: t('common.edit'),
           icon: 'create-outline',

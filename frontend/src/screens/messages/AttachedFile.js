@@ -2,6 +2,7 @@ import FileSummary from '../../components/files/FileSummary';
 import Column from '../../components/ui/Column';
 import { themedStyles } from '../../context/ThemeContext';
 import { radius, space } from '../../styles/tokens';
+import AttachedClip from './AttachedClip';
 import AttachmentDownload from './AttachmentDownload';
 
 export default function AttachedFile({ message }) {
@@ -9,6 +10,7 @@ export default function AttachedFile({ message }) {
   return (
     <Column style={styles.file}>
       <FileSummary file={message.attachment} />
+      {message.attachment.mimeType.startsWith('audio/') && <AttachedClip message={message} />}
       <AttachmentDownload message={message} variant="tinted" size="small" disabled={!message.seq} />
     </Column>
   );

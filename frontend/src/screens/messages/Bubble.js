@@ -6,10 +6,12 @@ import Text from '../../components/ui/Text';
 import { themedStyles } from '../../context/ThemeContext';
 import { radius, shadow, space } from '../../styles/tokens';
 import { formatTime } from '../../utils/time';
+import AttachedClip from './AttachedClip';
 import AttachedFile from './AttachedFile';
 import AttachedPicture from './AttachedPicture';
+import SharedCard from './cards/SharedCard';
 import MessageText from './MessageText';
-import { isPicture } from './summary';
+import { isClip, isPicture } from './summary';
 
 const MARK_ICONS = {
   pending: 'time-outline',
@@ -19,9 +21,10 @@ const MARK_ICONS = {
   read: 'checkmark-done-circle',
 };
 
-/** What a message may carry above its text. The first that `fits` draws it. */
+/** How an attachment may show above the text. The first that `fits` draws it. */
 const ENCLOSURES = [
   { fits: ({ attachment }) => isPicture(attachment), Enclosure: AttachedPicture },
+  { fits: ({ attachment }) => isClip(attachment), Enclosure: AttachedClip },
   { fits: ({ attachment }) => attachment, Enclosure: AttachedFile },
 ];
 
@@ -34,8 +37,9 @@ export default function Bubble({ message, mark }) {
   return (
     <View
       role="article"
-      style={[styles.bubble, mark && styles.mine, Enclosure && styles.enclosing]}
+      style={[styles.bubble, mark && styles.mine, (Enclosure || message.card) && styles.enclosing]}
     >
+      {message.card && <SharedCard reference={message.card} isSent={Boolean(message.seq)} />}
       {Enclosure && <Enclosure message={message} />}
       <View style={styles.words}>
         {Boolean(message.text) && <MessageText text={message.text} isMine={Boolean(mark)} />}

@@ -4,15 +4,16 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { randomUUID } from '../../channels/uuid';
-import FileSummary from '../../components/files/FileSummary';
 import PickerProblem from '../../components/files/PickerProblem';
 import TransferProgress from '../../components/files/TransferProgress';
 import IconButton from '../../components/ui/IconButton';
 import Notice from '../../components/ui/Notice';
 import Row from '../../components/ui/Row';
+import useVoiceRecorder from '../../components/voice/useVoiceRecorder';
 import { themedStyles } from '../../context/ThemeContext';
 import { radius, space } from '../../styles/tokens';
 import { describeError } from '../../utils/describeError';
+import DraftEnclosures from './DraftEnclosures';
 import MessageInput from './MessageInput';
 import { TYPING_EVERY_MS } from './TypingLine';
 import useAttaching from './useAttaching';
@@ -33,13 +34,18 @@ export default function Composer({ conversationId }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { chat, messenger } = useStore().services;
-  const [{ text, attachment }, change, clear] = useMessageDraft(conversationId);
-  const { choose, upload, problem } = useAttaching((file) => change({ attachment: file }));
+  const [draft, change, clear] = useMessageDraft(conversationId);
+  const { text, attachment, card } = draft;
+  const attach = (file) => change({ attachment: file });
+  const { choose, upload, problem } = useAttaching(attach);
+  const recorder = useVoiceRecorder(attach);
   const input = useRef();
   const typingToldAt = useRef(0);
 
   const { value: words, fields } = check(messageText, text);
-  const canSend = !fields && !upload.isActive && Boolean(words || attachment);
+  const isBusy = upload.isActive || recorder.isBusy;
+  const canAttach = !attachment && !isBusy;
+  const canSend = !fields && !isBusy && Boolean(words || attachment || card);
 
   function type(typed) {
     change({ text: typed });
@@ -50,7 +56,13 @@ export default function Composer({ conversationId }) {
 
   function send() {
     if (!canSend) return;
-    messenger.queue({ uuid: randomUUID(), conversationId, text: words, ...enclosing(attachment) });
+    messenger.queue({
+      uuid: randomUUID(),
+      conversationId,
+      text: words,
+      card,
+      ...enclosing(attachment),
+    });
     clear();
     typingToldAt.current = 0;
     input.current.focus();
@@ -60,19 +72,10 @@ export default function Composer({ conversationId }) {
     <>
       <PickerProblem problem={problem} />
       <TransferProgress transfer={upload} />
-      {attachment && (
-        <FileSummary file={attachment}>
-          <IconButton
-            icon="close"
-            label={t('common.removeItem', { name: attachment.fileName })}
-            onPress={() => change({ attachment: undefined })}
-          />
-        </FileSummary>
-      )}
+      <DraftEnclosures draft={draft} recorder={recorder} onChange={change} />
       {fields && <Notice tone="danger" message={describeError(fields.input)} />}
       <Row style={styles.controls}>
-        {!attachment &&
-          !upload.isActive &&
+        {canAttach &&
           SOURCES.map(({ source, icon, label }) => (
             <IconButton
               key={source}
@@ -82,6 +85,14 @@ export default function Composer({ conversationId }) {
               onPress={() => choose(source)}
             />
           ))}
+        {canAttach && !text && (
+          <IconButton
+            icon="mic-outline"
+            tone="primary"
+            label={t('voice.record')}
+            onPress={recorder.start}
+          />
+        )}
         <MessageInput ref={input} value={text} onChangeText={type} onSend={send} />
         <IconButton
           icon="send"

@@ -7,6 +7,7 @@ import Text from '../../components/ui/Text';
 import { themedStyles } from '../../context/ThemeContext';
 import useMember from '../../hooks/useMember';
 import { readableWidth, space } from '../../styles/tokens';
+import { ResolvedCards } from './cards/ResolvedCards';
 import Composer from './Composer';
 import MessageList from './MessageList';
 import TypingLine from './TypingLine';
@@ -50,7 +51,9 @@ export default function ConversationPane({ id }) {
           <Text numberOfLines={2}>{t('chat.aboutJob', { title: conversation.title })}</Text>
         </Row>
       )}
-      <MessageList conversationId={id} history={history} />
+      <ResolvedCards messages={history.messages}>
+        <MessageList conversationId={id} history={history} />
+      </ResolvedCards>
       <TypingLine conversationId={id} partner={conversation?.partner} />
       {history.error?.status !== 404 && (
         <View style={styles.foot}>

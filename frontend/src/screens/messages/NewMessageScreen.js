@@ -1,6 +1,8 @@
+import { cardReference } from '@chalkbridge/rules/cards';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLazyConversationWithQuery } from '../../api/chat';
+import { useStore } from 'react-redux';
+import { selectListedConversationWith, useLazyConversationWithQuery } from '../../api/chat';
 import { useConnectionsInfiniteQuery } from '../../api/network';
 import PagedList from '../../components/lists/PagedList';
 import Avatar from '../../components/ui/Avatar';
@@ -12,8 +14,11 @@ import Text from '../../components/ui/Text';
 import { useFeedback } from '../../context/FeedbackContext';
 import { describeError } from '../../utils/describeError';
 import NoColleagues from './NoColleagues';
+import { changeMessageDraft } from './useMessageDraft';
 
-export default function NewMessageScreen({ navigation }) {
+/** Chooses whom to write to. With a card's `kind` and `id`, the card goes into that draft. */
+export default function NewMessageScreen({ navigation, route }) {
+  const store = useStore();
   const { t } = useTranslation();
   const { toast } = useFeedback();
   const [q, setQ] = useState('');
@@ -21,9 +26,12 @@ export default function NewMessageScreen({ navigation }) {
   const [findConversationWith] = useLazyConversationWithQuery();
 
   async function writeTo({ userId }) {
-    const { data, error } = await findConversationWith(userId, true);
-    if (data) navigation.replace('Conversation', { id: data.id });
-    else toast(describeError(error));
+    const listed = selectListedConversationWith(store.getState(), userId);
+    const { data, error } = listed ? { data: listed } : await findConversationWith(userId, true);
+    if (!data) return toast(describeError(error));
+    const { data: card } = cardReference.safeParse(route.params);
+    if (card) store.dispatch(changeMessageDraft(data.id, { card }));
+    navigation.replace('Conversation', { id: data.id });
   }
 
   return (

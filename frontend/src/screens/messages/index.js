@@ -16,6 +16,12 @@ export default [
     load: () => import('./NewMessageScreen'),
   },
   {
+    name: 'SendCard',
+    path: 'send/:kind/:id',
+    title: 'sharing.send',
+    load: () => import('./NewMessageScreen'),
+  },
+  {
     name: 'Conversation',
     path: 'conversations/:id',
     title: 'chat.conversation',

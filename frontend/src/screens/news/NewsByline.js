@@ -10,6 +10,7 @@ import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
 import { useFeedback } from '../../context/FeedbackContext';
 import useMember from '../../hooks/useMember';
+import useShareActions from '../../hooks/useShareActions';
 import { space } from '../../styles/tokens';
 import { dotted } from '../../utils/names';
 import { timeAgo } from '../../utils/time';
@@ -36,6 +37,7 @@ export default function NewsByline({ item, onEdit }) {
   }
 
   const actions = [
+    ...useShareActions({ kind: 'news', id: item.id, isShareable: Boolean(item.publishedAt) }),
     canChange && { title: t('common.edit'), icon: 'create-outline', onPress: onEdit },
     canChange && {
       title: t('common.delete'),

@@ -10,6 +10,7 @@ import Card from '../../components/ui/Card';
 import MenuRow from '../../components/ui/MenuRow';
 import Row from '../../components/ui/Row';
 import useMember from '../../hooks/useMember';
+import ImpactSection from './impact/ImpactSection';
 import { ProfileSections } from './profileSections';
 
 export default function MyProfileScreen({ navigation }) {
@@ -62,7 +63,12 @@ export default function MyProfileScreen({ navigation }) {
 
   return (
     <QueryScreen query={page} header={top}>
-      {() => <ProfileSections profile={profile} isMine />}
+      {() => (
+        <>
+          <ImpactSection />
+          <ProfileSections profile={profile} isMine />
+        </>
+      )}
     </QueryScreen>
   );
 }

@@ -1,14 +1,12 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { useStore } from 'react-redux';
 import Avatar from '../../components/ui/Avatar';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
-import { useFeedback } from '../../context/FeedbackContext';
+import useAppLink from '../../hooks/useAppLink';
 import useMember from '../../hooks/useMember';
 import { palettes, radius, space } from '../../styles/tokens';
 
@@ -17,13 +15,8 @@ const { text: INK, card: PAPER } = palettes.light;
 
 export default function QrCodeScreen() {
   const { t } = useTranslation();
-  const { toast } = useFeedback();
   const { profile } = useMember();
-  const address = `${useStore().services.serverUrl}/app/people/${profile.userId}`;
-
-  async function copy() {
-    if (await setStringAsync(address)) toast(t('profile.qr.copied'));
-  }
+  const { address, copy } = useAppLink({ kind: 'profile', id: profile.userId });
 
   return (
     <Screen>
@@ -39,7 +32,7 @@ export default function QrCodeScreen() {
         <Text selectable variant="meta" tone="secondary" centred>
           {address}
         </Text>
-        <Button variant="tinted" icon="link-outline" title={t('profile.qr.copy')} onPress={copy} />
+        <Button variant="tinted" {...copy} />
       </Card>
     </Screen>
   );

@@ -5,7 +5,7 @@ import useMember from '../../hooks/useMember';
 import useReportAction from '../../hooks/useReportAction';
 
 /** The menu of a resource, comment or collection: Edit and Delete for its author, Report for others. */
-export default function ContentMenu({ kind, id, authorId, label, onEdit, onDelete }) {
+export default function ContentMenu({ kind, id, authorId, label, share = [], onEdit, onDelete }) {
   const { t } = useTranslation();
   const { confirm, toast } = useFeedback();
   const isMine = useMember().id === authorId;
@@ -23,5 +23,5 @@ export default function ContentMenu({ kind, id, authorId, label, onEdit, onDelet
     { title: t('common.edit'), icon: 'create-outline', onPress: onEdit },
     { title: t('common.delete'), icon: 'trash-outline', destructive: true, onPress: erase },
   ];
-  return <ActionMenu label={label} actions={isMine ? own : [report]} />;
+  return <ActionMenu label={label} actions={[...share, ...(isMine ? own : [report])]} />;
 }

@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeleteResourceMutation } from '../../api/library';
+import useShareActions from '../../hooks/useShareActions';
 import ContentMenu from './ContentMenu';
 
-export default function ResourceMenu({ resource: { id, ownerId }, label, onDeleted }) {
+export default function ResourceMenu({ resource, label, onDeleted }) {
+  const { id, title, ownerId, status } = resource;
   const navigation = useNavigation();
   const [deleteResource] = useDeleteResourceMutation();
+  const share = useShareActions({ kind: 'resource', id, title, isShareable: status === 'ready' });
   return (
     <ContentMenu
       kind="resource"
       id={id}
       authorId={ownerId}
       label={label}
+      share={share}
       onEdit={() => navigation.navigate('EditResource', { id })}
       onDelete={() => deleteResource(id).unwrap().then(onDeleted)}
     />

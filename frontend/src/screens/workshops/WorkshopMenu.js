@@ -7,15 +7,17 @@ import ActionMenu from '../../components/modals/ActionMenu';
 import { useFeedback } from '../../context/FeedbackContext';
 import useMember from '../../hooks/useMember';
 import useReportAction from '../../hooks/useReportAction';
+import useShareActions from '../../hooks/useShareActions';
 
 export default function WorkshopMenu({ workshop }) {
   const { t } = useTranslation();
-  const { id, hostId } = workshop;
+  const { id, title, hostId, hidden } = workshop;
   const navigation = useNavigation();
   const { confirm } = useFeedback();
   const member = useMember();
   const [editWorkshop] = useEditWorkshopMutation();
   const report = useReportAction({ targetType: 'workshop', targetId: id, authorId: hostId });
+  const share = useShareActions({ kind: 'workshop', id, title, isShareable: !hidden });
   const isHost = member.id === hostId;
   const isEditable = isHost && statusNow(workshop) === 'scheduled';
 
@@ -31,6 +33,7 @@ export default function WorkshopMenu({ workshop }) {
   }
 
   const actions = [
+    ...share,
     isEditable && {
       title: t('common.edit'),
       icon: 'create-outline',

@@ -8,6 +8,7 @@ import PersonLink from '../../../components/profile/PersonLink';
 import Card from '../../../components/ui/Card';
 import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
+import useShareActions from '../../../hooks/useShareActions';
 import { timeAgo } from '../../../utils/time';
 import ContentMenu from '../ContentMenu';
 import CollectionSheet from './CollectionSheet';
@@ -16,6 +17,8 @@ export default function CollectionHeadingCard({ collection, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [editing, setEditing] = useState(false);
+  const isShareable = shared && !collection.hidden;
+  const share = useShareActions({ kind: 'collection', id, isShareable });
   const [deleteCollection] = useDeleteCollectionMutation();
   const { id, shared, description, resources } = collection;
 
@@ -32,6 +35,7 @@ export default function CollectionHeadingCard({ collection, children }) {
           kind="collection"
           id={id}
           authorId={collection.ownerId}
+          share={share}
           onEdit={() => setEditing(true)}
           onDelete={erase}
         />
