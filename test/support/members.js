@@ -17,13 +17,14 @@ export async function addMember(
   { role = 'member', locale, timeZone, emailConfirmed = true, ...profile } = {},
 ) {
   const login = { email: `${randomUUID()}@example.com`, password: randomUUID() };
-  const { accessToken, user } = await server.guest.post('/auth/signup', {
+  const { accessToken, refreshToken, user } = await server.guest.post('/auth/signup', {
     ...login,
     locale,
     timeZone,
   });
   const member = Object.assign(createApiClient(server.url, accessToken), login, {
     id: user.id,
+    refreshToken,
     /** An access token does not outlive a moved clock. */
     async signInAgain() {
       member.accessToken = (await server.guest.post('/auth/signin', login)).accessToken;

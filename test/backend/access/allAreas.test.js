@@ -1,0 +1,2 @@
+// These run in one process, so that they can share one world.
+import './accessTable.js';
