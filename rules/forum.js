@@ -1,8 +1,20 @@
 import { z } from 'zod';
-import { id, language, level, line, oneOf, richText, searchText, tags } from './fields.js';
+import {
+  id,
+  language,
+  level,
+  line,
+  MAX_RICH_TEXT,
+  oneOf,
+  paragraphs,
+  searchText,
+  tags,
+} from './fields.js';
+import { fileKey } from './files.js';
 import { pageOf, pageQuery } from './paging.js';
 import { personView } from './profiles.js';
 import { passageView } from './search.js';
+import { clipView } from './voice.js';
 
 export const TOPICS = [
   'methods',
@@ -15,24 +27,47 @@ export const TOPICS = [
   'general',
 ];
 export const THREAD_SORTS = ['newest', 'active'];
+export const THREAD_SELECTIONS = ['unanswered', 'following', 'mine'];
 
 const topic = oneOf(TOPICS);
 
+const postFields = z.object({
+  bodyHtml: paragraphs({ max: MAX_RICH_TEXT })
+    .optional()
+    .describe(
+      'A picture is <img data-picture="FILE_KEY" alt="…">, and a mention <span data-mention="USER_ID"></span>.',
+    ),
+  voiceKey: fileKey.nullish(),
+});
+
+const withSomethingToSay = (fields) =>
+  fields.refine(({ bodyHtml, voiceKey }) => bodyHtml || voiceKey, {
+    path: ['bodyHtml'],
+    message: 'required',
+    // Also while other fields are wrong, so that a form shows all its problems at once.
+    when: ({ value }) => Boolean(value),
+  });
+
 const threadFields = z.object({
   title: line({ min: 5, max: 150 }),
-  bodyHtml: richText,
+  ...postFields.shape,
   language,
   tags,
   level: level.nullish(),
   topic,
 });
 
-export const threadInput = threadFields.extend({
-  tags: tags.default([]),
-  topic: topic.default('general'),
-});
+export const threadInput = withSomethingToSay(
+  threadFields.extend({
+    tags: tags.default([]),
+    topic: topic.default('general'),
+  }),
+);
 export const threadChanges = threadFields.partial();
-export const replyInput = z.object({ bodyHtml: richText });
+export const replyInput = withSomethingToSay(postFields);
+export const replyChanges = postFields;
+export const answerInput = z.object({ replyId: id.nullable() });
+export const similarQuery = z.object({ title: searchText });
 
 export const threadQuery = pageQuery.extend({
   q: searchText.optional(),
@@ -40,6 +75,7 @@ export const threadQuery = pageQuery.extend({
   level: level.optional(),
   topic: topic.optional(),
   authorId: id.optional(),
+  show: oneOf(THREAD_SELECTIONS).optional().describe('`unanswered` means with no reply yet.'),
   // Without keywords, relevance is newest first.
   sort: oneOf(['relevance', ...THREAD_SORTS]).default('relevance'),
 });
@@ -52,11 +88,18 @@ const post = z.object({
   id: z.string(),
   authorId: z.string().nullable(),
   author: personView.nullable(),
+  upvotes: z.number(),
   hidden: z.boolean(),
   createdAt: z.string(),
 });
 
-const body = { bodyHtml: z.string(), editedAt: z.string().nullable() };
+const body = {
+  bodyHtml: z.string(),
+  editedAt: z.string().nullable(),
+  voiceKey: z.string().nullable(),
+  voice: clipView.nullable(),
+  upvoted: z.boolean(),
+};
 
 export const threadCard = post.extend({
   title: z.string(),
@@ -66,16 +109,20 @@ export const threadCard = post.extend({
   topic: z.string(),
   tags: z.array(z.string()),
   replyCount: z.number(),
-  upvotes: z.number(),
+  answerId: z.string().nullable(),
+  solved: z.boolean(),
+  hasPictures: z.boolean(),
+  hasVoice: z.boolean(),
   lastActivityAt: z.string(),
   passage: passageView.nullish(),
 });
 
 export const threadView = threadCard.extend({
   ...body,
-  upvoted: z.boolean(),
+  following: z.boolean(),
   deleted: z.boolean(),
 });
-export const replyView = post.extend({ ...body, threadId: z.string() });
+export const replyView = post.extend({ ...body, threadId: z.string(), isAnswer: z.boolean() });
 export const replyPage = pageOf(replyView).extend({ hasEarlier: z.boolean().optional() });
+export const followView = z.object({ following: z.boolean() });
 export const upvoteView = z.object({ upvotes: z.number(), upvoted: z.boolean() });

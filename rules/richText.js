@@ -1,7 +1,20 @@
 import { z } from 'zod';
-import { characters } from './fields.js';
+import { characters, line } from './fields.js';
 
 export const MAX_CELL_SPAN = 20;
+export const MAX_PICTURES = 10;
+export const MAX_MENTIONS = 30;
+export const MAX_DESCRIPTION = 300;
+
+/** How the server names a mentioned member who has left. */
+export const DELETED_MEMBER = { en: 'Deleted member', vi: 'Thành viên đã xóa' };
+
+export const pictureInput = z.object({ description: line({ max: MAX_DESCRIPTION }) });
+
+export const readingInput = z.object({
+  base: line({ min: 1, max: 40 }),
+  reading: line({ min: 1, max: 120 }),
+});
 
 const ROMAN_UNITS = ['', 'i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
 const roman = (count) => count < 40 && 'x'.repeat(count / 10) + ROMAN_UNITS[count % 10];

@@ -2,6 +2,8 @@ import { countCharacters, firstCharacters, MAX_RICH_TEXT } from '@chalkbridge/ru
 import { isSafeLink, LIST_TYPES, MAX_CELL_SPAN } from '@chalkbridge/rules/richText';
 import { Parser } from 'htmlparser2';
 import sanitizeHtml from 'sanitize-html';
+import { EMBEDS, embedsIn, withoutMentionedNames, WORDS_ONLY } from './embeds.js';
+import { markFor, withoutMarks } from './mentionMarks.js';
 import { asParagraphs } from './paragraphs.js';
 import { Refusal } from './refusal.js';
 
@@ -10,7 +12,7 @@ const MAX_LIST_START = 9999;
 const EXCERPT_LENGTH = 160;
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}]/u;
 
-const INLINE_TAGS = ['strong', 'em', 'a'];
+const INLINE_TAGS = ['strong', 'em', 'u', 'a', 'ruby', 'rt'];
 const TABLE_TAGS = ['table', 'thead', 'tbody', 'tr', 'th', 'td'];
 const BLOCK_TAGS = ['p', 'br', 'ul', 'ol', 'li', 'blockquote', ...TABLE_TAGS];
 
@@ -29,10 +31,9 @@ const orderedList = (tagName, { start, type }) => ({
   attribs: { ...countsIn({ start }, MAX_LIST_START), ...(LIST_TYPES.includes(type) && { type }) },
 });
 
-// A span is not allowed, so a link that leads nowhere safe leaves only its words.
 function linkOrWords(tagName, attributes) {
   const href = attributes.href?.trim();
-  return isSafeLink(href) ? { tagName, attribs: { href } } : { tagName: 'span', attribs: {} };
+  return isSafeLink(href) ? { tagName, attribs: { href } } : WORDS_ONLY;
 }
 
 const ALLOW_LIST = {
@@ -43,6 +44,8 @@ const ALLOW_LIST = {
     th: ['colspan', 'rowspan'],
     td: ['colspan', 'rowspan'],
   },
+  // These go with their text. `rp` holds the brackets for a browser that cannot draw a reading.
+  nonTextTags: ['script', 'style', 'textarea', 'option', 'xmp', 'rp'],
   allowedSchemes: ['http', 'https', 'mailto'],
   allowProtocolRelative: false,
   transformTags: {
@@ -55,7 +58,8 @@ const ALLOW_LIST = {
   },
 };
 
-const refuseBody = (problem) => new Refusal('invalid_input', { fields: { bodyHtml: problem } });
+export const refuseBody = (problem) =>
+  new Refusal('invalid_input', { fields: { bodyHtml: problem } });
 
 function refuseDeepNesting(html) {
   let depth = 0;
@@ -68,12 +72,22 @@ function refuseDeepNesting(html) {
   }).end(html);
 }
 
+/** Readings are left out, so that the characters under them stay one word. */
 export function plainTextOf(html) {
   let text = '';
-  const separate = (tag) => (text += BLOCK_TAGS.includes(tag) ? ' ' : '');
-  new Parser({ ontext: (part) => (text += part), onopentag: separate, onclosetag: separate }).end(
-    html,
-  );
+  let readingDepth = 0;
+  function pass(tag, step) {
+    if (tag === 'rt') readingDepth += step;
+    else if (tag === 'img' || BLOCK_TAGS.includes(tag)) text += ' ';
+  }
+  new Parser({
+    ontext: (part) => (text += readingDepth > 0 ? '' : withoutMarks(part)),
+    onopentag(tag, { 'data-mention': userId }) {
+      pass(tag, 1);
+      if (userId) text += markFor(userId);
+    },
+    onclosetag: (tag) => pass(tag, -1),
+  }).end(html);
   return text.replace(/\s+/g, ' ').trim();
 }
 
@@ -91,16 +105,27 @@ export function sanitise(html, { tags = [], attributes, transforms } = {}) {
   return clean.replace(/[^<>]+/g, (part) => part.normalize('NFC'));
 }
 
-/** The only way in for the HTML that a member writes. */
-export function cleanRichText(html) {
-  refuseDeepNesting(html);
-  const bodyHtml = sanitise(html);
-
+function describeBody(bodyHtml) {
   // Cleaning can lengthen HTML, and what is stored must be accepted again when edited.
   if (countCharacters(bodyHtml) > MAX_RICH_TEXT)
     throw refuseBody({ code: 'too_long', limit: MAX_RICH_TEXT });
-
   const text = plainTextOf(bodyHtml);
-  if (!VISIBLE.test(text)) throw refuseBody({ code: 'required' });
   return { bodyHtml, text, excerpt: firstCharacters(text, EXCERPT_LENGTH) };
+}
+
+/** The way in for the HTML that a member writes, where it holds only text. */
+export function cleanRichText(html) {
+  refuseDeepNesting(html);
+  const body = describeBody(sanitise(html));
+  if (!VISIBLE.test(body.text)) throw refuseBody({ code: 'required' });
+  return body;
+}
+
+/** The way in for a post, which may hold pictures and mentions, and may be blank beside a clip. */
+export function cleanPost(html) {
+  refuseDeepNesting(html);
+  const body = describeBody(sanitise(withoutMentionedNames(html), EMBEDS));
+  const { problem, ...ids } = embedsIn(body.bodyHtml);
+  if (problem) throw refuseBody(problem);
+  return { ...body, ...ids, isBlank: !VISIBLE.test(body.text) && ids.pictureKeys.length === 0 };
 }

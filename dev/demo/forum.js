@@ -17,7 +17,7 @@ function threadEvents([key, { by, daysAgo, replies = [], upvotes = [], ...thread
   const upvote = (name) => ({
     daysAgo: daysAgo * 0.9,
     happen: ({ services, members, threads }) =>
-      services.forum.threads.setUpvote(members[name], threads[key].id, true),
+      services.forum.reactions.upvoteThread(members[name], threads[key].id, true),
   });
   return [start, ...replies.map(reply), ...upvotes.map(upvote)];
 }

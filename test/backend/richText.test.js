@@ -30,7 +30,7 @@ cleans('scripts, styling and embedded things are dropped', [
   ['<p onclick="go()" style="color:red" class="x">a</p><script>go()</script>', '<p>a</p>'],
   ['<style>p{}</style><img src="x" onerror="go()"><iframe src="x"></iframe>a<!-- b -->', 'a'],
   ['<svg><a xlink:href="javascript:go()">a</a></svg><form><input></form>', 'a'],
-  ['<b>a</b><i>b</i><u>c</u><font>d</font><o:p></o:p>', '<strong>a</strong><em>b</em>cd'],
+  ['<b>a</b><i>b</i><u>c</u><font>d</font><o:p></o:p>', '<strong>a</strong><em>b</em><u>c</u>d'],
 ]);
 
 cleans('divs, headings and preformatted text keep their line breaks', [

@@ -1,15 +1,15 @@
-import { findReply, selectReportedReply } from './replyQueries.js';
-import { canSeeThread, selectReportedThread, updateThread } from './threadQueries.js';
+import { findStoredReply, selectReportedReply } from './replyQueries.js';
+import { canSeeThread, selectReportedThread } from './threadQueries.js';
 
-export const contentKinds = ({ db }, replies) => ({
+export const contentKinds = ({ db }, threads, replies) => ({
   thread: {
     select: selectReportedThread,
     isVisible: (member, id) => canSeeThread(db, member, id),
-    setHidden: (id, hidden) => updateThread(db, id, { hidden }),
+    setHidden: threads.setHidden,
   },
   reply: {
     select: selectReportedReply,
-    isVisible: (member, id) => findReply(db, member, id),
+    isVisible: (member, id) => findStoredReply(db, member, id),
     setHidden: replies.setHidden,
   },
 });

@@ -6,7 +6,7 @@ export const memberData = ({ db }, threadSearch) => ({
   forum: {
     async erase(userId, { erasePosts }) {
       const threadIds = await queries.lockThreadsTouchedBy(db, userId);
-      await queries.withdrawVotes(db, userId);
+      await queries.withdrawReactions(db, userId);
       if (!erasePosts) return queries.disownPosts(db, userId);
 
       await deleteRepliesOf(db, userId);

@@ -1,15 +1,16 @@
 import { byId } from '@chalkbridge/rules/fields';
 import {
+  replyChanges,
   replyInput,
   replyPage,
   replyQuery,
   replyView,
+  similarQuery,
   threadCard,
   threadChanges,
   threadInput,
   threadQuery,
   threadView,
-  upvoteView,
 } from '@chalkbridge/rules/forum';
 import { pageOf } from '@chalkbridge/rules/paging';
 
@@ -18,6 +19,16 @@ export function threadRoutes(routes, threads) {
     '/threads',
     { summary: 'List threads', query: threadQuery, returns: pageOf(threadCard) },
     ({ member, query }) => threads.list(member, query),
+  );
+
+  routes.get(
+    '/threads/similar',
+    {
+      summary: 'List a few threads whose titles resemble this one',
+      query: similarQuery,
+      returns: pageOf(threadCard),
+    },
+    ({ member, query }) => threads.listSimilar(member, query),
   );
 
   routes.post(
@@ -43,25 +54,13 @@ export function threadRoutes(routes, threads) {
     { summary: 'Delete my thread, keeping its replies', params: byId },
     ({ member, params }) => threads.remove(member, params.id),
   );
-
-  routes.put(
-    '/threads/:id/upvote',
-    { summary: 'Upvote a thread', params: byId, returns: upvoteView },
-    ({ member, params }) => threads.setUpvote(member, params.id, true),
-  );
-
-  routes.delete(
-    '/threads/:id/upvote',
-    { summary: 'Take my upvote back', params: byId, returns: upvoteView },
-    ({ member, params }) => threads.setUpvote(member, params.id, false),
-  );
 }
 
 export function replyRoutes(routes, replies) {
   routes.get(
     '/threads/:id/replies',
     {
-      summary: "List a thread's replies, oldest first",
+      summary: "List a thread's replies: the best answer, then oldest first",
       params: byId,
       query: replyQuery,
       returns: replyPage,
@@ -83,7 +82,7 @@ export function replyRoutes(routes, replies) {
 
   routes.patch(
     '/replies/:id',
-    { summary: 'Edit my reply', params: byId, body: replyInput, returns: replyView },
+    { summary: 'Edit my reply', params: byId, body: replyChanges, returns: replyView },
     ({ member, params, body }) => replies.edit(member, params.id, body),
   );
 

@@ -1,38 +1,69 @@
-import { plainTextOf } from '../../platform/richText.js';
+import { mapPage } from '../../platform/database/paging.js';
+import { markedIds } from '../../platform/mentionMarks.js';
+import { withNames } from './embeds.js';
 import { isSearchableReply } from './replyQueries.js';
-import { ORDERS, selectThreads } from './threadQueries.js';
+import { findMentioned, ORDERS, orderFor, selectThreads } from './threadQueries.js';
 
 const KIND = 'thread';
+const SIMILAR_THREADS = 3;
 
 const facetsOf = ({ language, level, topic, authorId }) => ({ language, level, topic, authorId });
 
-export function createThreadSearch({ search }) {
-  const index = (thread) =>
+const sourceFor = (viewer, query) => ({
+  kind: KIND,
+  idColumn: 't.id',
+  select: selectThreads(viewer, query),
+  facets: facetsOf(query.show === 'mine' ? { ...query, authorId: viewer.id } : query),
+});
+
+function orderOf(query) {
+  if (query.show === 'following') return { fewRows: true, order: orderFor(query) };
+  return { order: query.sort === 'active' ? ORDERS.active : query.sort };
+}
+
+function namedPassage({ text, highlights }, people) {
+  const moved = (offset) => withNames(text.slice(0, offset), people).length;
+  return { text: withNames(text, people), highlights: highlights.map((span) => span.map(moved)) };
+}
+
+export function createThreadSearch({ db, search }) {
+  const index = (thread, text) =>
     search.index(KIND, thread.id, {
       title: thread.title,
       tags: thread.tags,
-      contents: plainTextOf(thread.bodyHtml),
+      contents: text,
       facets: facetsOf(thread),
     });
 
-  async function reindex(thread) {
-    await index(thread);
+  async function reindex(thread, text) {
+    await index(thread, text);
     await search.setPartFacets(KIND, thread.id, facetsOf(thread));
   }
 
   const indexReply = (thread, replyId, text) =>
     search.indexPart(KIND, thread.id, replyId, { text, facets: facetsOf(thread) });
 
-  const page = (viewer, query) =>
-    search.page(query, {
-      kind: KIND,
-      idColumn: 't.id',
-      select: selectThreads(viewer, query),
-      facets: facetsOf(query),
-      order: query.sort === 'active' ? ORDERS.active : query.sort,
+  async function page(viewer, query) {
+    const matches = await search.page(query, {
+      ...sourceFor(viewer, query),
+      ...orderOf(query),
       visiblePart: (replyId) => isSearchableReply(viewer, replyId),
       passages: true,
     });
+    // A passage may come from any reply, so only now is it known whom it mentions.
+    const ids = matches.items.flatMap(({ passage }) => markedIds(passage?.text ?? ''));
+    const people = ids.length > 0 ? await findMentioned(db, viewer, ids) : null;
+    return mapPage(matches, (thread) => ({
+      ...thread,
+      passage: thread.passage && namedPassage(thread.passage, people),
+    }));
+  }
 
-  return { index, reindex, indexReply, page, forget: (id) => search.forget(KIND, id) };
+  async function similar(viewer, title) {
+    const source = { ...sourceFor(viewer, {}), resembling: true };
+    const { items } = await search.page({ q: title, limit: SIMILAR_THREADS }, source);
+    return { items, nextCursor: null };
+  }
+
+  return { index, reindex, indexReply, page, similar, forget: (id) => search.forget(KIND, id) };
 }

@@ -1,68 +1,64 @@
 import { mapPage } from '../../platform/database/paging.js';
-import { found, Refusal } from '../../platform/refusal.js';
-import { cleanRichText } from '../../platform/richText.js';
-import { openThread, ownPost } from './guards.js';
+import { found } from '../../platform/refusal.js';
+import { ownPost } from './guards.js';
 import * as queries from './threadQueries.js';
 
-export function createThreadService({ db }, { presentPost }, threadSearch) {
+export function createThreadService(context, { presenter, threadSearch, bodies }) {
+  const { db, files, notifications } = context;
+
   async function list(member, query) {
     const page = query.q
       ? threadSearch.page(member, query)
       : queries.pageThreads(db, member, query);
-    return mapPage(await page, presentPost);
+    return mapPage(await page, presenter.presentCard);
   }
+
+  const listSimilar = async (member, { title }) =>
+    mapPage(await threadSearch.similar(member, title), presenter.presentCard);
 
   const read = async (member, threadId) =>
-    presentPost(found(await queries.findThread(db, member, threadId)));
+    presenter.presentThread(found(await queries.findThread(db, member, threadId)));
 
-  function start(member, input) {
-    const { bodyHtml, excerpt } = cleanRichText(input.bodyHtml);
-    return db.transaction(async (tx) => {
-      const { id } = await queries.insertThread(tx, {
-        ...input,
-        bodyHtml,
-        excerpt,
-        authorId: member.id,
-      });
-      const thread = await read(member, id);
-      await threadSearch.index(thread);
-      return thread;
+  const tellMentioned = (member, thread, userIds) =>
+    notifications.notify(userIds, { type: 'threadMention', refId: thread.id, actorId: member.id });
+
+  const start = (member, input) =>
+    db.transaction(async (tx) => {
+      const { columns, text, excerpt, newlyMentioned } = await bodies.accept(member, input);
+      const thread = await queries.insertThread(tx, member, { ...input, ...columns, excerpt });
+      await threadSearch.index(thread, text);
+      await tellMentioned(member, thread, newlyMentioned);
+      return presenter.presentThread(thread);
     });
-  }
 
-  function edit(member, threadId, changes) {
-    const { bodyHtml, excerpt } = changes.bodyHtml ? cleanRichText(changes.bodyHtml) : {};
-    return db.transaction(async (tx) => {
-      ownPost(member, await queries.lockThread(tx, member, threadId));
-      await queries.updateThread(tx, threadId, {
+  const edit = (member, threadId, changes) =>
+    db.transaction(async (tx) => {
+      const stored = ownPost(member, await queries.lockStoredThread(tx, member, threadId));
+      const body = await bodies.accept(member, changes, { stored, hidden: stored.hidden });
+      const thread = await queries.updateThread(tx, member, threadId, {
         ...changes,
-        bodyHtml,
-        excerpt,
+        ...body.columns,
+        excerpt: body.excerpt,
         editedAt: new Date(),
       });
-      const thread = await read(member, threadId);
-      await threadSearch.reindex(thread);
-      return thread;
+      await threadSearch.reindex(thread, body.text);
+      await tellMentioned(member, thread, body.newlyMentioned);
+      return presenter.presentThread(thread);
     });
-  }
 
-  function remove(member, threadId) {
-    return db.transaction(async (tx) => {
-      ownPost(member, await queries.lockThread(tx, member, threadId));
+  const remove = (member, threadId) =>
+    db.transaction(async (tx) => {
+      const stored = ownPost(member, await queries.lockStoredThread(tx, member, threadId));
       await queries.emptyThreads(tx, { id: threadId });
+      await files.remove([...stored.pictureKeys, stored.voiceKey]);
       await threadSearch.forget(threadId);
       await queries.dropEmptiedThreads(tx, [threadId]);
     });
+
+  async function setHidden(threadId, hidden) {
+    await queries.setThreadHidden(db, threadId, hidden);
+    await files.setHidden(await queries.findFilesShownIn(db, threadId), hidden);
   }
 
-  function setUpvote(member, threadId, upvoted) {
-    return db.transaction(async (tx) => {
-      const thread = openThread(await queries.lockThread(tx, member, threadId));
-      if (thread.authorId === member.id) throw new Refusal('own_post');
-      const { upvotes } = await queries.setThreadVote(tx, threadId, member.id, upvoted);
-      return { upvotes, upvoted };
-    });
-  }
-
-  return { list, read, start, edit, remove, setUpvote };
+  return { list, listSimilar, read, start, edit, remove, setHidden };
 }

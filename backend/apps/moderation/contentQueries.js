@@ -1,4 +1,5 @@
 import { join, raw, sql } from '../../platform/database/sql.js';
+import { mentioned, storedFiles } from '../forum/index.js';
 
 const rowOf = (kind, id) => sql`(
   select to_jsonb(content) from (${kind.select(sql`${id}::${raw(kind.idType ?? 'bigint')}`)}) content)`;
@@ -14,11 +15,15 @@ export function contentNamedBy(kinds, table) {
 /** What a report keeps of content: the part that only its author can change. */
 export const copyOf = (content) => sql`${content} - 'hidden' - 'author_id'`;
 
-/** A copy holds no bytes, so its file shows only while it is still stored. */
+const idsIn = (list) => sql`array(select jsonb_array_elements_text(${list})::bigint)`;
+
+/** A copy holds no bytes, so its files show only while they are still stored. */
 export const withFile = (content) => sql`${content} || jsonb_build_object('file', (
   select json_build_object('fileKey', stored.id::text, 'fileName', stored.file_name,
     'mimeType', stored.mime_type, 'sizeBytes', stored.size_bytes)
-  from files stored where stored.id = (${content} ->> 'file_key')::bigint))`;
+  from files stored where stored.id = (${content} ->> 'file_key')::bigint),
+  'storedFiles', ${storedFiles(idsIn(sql`${content} -> 'picture_keys'`))},
+  'mentioned', ${mentioned(idsIn(sql`${content} -> 'mention_ids'`))})`;
 
 export const findContent = (db, kind, id) =>
   db.row(sql`

@@ -11,7 +11,8 @@ const ID_TYPES = { bigint: id, uuid: z.guid() };
 /**
  * Domains declare `contentKinds`, one for each type of target:
  * - `select(id)`: one row whoever asks, or none once it is gone. It has `author_id`, `hidden`, and
- *   any of `title`, `text`, `body_html`, `file_key` and `parent_id`.
+ *   any of `title`, `text`, `file_key`, `parent_id`, and `body_html` with its `picture_keys`
+ *   and `mention_ids`.
  * - `isVisible(member, id)`: whether this member can see it, and so report it
  * - `setHidden(id, hidden)`: changes it, with its counts and files
  * - `idType`, where its ids are not bigints

@@ -1,10 +1,12 @@
 import { firstCharacters } from '@chalkbridge/rules/fields';
+import { withoutMarks } from '../../platform/mentionMarks.js';
 import { plainTextOf } from '../../platform/richText.js';
+import { presentBody } from '../forum/index.js';
 
 const OPENING_LENGTH = 400;
 
 function openingOf(text, bodyHtml) {
-  const whole = bodyHtml ? plainTextOf(bodyHtml) : (text ?? '');
+  const whole = bodyHtml ? withoutMarks(plainTextOf(bodyHtml)) : (text ?? '');
   const opening = firstCharacters(whole, OPENING_LENGTH);
   return opening === whole ? null : `${opening}…`;
 }
@@ -12,14 +14,16 @@ function openingOf(text, bodyHtml) {
 export function createModerationPresenter({ profiles: { presentPerson }, files }) {
   function presentContent(content) {
     if (!content) return null;
-    const { title, text, body_html: bodyHtml, parent_id: parentId, file } = content;
+    const { title, text, body_html: stored, parent_id: parentId, file } = content;
+    const bodyHtml = stored && presentBody(files, { ...content, bodyHtml: stored });
+    const lacksPicture = content.picture_keys?.some((key) => !content.storedFiles?.[key]);
     return {
       title,
       text,
       bodyHtml,
       opening: openingOf(text, bodyHtml),
       parentId: parentId?.toString() ?? null,
-      isFileGone: Boolean(content.file_key) && !file,
+      isFileGone: Boolean(lacksPicture || (content.file_key && !file)),
       file: file && { ...file, url: files.linkTo(file.fileKey, { evenHidden: true }) },
     };
   }

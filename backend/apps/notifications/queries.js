@@ -49,7 +49,7 @@ export function insertNotifications(db, kind, subject, userIds, notification) {
         ${kind.toggle ? sql`and ${kind.toggle} <> all(u.muted_toggles)` : empty}
         ${kind.despiteBlocks ? empty : sql`and not ${blockedEitherWay(sql`u.id`, actorId)}`}
       order by u.id
-      on conflict (user_id, type, ref_id) where burst and not read do nothing
+      on conflict do nothing
       returning *)
     select ${COLUMNS}, ${subject} as subject from n`);
 }

@@ -4,6 +4,7 @@ import { conditionsFor, placeTerms, readKeywords } from './keywords.js';
 import { pagerFor } from './paging.js';
 import { findPassage, trimPiece } from './passages.js';
 import * as queries from './queries.js';
+import { conditionsLike } from './resemblance.js';
 import { facetTerms } from './terms.js';
 
 export function createSearchService({ db }) {
@@ -33,12 +34,17 @@ export function createSearchService({ db }) {
    * - `order`: `'relevance'` (the default), `'newest'`, or one of the domain's own orderings.
    * - `fewRows`: the select gives a small share of its kind, so each row is tested, in its ordering.
    * - `visiblePart(idColumn)`: the condition on which a part leads to its thing.
+   * - `resembling`: a title need only share most of the words.
    * - `passages`: whether each row gets the `passage` that matched.
    */
   async function page(query, source) {
     const keywords = readKeywords(query.q);
     if (keywords.length === 0) return { items: [], nextCursor: null };
-    const conditions = conditionsFor(query.q, keywords, source);
+    const conditions = (source.resembling ? conditionsLike : conditionsFor)(
+      query.q,
+      keywords,
+      source,
+    );
     const matches = await pagerFor(source)(db, source, conditions, query);
     if (!source.passages || matches.items.length === 0) return matches;
     return withPassages(matches, source, keywords, conditions);

@@ -1,19 +1,18 @@
 import { MAX_RICH_TEXT } from '@chalkbridge/rules/fields';
+import { WORDS_ONLY } from '../../../platform/embeds.js';
 import { plainTextOf, sanitise } from '../../../platform/richText.js';
 import { storable } from './text.js';
 
 const MAX_PAGES = 300;
 
-/** Beyond what a post may hold: pictures, and the underlining that exercises refer to. */
+/** Rich text, with those pictures that were taken from the document itself. */
 export const cleanDocument = (html, pictures) =>
   sanitise(html, {
-    tags: ['u', 'img'],
+    tags: ['img'],
     attributes: { img: ['src', 'width', 'height', 'alt'] },
     transforms: {
       img: (tagName, { src, ...others }) =>
-        Object.hasOwn(pictures, src)
-          ? { tagName, attribs: { src, ...others } }
-          : { tagName: 'span', attribs: {} },
+        Object.hasOwn(pictures, src) ? { tagName, attribs: { src, ...others } } : WORDS_ONLY,
     },
   });
 
