@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { insertMessage } from '../../backend/apps/chat/messageQueries.js';
 import { addColleagues, joinChat } from '../support/chat.js';
 import { connect } from '../support/connections.js';
 import { startCuttableLink } from '../support/cuttableLink.js';
@@ -244,4 +245,14 @@ test('when the sender of unread messages deletes their account, the badge falls 
   assert.deepEqual(await textsFor(minh), ['his own']);
   assert.partialDeepStrictEqual(await minh.get(path), { partner: null, locked: true });
   assert.equal((await download(attachmentUrl)).status, 404);
+});
+
+test('a message that was stored but never announced is announced when it is repeated', async () => {
+  const { lan, minh, hers, his, conversationId, textsFor } = await startTalking();
+  const message = { uuid: randomUUID(), conversationId, text: 'Still there?' };
+  await insertMessage(server.db, lan.id, message, new Date(Date.now() - 5000));
+  await times(2, () => hers.say(message.text, message));
+  assert.equal((await his.hear('message:new')).id, message.uuid);
+  assert.equal((await notificationsOf(minh)).length, 1);
+  assert.deepEqual(await textsFor(minh), [message.text]);
 });

@@ -2,6 +2,10 @@ import { Refusal } from '../../platform/refusal.js';
 import { findAnyMessage, findMessageAtLimit, insertMessage } from './messageQueries.js';
 
 const UNIQUE_VIOLATION = '23505';
+const TIME_TO_ANNOUNCE_MS = 2000;
+
+const mayBeUnannounced = ({ deliveredAt, hidden, sentAt }) =>
+  !deliveredAt && !hidden && Date.now() - Date.parse(sentAt) > TIME_TO_ANNOUNCE_MS;
 
 export function createSendingService(context, { presentMessage }, conversations) {
   const { db, log, files, realtime, notifications } = context;
@@ -33,13 +37,24 @@ export function createSendingService(context, { presentMessage }, conversations)
     if (!stored) throw error;
     if (stored.senderId !== member.id || stored.conversationId !== conversationId)
       throw new Refusal('message_id_taken');
-    return presentMessage(stored);
+    // The server that stored it may have stopped before it told anyone.
+    return mayBeUnannounced(stored)
+      ? announce({ ...stored, startsBurst: true })
+      : presentMessage(stored);
   }
 
   const notify = ({ recipientId, conversationId, senderId }) =>
     notifications
       .notify([recipientId], { type: 'message', refId: conversationId, actorId: senderId })
       .catch((err) => log.error({ err }, 'a stored message made no notification'));
+
+  async function announce(stored) {
+    // First, or a quick reader would clear the notification before it exists.
+    if (stored.startsBurst) await notify(stored);
+    const message = presentMessage(stored);
+    realtime.tell([stored.senderId, stored.recipientId], 'message:new', message);
+    return message;
+  }
 
   async function send(member, input) {
     let stored;
@@ -48,11 +63,7 @@ export function createSendingService(context, { presentMessage }, conversations)
     } catch (error) {
       return answerRepeat(member, input, error);
     }
-    // First, or a quick reader would clear the notification before it exists.
-    if (stored.startsBurst) await notify(stored);
-    const message = presentMessage(stored);
-    realtime.tell([member.id, stored.recipientId], 'message:new', message);
-    return message;
+    return announce(stored);
   }
 
   return { send };

@@ -1,4 +1,7 @@
-/** A line is its sender and its text. The last `unread` lines have not been read. */
+/**
+ * A line is its sender, its text, and perhaps a `clip` or a `card` (a kind and the thing's key).
+ * The last `unread` lines have not been read.
+ */
 export const CONVERSATIONS = [
   {
     between: ['lan', 'camille'],
@@ -27,6 +30,12 @@ export const CONVERSATIONS = [
       ['lan', 'Would your class like to swap voice letters with my grade 10s next term?'],
       ['sarah', 'They would love that. I have 22, so two of yours to each of mine?'],
       ['lan', 'Perfect. I will draft three topics this weekend.'],
+      [
+        'sarah',
+        'To warm up, hum two questions and let them guess which one is yes/no.',
+        { clip: 'intonation' },
+      ],
+      ['lan', 'Lovely. This could be our first topic.', { card: ['resource', 'timedReading'] }],
     ],
   },
   {
@@ -45,6 +54,7 @@ export const CONVERSATIONS = [
     lines: [
       ['minh', 'Chị Lan ơi, trường chị đã ra đề giữa kỳ khối 10 chưa ạ?'],
       ['lan', 'Chị xong phần đọc rồi, còn phần nghe thì chưa tìm được bài vừa sức.'],
+      ['lan', 'Phần nói thì chị định làm theo cách này.', { card: ['thread', 'oralTests'] }],
       ['minh', 'Em có mấy bài nghe A2 tự thu, mỗi bài khoảng 90 giây.'],
       ['minh', 'Tối nay em gửi, chị cho em tham khảo phần đọc với nhé!'],
     ],

@@ -181,6 +181,27 @@ export const ENGLISH_MATERIALS = {
       { heading: 'Đáp án (gấp lại trước khi phát)', lines: ['1. False   2. True   3. False'] },
     ],
   },
+  exitTickets: {
+    by: 'lan',
+    daysAgo: 84,
+    fileName: 'Phiếu cuối tiết.pdf',
+    title: 'Bốn mẫu phiếu cuối tiết cho lớp đông',
+    description: 'Mỗi phiếu mất hai phút, đọc xong là biết tiết sau cần ôn gì.',
+    type: 'reference',
+    levels: ['secondary'],
+    tags: ['kiểm tra nhanh'],
+    sections: [
+      {
+        heading: 'Chọn một câu, viết lên bảng trước khi hết giờ',
+        lines: [
+          'Use one new word from today in a true sentence about your family.',
+          'Write the question that you did not dare to ask.',
+          'Correct this: “She go to school by bike yesterday.”',
+          'Explain today’s rule to a friend who was absent.',
+        ],
+      },
+    ],
+  },
   instructions: {
     by: 'moderator',
     daysAgo: 2.1,

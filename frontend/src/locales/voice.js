@@ -39,10 +39,10 @@ export const vi = {
     recording: 'Đang ghi âm',
     stop: 'Dừng',
     stopRecording: 'Dừng ghi âm',
-    discard: 'Bỏ bản ghi âm',
-    discardQuestion: 'Bỏ bản ghi âm này?',
+    discard: 'Xóa bản ghi âm',
+    discardQuestion: 'Xóa bản ghi âm này?',
     discardWarning: 'Nội dung bạn đã ghi sẽ bị mất.',
-    confirmDiscard: 'Bỏ',
+    confirmDiscard: 'Xóa',
     waiting: 'Bản ghi âm sẽ được tải lên khi có mạng. Hãy ở lại màn hình này để không bị mất.',
     play: 'Nghe bản ghi âm',
     pause: 'Tạm dừng bản ghi âm',
@@ -61,6 +61,6 @@ export const vi = {
     microphone_needs_https: 'Trình duyệt chỉ cho ghi âm ở địa chỉ bảo mật (https).',
     microphone_unavailable:
       'Không dùng được micrô. Hãy kiểm tra xem micrô đã kết nối chưa và có ứng dụng nào đang dùng không.',
-    recording_unfinished: 'Hãy dừng ghi âm và chờ tải lên xong, hoặc bỏ bản ghi âm.',
+    recording_unfinished: 'Hãy dừng ghi âm và chờ tải lên xong, hoặc xóa bản ghi âm.',
   },
 };

@@ -50,7 +50,7 @@ export default function Sound({ ref, isPlaying, rate, onChange, ...source }) {
     if (status.didJustFinish) return rewind();
     const resumeAt = link.ready();
     if (resumeAt > 0) return player.seekTo(resumeAt);
-    const { currentTime: position, duration, isBuffering: isWaiting } = status;
+    const { currentTime: position, duration, isBuffering: isWaiting } = player;
     onChange({ position, duration, isWaiting });
     // A call or unplugged earphones pause it too.
     if (isWaiting || player.playing === heard.current.isSounding) return;

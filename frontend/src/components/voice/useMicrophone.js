@@ -7,8 +7,9 @@ import useSoundTurn from './useSoundTurn';
 
 const TICK_MS = 150;
 
-// AAC plays everywhere. Left to choose, Firefox would record Ogg, which is not accepted.
-const BROWSER_FORMATS = ['audio/mp4;codecs=mp4a.40.2', 'audio/webm', 'audio/mp4'];
+// AAC plays everywhere, and the iPhone's player opens no WebM.
+// Left to choose, Firefox would record Ogg, which is not accepted.
+const BROWSER_FORMATS = ['audio/mp4;codecs=mp4a.40.2', 'audio/mp4', 'audio/webm'];
 
 const SPEECH = {
   ...RecordingPresets.HIGH_QUALITY,

@@ -1,9 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext';
 import useUpload from '../../hooks/useUpload';
 import useWriteBlock from '../../hooks/useWriteBlock';
+import useLeavingQuestion from './useLeavingQuestion';
 import useMicrophone from './useMicrophone';
 
 /**
@@ -13,7 +13,6 @@ import useMicrophone from './useMicrophone';
 export default function useVoiceRecorder(onChange) {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
-  const navigation = useNavigation();
   const block = useWriteBlock();
   const { record, stop, meter } = useMicrophone();
   const upload = useUpload('voice');
@@ -59,9 +58,8 @@ export default function useVoiceRecorder(onChange) {
     onChange(null);
   }
 
-  usePreventRemove(isBusy, async ({ data }) => {
-    if (await agreesToDiscard()) navigation.dispatch(data.action);
-  });
+  useLeavingQuestion(isBusy, agreesToDiscard);
 
-  return { start, stop, save, discard, isBusy, isRecording, meter, take, upload, block, problem };
+  const actions = { start, stop, save, discard, reset: () => setState({}) };
+  return { ...actions, isBusy, isRecording, meter, take, upload, block, problem };
 }

@@ -64,6 +64,7 @@ export default function Composer({ conversationId }) {
       ...enclosing(attachment),
     });
     clear();
+    recorder.reset();
     typingToldAt.current = 0;
     input.current.focus();
   }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import PersonLink from '../../components/profile/PersonLink';
 import EmptyState from '../../components/ui/EmptyState';
 import Row from '../../components/ui/Row';
+import { mayDropRecordings } from '../../components/voice/useLeavingQuestion';
 import { themedStyles } from '../../context/ThemeContext';
 import { space } from '../../styles/tokens';
 import ConversationList from './ConversationList';
@@ -18,10 +19,15 @@ export default function SideBySide() {
   const navigation = useNavigation();
   const openId = useRoute().params?.id;
   const conversation = useConversation(openId);
+
+  async function open(id) {
+    if (id !== openId && (await mayDropRecordings(navigation))) navigation.setParams({ id });
+  }
+
   return (
     <View style={styles.panes}>
       <View style={styles.list}>
-        <ConversationList openId={openId} onOpen={(id) => navigation.setParams({ id })} />
+        <ConversationList openId={openId} onOpen={open} />
       </View>
       <View style={styles.open}>
         {conversation && (

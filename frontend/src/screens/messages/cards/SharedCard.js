@@ -23,7 +23,7 @@ export default function SharedCard({ reference, isSent, style }) {
 
   if (card === null)
     return (
-      <View style={[styles.card, style]}>
+      <View style={[styles.card, styles.gone, style]}>
         <IconDisc square name="eye-off-outline" tone="secondary" size={40} />
         <Text tone="secondary">{t(`sharing.gone.${kind}`)}</Text>
       </View>
@@ -57,5 +57,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.background,
   },
+  gone: { alignItems: 'center' },
   words: { flex: 1, gap: 2 },
 }));
