@@ -1,8 +1,19 @@
-/** A phone build talks to the server at the PUBLIC_URL that it was built with. */
-export default ({ config }) => ({
-  ...config,
-  extra: {
-    ...config.extra,
-    serverUrl: process.env.PUBLIC_URL && new URL(process.env.PUBLIC_URL).origin,
-  },
-});
+/** A phone build talks to the server at PUBLIC_URL, and opens that server's links under /app/. */
+export default function withServer({ config }) {
+  if (!process.env.PUBLIC_URL) return config;
+  const { origin, protocol, hostname } = new URL(process.env.PUBLIC_URL);
+  const served = { ...config, extra: { ...config.extra, serverUrl: origin } };
+  if (protocol !== 'https:') return served;
+
+  const appLinks = {
+    action: 'VIEW',
+    autoVerify: true,
+    category: ['BROWSABLE', 'DEFAULT'],
+    data: [{ scheme: 'https', host: hostname, pathPrefix: '/app/' }],
+  };
+  return {
+    ...served,
+    ios: { ...config.ios, associatedDomains: [`applinks:${hostname}`] },
+    android: { ...config.android, intentFilters: [appLinks] },
+  };
+}

@@ -1,3 +1,4 @@
+import { createAppLinks } from './appLinks/index.js';
 import { createCards } from './cards/index.js';
 import { createChat } from './chat/index.js';
 import { createFeed } from './feed/index.js';
@@ -39,6 +40,7 @@ const DOMAINS = {
   news: createNews,
   moderation: createModeration,
   privacy: createPrivacy,
+  appLinks: createAppLinks,
 };
 
 /**

@@ -1,6 +1,8 @@
 import path from 'node:path';
 import { z } from 'zod';
 
+const FINGERPRINT = /[\dA-F]{2}(?::[\dA-F]{2}){31}/gi;
+
 const required = z.string({ error: 'is missing' });
 const address = (protocol, example) =>
   required.pipe(z.url({ protocol, error: `must look like ${example}` }));
@@ -23,6 +25,15 @@ const environment = z
     PORT: z.coerce.number({ error: 'must be a number' }).int().min(0).max(65535).default(4000),
     FILES_DIR: z.string().default('data/files'),
     TRUST_PROXY: z.string().optional(),
+    IOS_APP_ID: z
+      .string()
+      .regex(/^[A-Z\d]{10}\.\S+$/, 'must look like ABCDE12345.org.chalkbridge.app')
+      .optional(),
+    ANDROID_PACKAGE: z.string().default('org.chalkbridge.app'),
+    ANDROID_CERT_SHA256: z
+      .string()
+      .regex(FINGERPRINT, 'must be 32 pairs, such as 14:6D:E9:…')
+      .optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .refine((env) => env.TRUST_PROXY || !/^https:/i.test(env.PUBLIC_URL), {
@@ -80,6 +91,13 @@ export function readSettings(variables) {
     trustProxy: /^\d+$/.test(env.TRUST_PROXY)
       ? Number(env.TRUST_PROXY)
       : (env.TRUST_PROXY ?? false),
+    phoneApps: {
+      ios: env.IOS_APP_ID && { appId: env.IOS_APP_ID },
+      android: env.ANDROID_CERT_SHA256 && {
+        packageName: env.ANDROID_PACKAGE,
+        fingerprints: env.ANDROID_CERT_SHA256.toUpperCase().match(FINGERPRINT),
+      },
+    },
     logLevel: env.LOG_LEVEL,
   };
 }

@@ -1,4 +1,4 @@
-import { FORMATS, FORMATS_FOR } from '@chalkbridge/rules/files';
+import { formatOfName, FORMATS, FORMATS_FOR } from '@chalkbridge/rules/files';
 import { getDocumentAsync } from 'expo-document-picker';
 import {
   launchImageLibraryAsync,
@@ -42,7 +42,8 @@ export async function pickFile(purpose, source = usualSource(purpose)) {
         uri: asset.uri,
         blob: asset.file,
         fileName: asset.name ?? asset.fileName ?? asset.uri.split('/').pop(),
-        mimeType: asset.mimeType,
+        // Android turns a HEIC picture into a JPEG, but reports the original's name and type.
+        mimeType: FORMATS[formatOfName(asset.uri)]?.mimeType ?? asset.mimeType,
         sizeBytes: sizeOf(asset),
         // Access to the file ends with the app, so a draft leaves it out.
         toJSON: () => undefined,

@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { eraseKeptFiles } from './keptFiles';
+import { nameOnPhone } from './nameOnPhone';
 
 const DOWNLOADS = 'downloads';
 const PICKERS_COPIES = ['DocumentPicker', 'ImagePicker'];
@@ -20,7 +22,7 @@ export const sendFile = (file, url, { onProgress, signal }) =>
 function downloadedFile(folderName, fileName) {
   const folder = new Directory(Paths.cache, DOWNLOADS, folderName);
   folder.create({ intermediates: true, idempotent: true });
-  return new File(folder, fileName);
+  return new File(folder, nameOnPhone(fileName));
 }
 
 /** Downloads a file and opens the phone's sheet for keeping, printing or sending it. */
@@ -45,8 +47,9 @@ export async function saveBytes(bytes, { fileName, mimeType }) {
 }
 
 /** So that the next person to use this phone finds none of the member's files. */
-export function eraseLocalFiles() {
-  eraseKeptFiles();
+export function eraseLocalFiles(userId, { keepDownloads }) {
+  if (!keepDownloads) eraseKeptFiles(userId);
+  Image.clearDiskCache();
   for (const name of [DOWNLOADS, ...PICKERS_COPIES, ...RECORDINGS]) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();

@@ -1,22 +1,27 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { nameOnPhone } from './nameOnPhone';
 
-/** Files kept for use with no signal. Each has a folder among the app's documents, which the system never clears. */
+/**
+ * Files kept for use with no signal. Each account has a shelf among the app's documents, which the
+ * system never clears, and each file a folder on it.
+ */
 
 export const CAN_KEEP_FILES = true;
 
 const KEPT = 'kept';
 const ABOUT = 'about.json';
 
-const shelf = () => new Directory(Paths.document, KEPT);
+const shelfOf = (userId) => new Directory(Paths.document, KEPT, userId);
 const staging = () => new Directory(Paths.cache, KEPT);
-const fileOf = ({ fileKey, fileName }) => new File(shelf(), fileKey, fileName);
+const fileOf = ({ userId, fileKey, fileName }) =>
+  new File(shelfOf(userId), fileKey, nameOnPhone(fileName));
 
 const listeners = new Set();
-let listed;
+let listed = {};
 
 function changed() {
-  listed = undefined;
+  listed = {};
   listeners.forEach((listener) => listener());
 }
 
@@ -29,28 +34,32 @@ export function watchKeptFiles(listener) {
   return () => listeners.delete(listener);
 }
 
-export const listKeptFiles = () =>
-  (listed ??= (shelf().exists ? shelf().list() : [])
+const filesOn = (shelf) =>
+  (shelf.exists ? shelf.list() : [])
     .map((folder) => new File(folder, ABOUT))
     .filter((about) => about.exists)
     .map((about) => JSON.parse(about.textSync()))
-    .sort((one, other) => other.keptAt - one.keptAt));
+    .sort((one, other) => other.keptAt - one.keptAt);
+
+export const listKeptFiles = (userId) =>
+  (listed[userId] ??= userId ? filesOn(shelfOf(userId)) : []);
 
 /** The folder is filled in the cache and moved when whole, so a cut download is never listed. */
 export async function keepFile({ url, ...file }, { onProgress, signal }) {
   const folder = new Directory(staging(), file.fileKey);
   erase(folder);
   folder.create({ intermediates: true });
-  await File.downloadFileAsync(url, new File(folder, file.fileName), {
+  await File.downloadFileAsync(url, new File(folder, nameOnPhone(file.fileName)), {
     signal,
     onProgress: ({ bytesWritten }) => onProgress(bytesWritten / file.sizeBytes),
   });
   const about = new File(folder, ABOUT);
   about.create();
   await about.write(JSON.stringify({ ...file, keptAt: Date.now() }));
-  shelf().create({ idempotent: true });
+  const shelf = shelfOf(file.userId);
+  shelf.create({ intermediates: true, idempotent: true });
   erase(fileOf(file).parentDirectory);
-  await folder.move(shelf());
+  await folder.move(shelf);
   changed();
 }
 
@@ -70,8 +79,8 @@ export function removeKeptFile(kept) {
   changed();
 }
 
-export function eraseKeptFiles() {
+export function eraseKeptFiles(userId) {
   erase(staging());
-  erase(shelf());
+  erase(shelfOf(userId));
   changed();
 }

@@ -2,12 +2,16 @@ import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as keptFiles from '../channels/keptFiles';
 import { useFeedback } from '../context/FeedbackContext';
+import useMember from './useMember';
 
 /** The `files` kept on this phone, newest first, and what a member does with one. */
 export default function useKeptFiles() {
   const { t } = useTranslation();
   const { confirm, toast } = useFeedback();
-  const files = useSyncExternalStore(keptFiles.watchKeptFiles, keptFiles.listKeptFiles);
+  const userId = useMember().id;
+  const files = useSyncExternalStore(keptFiles.watchKeptFiles, () =>
+    keptFiles.listKeptFiles(userId),
+  );
   const explain = () => toast(t('downloads.notOpened'));
 
   const open = (file) =>
@@ -18,5 +22,11 @@ export default function useKeptFiles() {
     if (await confirm({ ...question, destructive: true })) keptFiles.removeKeptFile(file);
   }
 
-  return { files, open, remove, share: (file) => keptFiles.shareKeptFile(file).catch(explain) };
+  return {
+    files,
+    keep: (file, controls) => keptFiles.keepFile({ ...file, userId }, controls),
+    open,
+    remove,
+    share: (file) => keptFiles.shareKeptFile(file).catch(explain),
+  };
 }

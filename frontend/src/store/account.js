@@ -1,5 +1,4 @@
 import { api, remove } from '../api';
-import { eraseLocalFiles } from '../channels/fileTransfer';
 import { forgetAccount, loadAccountData, loadLastUser } from './accountData';
 import { adoptLocaleOf, dropUnsentLocale } from './accountLocale';
 import { selectOnline } from './connection';
@@ -22,7 +21,6 @@ const closeAccount =
     dispatch(signedOut());
     dispatch(api.util.resetApiState());
     await Promise.all([client.keepTokens(null), forgetAccount(user.id, options)]);
-    eraseLocalFiles();
   };
 
 /** Opens the last account from the device alone, so that the app starts with no network. */

@@ -1,4 +1,5 @@
 import { deviceStorage } from '../channels/deviceStorage';
+import { eraseLocalFiles } from '../channels/fileTransfer';
 import { accountKey } from './accountKey';
 import { drafts } from './drafts';
 import { selectUser } from './session';
@@ -29,6 +30,7 @@ export async function forgetAccount(userId, { keepUnsent }) {
   // Another browser tab may have signed a different member in.
   if ((await loadLastUser())?.id === userId) keys.push(LAST_USER);
   await deviceStorage.remove(...keys);
+  eraseLocalFiles(userId, { keepDownloads: keepUnsent });
 }
 
 export function keepAccountData(store) {

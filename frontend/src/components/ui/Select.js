@@ -8,6 +8,8 @@ import Sheet from '../modals/Sheet';
 import Button from './Button';
 import Touchable from './Touchable';
 
+const IS_ANDROID = Platform.OS === 'android';
+
 /** Opens the platform's picker when its children are tapped. `blank` labels the choice of nothing. */
 export default function Select({ label, value, options, blank, onChange, children }) {
   const { t } = useTranslation();
@@ -24,7 +26,12 @@ export default function Select({ label, value, options, blank, onChange, childre
       {...props}
     >
       {choices.map((choice) => (
-        <Picker.Item key={choice.value} value={choice.value} label={choice.label} />
+        <Picker.Item
+          key={choice.value}
+          value={choice.value}
+          label={choice.label}
+          style={IS_ANDROID ? styles.choice : undefined}
+        />
       ))}
     </Picker>
   );
@@ -51,6 +58,8 @@ export default function Select({ label, value, options, blank, onChange, childre
       <View aria-hidden>{children}</View>
       {picker({
         style: [styles.cover, Platform.OS === 'web' && styles.choice],
+        // Android's picker drops `aria-label`.
+        ...(IS_ANDROID && { accessibilityLabel: label }),
         onFocus: () => setActive(true),
         onBlur: () => setActive(false),
       })}
@@ -61,6 +70,7 @@ export default function Select({ label, value, options, blank, onChange, childre
 const useStyles = themedStyles((colors) => ({
   frame: { maxWidth: '100%', borderRadius: radius.control },
   focused: { boxShadow: `0 0 0 2px ${colors.primary}` },
-  cover: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view that is wholly transparent.
+  cover: { position: 'absolute', width: '100%', height: '100%', opacity: IS_ANDROID ? 0.01 : 0 },
   choice: { color: colors.text, backgroundColor: colors.card, fontSize: 16 },
 }));

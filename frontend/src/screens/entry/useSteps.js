@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Walks one form through `steps`, checking each step's `fields` before leaving it. */
 export default function useSteps(form, steps) {
   const [index, setIndex] = useState(0);
+  const isFocused = useIsFocused();
   const { watch, clearErrors } = form;
 
   // By itself the form would drop a corrected field's error only after its first submit.
@@ -13,13 +15,13 @@ export default function useSteps(form, steps) {
   );
 
   useEffect(() => {
-    if (Platform.OS !== 'android' || index === 0) return undefined;
+    if (Platform.OS !== 'android' || index === 0 || !isFocused) return undefined;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       setIndex(index - 1);
       return true;
     });
     return () => listener.remove();
-  }, [index]);
+  }, [index, isFocused]);
 
   return {
     index,

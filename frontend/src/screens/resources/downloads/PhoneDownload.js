@@ -2,7 +2,6 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveFile } from '../../../channels/fileTransfer';
-import { keepFile } from '../../../channels/keptFiles';
 import DownloadButton from '../../../components/files/DownloadButton';
 import Button from '../../../components/ui/Button';
 import Icon from '../../../components/ui/Icon';
@@ -16,7 +15,7 @@ export default function PhoneDownload({ download, counted }) {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
   const navigation = useNavigation();
-  const { files, open, share } = useKeptFiles();
+  const { files, keep, open, share } = useKeptFiles();
   const [isKeeping, setKeeping] = useState(false);
   const kept = files.find(({ fileKey }) => fileKey === download.file.fileKey);
   const shareLook = {
@@ -31,15 +30,15 @@ export default function PhoneDownload({ download, counted }) {
     if (await confirm({ ...question, destructive: true })) navigation.dispatch(action);
   });
 
-  function keep(file, controls) {
+  function keepWhileHere(file, controls) {
     setKeeping(true);
-    return keepFile(file, controls).finally(() => setKeeping(false));
+    return keep(file, controls).finally(() => setKeeping(false));
   }
 
   if (!kept) {
     return (
       <>
-        <DownloadButton {...download} save={counted(keep)} />
+        <DownloadButton {...download} save={counted(keepWhileHere)} />
         <DownloadButton
           {...download}
           {...shareLook}
