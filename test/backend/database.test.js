@@ -23,6 +23,20 @@ test('times are read as ISO 8601 in UTC, whatever their precision or the zone', 
   }
 });
 
+test('a statement that is sent without waiting fails its transaction with its own error', async (t) => {
+  const effect = t.mock.fn();
+  for (const goOn of [() => {}, () => db.run(sql`select`)]) {
+    const work = async () => {
+      await db.send(sql`select 1 / 0`);
+      db.afterCommit(effect);
+      await goOn();
+    };
+    await assert.rejects(db.transaction(work), /division by zero/);
+  }
+  assert.equal(effect.mock.callCount(), 0);
+  await assert.rejects(db.send(sql`select 1 / 0`), /division by zero/);
+});
+
 const findPositive = (keys) => db.rows(sql`select n from unnest(${keys}::integer[]) n where n > 0`);
 
 test('look-ups made together share a statement, and each gets its own row', async (t) => {

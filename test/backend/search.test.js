@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import * as fc from 'fast-check';
+import { mergePendingEntries } from '../../backend/apps/search/queries.js';
 import { sql } from '../../backend/platform/database/sql.js';
 import { startTestServer } from '../support/testServer.js';
 import { upload } from '../support/uploads.js';
@@ -212,6 +213,21 @@ test('a reply that is hidden, deleted or from a blocked member leads to no threa
       seenByOthers.map(({ passage }) => passage.text),
       ['Rude zebra42'],
     );
+  }
+});
+
+test('a late reply leads to its long thread, before and after its entries are merged', async () => {
+  const author = await addAuthor();
+  const thread = await author.ask('Word chain');
+  for (let count = 0; count < 45; count += 1) await reply(author, thread, 'Next');
+  for (let count = 0; count < 4; count += 1) await author.ask('Another xylophone');
+  await reply(author, thread, 'Xylophone');
+
+  for (const merge of [() => {}, mergePendingEntries]) {
+    await merge(db);
+    const [first] = await author.find('xylophone', { sort: 'active', limit: 1 });
+    assert.deepEqual([first.id, marked(first.passage)], [thread.id, ['Xylophone']]);
+    assert.equal((await author.find('xylophone')).at(-1).id, thread.id);
   }
 });
 

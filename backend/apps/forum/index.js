@@ -32,7 +32,6 @@ export function createForum(context) {
     feedSections: feedSections(context, presenter),
     notificationKinds,
     cardKinds,
-    contentKinds: contentKinds(context, replies),
     impactMeasures: { bestAnswers: bestAnswersBy },
     contentKinds: contentKinds(context, threads, replies),
     memberData: memberData(context, threadSearch),

@@ -1,3 +1,4 @@
+import { mergePendingEntries } from './queries.js';
 import { searchRoutes } from './routes.js';
 import { createSearchService } from './service.js';
 
@@ -6,5 +7,8 @@ export { foldedWords } from './words.js';
 
 export function createSearch(context) {
   searchRoutes(context);
-  return { service: createSearchService(context) };
+  return {
+    service: createSearchService(context),
+    tasks: { mergeSearchEntries: () => mergePendingEntries(context.db) },
+  };
 }

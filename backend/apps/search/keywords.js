@@ -3,6 +3,7 @@ import * as terms from './terms.js';
 import { gramsOf, readRun, readWord, runsOf, stemOf } from './words.js';
 
 const FEW_KEYWORDS = 2;
+const MANY_KEYWORDS = 6;
 const UNUSED_TERM = terms.quoted('~');
 
 const all = (conditions) => `(${[...new Set(conditions)].join(' & ')})`;
@@ -42,18 +43,19 @@ const inFields = (fields, choices) =>
   fields.flatMap((field) => choices.map((term) => field + term));
 
 /** Each field gives its conditions from strict to loose. Its loosest takes in every earlier one. */
-const tiersOf = (fields) =>
+const tiersOf = (fields, among) =>
   fields.flatMap((conditions, index) =>
     [...new Set(conditions)].map((wanted, step, steps) => {
       const better = [fields[index - 1]?.at(-1) ?? UNUSED_TERM, ...steps.slice(0, step)];
-      return { wanted, untaken: `!${any(better)}` };
+      return { wanted, untaken: `!${any(better)}`, among };
     }),
   );
 
 /**
  * The tsqueries of a search: `inThing`, `anywhere` (which takes in its parts), and `tiers`, which
  * share the matches out from best to worst. A match's tier depends on nothing but its own text,
- * so a cursor keeps its meaning while others write.
+ * so a cursor keeps its meaning while others write. A tier is sought among things, unless `among`
+ * says `'parts'` or `'both'`, and in one pass over all of them if its matches should be `rare`.
  */
 export function conditionsFor(text, keywords, { kind, facets, order = 'relevance', visiblePart }) {
   const { title, summary, contents, part } = terms.fieldsOf(kind);
@@ -79,10 +81,15 @@ export function conditionsFor(text, keywords, { kind, facets, order = 'relevance
     [...closely(contents), inThing],
   ];
 
-  const rankings = order === 'relevance' ? [byRelevance, [inParts]] : [[[anywhere]]];
-  const tiers = rankings
-    .flatMap(tiersOf)
-    .map((tier) => ({ ...tier, wanted: filtered(tier.wanted) }));
+  const ranked =
+    order === 'relevance'
+      ? [...tiersOf(byRelevance), ...tiersOf([inParts], 'parts')]
+      : tiersOf([[anywhere]], visiblePart && 'both');
+  const tiers = ranked.map((tier) => ({
+    ...tier,
+    wanted: filtered(tier.wanted),
+    rare: tier.wanted === wholeTitle || keywords.length >= MANY_KEYWORDS,
+  }));
   return { inThing, anywhere, tiers };
 }
 

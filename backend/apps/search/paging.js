@@ -7,9 +7,8 @@ const POSITION = z.tuple([z.int32().min(1), id]);
 // So that a few hidden matches cost no second round.
 const SPARE_HITS = 3;
 const MAX_BATCH = 2000;
-const SAMPLED_PAGES = 2;
-// The sample is small, so its estimate needs room for error.
-const SAFE_SHARE = 0.7;
+const SAMPLED_PAGES = 3;
+const FEW_MATCHES = 700;
 
 const positionOf = (hit) => [hit.tier, hit.id];
 const countingHits = (hits) =>
@@ -47,11 +46,13 @@ async function pageInOrder(db, source, conditions, query) {
 
   const wanted = query.limit * SAMPLED_PAGES;
   const sample = await queries.nextHits(db, source, conditions, queries.START, wanted);
-  if (sample.length < wanted) return pageAmong([...countingHits(sample).keys()]);
+  const ids = [...countingHits(sample).keys()];
+  if (sample.length < wanted) return pageAmong(ids);
 
-  const rowsPerPage = (sample[0].id - sample.at(-1).id) / SAMPLED_PAGES;
-  if (rowsPerPage < queries.LEADING_ROWS * SAFE_SHARE) {
-    const leading = await queries.leadingMatches(db, source, conditions, query);
+  const [newest, from] = [sample[0].id, sample.at(-1).id];
+  const likelyMatches = (sample.length * newest) / (newest - from + 1);
+  if (likelyMatches > FEW_MATCHES) {
+    const leading = await queries.leadingMatches(db, source, conditions, query, { ids, from });
     if (leading.length > query.limit) return pageAmong(leading.map((row) => row.id));
   }
   return pageOf(queries.selectEveryMatch(source, conditions));

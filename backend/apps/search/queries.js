@@ -5,23 +5,27 @@ import { PASSAGE_LENGTH } from './passages.js';
 // `ts_match_vq` is @@ without the GIN index, which would be read whole to test a single row.
 
 export const START = [1, null];
-export const LEADING_ROWS = 1000;
+const LEADING_ROWS = raw('1000');
+const FIRST_PARTS = raw('40');
 const EVERY_HIT = 2 ** 30;
 const BYTES_PER_CHARACTER = 2;
 const bytes = (characters) => raw(String(characters * BYTES_PER_CHARACTER));
 const PIECE_BYTES = bytes(3 * STRETCH + PASSAGE_LENGTH);
 
+// The subselect hides the number of ids, so PostgreSQL keeps one plan.
+const uncounted = (ids) => sql`(select ${ids}::bigint[])::bigint[]`;
+
 const isVisible = ({ visiblePart }) =>
   visiblePart ? sql`(d.part_id = 0 or ${visiblePart(raw('d.part_id'))})` : sql`d.part_id = 0`;
 
 export const saveDocument = (db, row) =>
-  db.run(sql`
+  db.send(sql`
     insert into search_documents as d ${columnValues(row)}
     on conflict (kind, ref_id, part_id) do update set terms = excluded.terms, body = excluded.body
     where (d.terms, d.body) is distinct from (excluded.terms, excluded.body)`);
 
 export const replacePartFacets = (db, kind, id, facetTerms) =>
-  db.run(sql`
+  db.send(sql`
     with relabelled as (
       select part_id, array_to_tsvector(${facetTerms}::text[]) || ts_delete(terms, array(
         select term from unnest(tsvector_to_array(terms)) term where term like '#%')) as terms
@@ -30,11 +34,18 @@ export const replacePartFacets = (db, kind, id, facetTerms) =>
     where d.kind = ${kind} and d.ref_id = ${id} and d.part_id = r.part_id and d.terms <> r.terms`);
 
 export const deleteDocuments = (db, kind, id) =>
-  db.run(sql`delete from search_documents where kind = ${kind} and ref_id = ${id}`);
+  db.send(sql`delete from search_documents where kind = ${kind} and ref_id = ${id}`);
+
+export const mergePendingEntries = (db) =>
+  db.run(sql`
+    select gin_clean_pending_list(('search_shelf_' || shelf)::regclass)
+    from generate_series(0, 3) shelf`);
 
 function hitsAfter({ kind }, { tiers }, [tier, beforeId], count) {
-  const [wanted, untaken] = [tiers.map((each) => each.wanted), tiers.map((each) => each.untaken)];
-  return sql`search_hits(${kind}, ${wanted}, ${untaken}, ${tier}, ${beforeId}, ${count}) d`;
+  const sought = JSON.stringify(
+    tiers.map(({ wanted, ...rest }) => ({ matching: wanted, ...rest })),
+  );
+  return sql`search_hits(${kind}, ${sought}, ${tier}, ${beforeId}, ${count}) d`;
 }
 
 /** A hit in a part `counts` if the viewer may see the part and the thing does not match by itself. */
@@ -46,28 +57,45 @@ export const nextHits = (db, source, conditions, position, count) =>
     from ${hitsAfter(source, conditions, position, count)}`);
 
 export const selectAmong = ({ select, idColumn }, ids) =>
-  sql`${select} and ${raw(idColumn)} = any(${ids}::bigint[])`;
+  sql`${select} and ${raw(idColumn)} = any(${uncounted(ids)})`;
 
 export const selectEveryMatch = (source, conditions) => sql`
   ${source.select} and ${raw(source.idColumn)} = any(array(
     select d.ref_id from ${hitsAfter(source, conditions, START, EVERY_HIT)}
     where ${isVisible(source)}))`;
 
-const matchingDocuments = (source, { anywhere }, idColumn) => sql`
-  search_documents d where d.kind = ${source.kind} and d.ref_id = ${raw(idColumn)}
-    and ts_match_vq(d.terms, ${anywhere}::tsquery) and ${isVisible(source)}`;
+/** One matching document of a thing. A long thread's later replies are found through the index. */
+function matchingDocument(source, { anywhere }, idColumn) {
+  const ofThing = sql`d.kind = ${source.kind} and d.ref_id = ${raw(idColumn)}`;
+  const inOrder = sql`from search_documents d where ${ofThing} order by d.part_id`;
+  const amongLaterParts = sql`
+    union all select d.terms, d.body from search_documents d
+    where (select true ${inOrder} offset ${FIRST_PARTS} limit 1) and d.shelf = 0
+      and d.terms @@ format('@%s/8/%s', ${source.kind}::text, ${raw(idColumn)} >> 8)::tsquery
+      and d.terms @@ (select ${anywhere}::tsquery) and (${ofThing}) is true and ${isVisible(source)}`;
+  return sql`(
+    select d.terms, d.body from (select * ${inOrder} limit ${FIRST_PARTS}) d
+    where ts_match_vq(d.terms, ${anywhere}::tsquery) and ${isVisible(source)}
+    ${source.visiblePart ? amongLaterParts : empty} limit 1) matched`;
+}
 
 export const selectTestingEach = (source, conditions) => sql`
-  ${source.select} and (select true from ${matchingDocuments(source, conditions, source.idColumn)} limit 1)`;
+  ${source.select} and (select true from ${matchingDocument(source, conditions, source.idColumn)})`;
 
-/** The first matches among the rows that come next in the domain's own order. */
-export const leadingMatches = (db, source, conditions, { cursor, limit }) =>
+/**
+ * The first matches among the rows that come next in the domain's own order. `known.ids` are all the
+ * matches from the id `known.from` up, so only older rows need testing.
+ */
+export const leadingMatches = (db, source, conditions, { cursor, limit }, known) =>
   db.rows(sql`
     select ahead.id from (
       ${source.select} ${cursor ? source.order.after(cursor) : empty}
-      order by ${source.order.clause} limit ${raw(String(LEADING_ROWS))}) ahead,
-      lateral (select from ${matchingDocuments(source, conditions, 'ahead.id')} limit 1) matched
-    limit ${limit + 1}`);
+        and (${raw(source.idColumn)} < (select ${known.from}::bigint)
+          or ${raw(source.idColumn)} in (select unnest(${uncounted(known.ids)})))
+      order by ${source.order.clause} limit ${LEADING_ROWS}) ahead
+    where ahead.id >= (select ${known.from}::bigint)
+      or (select true from ${matchingDocument(source, conditions, 'ahead.id')})
+    limit (select ${limit + 1}::integer)`);
 
 /**
  * For each thing, the piece of its body where the last of the keywords first appears: that is the
@@ -77,10 +105,9 @@ export const matchingPieces = (db, source, ids, conditions, placeTerms) =>
   db.rows(sql`
     select shown.id, substr(best.body, best.skipped + 1, ${PIECE_BYTES}) as piece,
       best.skipped > 0 as cut_before, length(best.body) > best.skipped + ${PIECE_BYTES} as cut_after
-    from unnest(${ids}::bigint[]) shown (id), lateral (
-      select d.body, (
+    from unnest(${uncounted(ids)}) shown (id), lateral (
+      select body, (
         select max(greatest(positions[1] - 3, 0)) * ${bytes(STRETCH)}
-        from unnest(ts_filter(setweight(d.terms, 'A', ${placeTerms}::text[]), '{a}'))) as skipped
-      from ${matchingDocuments(source, conditions, 'shown.id')}
-      order by d.part_id limit 1) best
+        from unnest(ts_filter(setweight(terms, 'A', ${placeTerms}::text[]), '{a}'))) as skipped
+      from ${matchingDocument(source, conditions, 'shown.id')} offset 0) best
     where best.skipped is not null`);

@@ -7,7 +7,19 @@ import * as queries from './queries.js';
 import { conditionsLike } from './resemblance.js';
 import { facetTerms } from './terms.js';
 
-export function createSearchService({ db }) {
+const MERGE_EVERY_MS = 1000;
+
+export function createSearchService({ db, scheduler }) {
+  let mergeAt = 0;
+
+  /** Every search reads the entries that are still pending, and merging many at once costs least. */
+  async function save(row) {
+    await queries.saveDocument(db, row);
+    if (Date.now() < mergeAt) return;
+    mergeAt = Date.now() + MERGE_EVERY_MS;
+    await scheduler.enqueue('mergeSearchEntries', {}, { runAt: new Date(mergeAt) });
+  }
+
   async function withPassages(page, source, keywords, conditions) {
     const ids = page.items.map(({ id }) => id);
     const pieces = await queries.matchingPieces(
@@ -52,11 +64,10 @@ export function createSearchService({ db }) {
 
   return {
     page,
-    index: (kind, id, document) => queries.saveDocument(db, documentRow(kind, id, document)),
+    index: (kind, id, document) => save(documentRow(kind, id, document)),
     /** For a `documentRow` that was made elsewhere, because its text is long. */
-    indexRow: (row) => queries.saveDocument(db, row),
-    indexPart: (kind, id, partId, part) =>
-      queries.saveDocument(db, partRow(kind, id, partId, part)),
+    indexRow: save,
+    indexPart: (kind, id, partId, part) => save(partRow(kind, id, partId, part)),
     setPartFacets: (kind, id, facets) =>
       queries.replacePartFacets(db, kind, id, facetTerms(facets)),
     forget: (kind, id) => queries.deleteDocuments(db, kind, id),

@@ -31,4 +31,4 @@ export const facetTerms = (facets = {}) =>
 export const blockTerms = (kind, id) =>
   [8n, 12n, 16n].map((bits) => `@${kind}/${bits}/${BigInt(id) >> bits}`);
 
-export const quoted = (term) => `'${term.replace(/['\\]/g, '$&$&')}'`;
+export const quoted = (term) => `'${term.toWellFormed().replace(/['\\]/g, '$&$&')}'`;

@@ -1,5 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { apiTypes, createPool } from './pool.js';
+import { openTransaction } from './transaction.js';
 
 // Each prepared statement costs memory on every connection.
 const MAX_PREPARED = 1000;
@@ -19,10 +20,15 @@ function toObject(fields, values) {
 export function createDatabase({ settings, log }) {
   const pool = createPool(
     { settings, log },
-    { max: 10, types: apiTypes, options: '-c jit=off -c timezone=UTC' },
+    { max: 10, pipeline: true, types: apiTypes, options: '-c jit=off -c timezone=UTC' },
   );
   const transactions = new AsyncLocalStorage();
   const prepared = new Map();
+
+  function current() {
+    const transaction = transactions.getStore();
+    return transaction?.isOpen ? transaction : undefined;
+  }
 
   function prepare(text) {
     if (!prepared.has(text) && prepared.size < MAX_PREPARED)
@@ -32,32 +38,13 @@ export function createDatabase({ settings, log }) {
 
   async function execute({ text, values }, { planEachTime = false } = {}) {
     const statement = planEachTime ? {} : prepare(text);
-    const connection = transactions.getStore()?.client ?? pool;
+    const connection = current() ?? pool;
     const result = await connection.query({ name: statement.name, text, values, rowMode: 'array' });
     statement.fields ??= result.fields.map((field) => camelCase(field.name));
     return {
       count: result.rowCount,
       rows: result.rows.map((row) => toObject(statement.fields, row)),
     };
-  }
-
-  async function commit(transaction, work) {
-    const { client } = transaction;
-    let connectionError;
-    try {
-      await client.query('begin');
-      const result = await transactions.run(transaction, work, db);
-      const { command } = await client.query('commit');
-      if (command !== 'COMMIT')
-        throw new Error('A statement failed, so the transaction was rolled back.');
-      return result;
-    } catch (error) {
-      await client.query('rollback').catch((failure) => (connectionError = failure));
-      throw error;
-    } finally {
-      transaction.client = null;
-      client.release(connectionError);
-    }
   }
 
   async function runEffect(effect) {
@@ -74,18 +61,27 @@ export function createDatabase({ settings, log }) {
     /** Gives the number of rows changed. */
     run: async (statement, options) => (await execute(statement, options)).count,
 
+    /**
+     * For a statement whose outcome decides nothing. A transaction goes on without waiting for it,
+     * and fails as a whole if it does.
+     */
+    async send(statement) {
+      const [transaction, outcome] = [current(), execute(statement)];
+      await (transaction ? transaction.defer(outcome) : outcome);
+    },
+
     async transaction(work) {
-      if (transactions.getStore()?.client) return work(db);
-      const transaction = { client: await pool.connect(), effects: [] };
-      const result = await commit(transaction, work);
+      if (current()) return work(db);
+      const transaction = openTransaction(await pool.connect());
+      const result = await transaction.commitAfter(() => transactions.run(transaction, work, db));
       transaction.effects.forEach(runEffect);
       return result;
     },
 
     /** For what cannot be rolled back, such as a socket event. It is not awaited. */
     afterCommit(effect) {
-      const transaction = transactions.getStore();
-      if (transaction?.client) transaction.effects.push(effect);
+      const transaction = current();
+      if (transaction) transaction.effects.push(effect);
       else runEffect(effect);
     },
 
