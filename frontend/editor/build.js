@@ -20,9 +20,10 @@ async function bundle(entry) {
 const [script, style] = await Promise.all([bundle('page.js'), bundle('page.css')]);
 const scriptHash = `'sha256-${createHash('sha256').update(script).digest('base64')}'`;
 
-// The page's own policy keeps anything pasted into it from running or from reaching the network.
+// The page's own policy keeps anything pasted into it from running. The only pictures that it
+// draws are those whose addresses the app gives it, on whichever server the app uses.
 const page = `<!doctype html><html><head><meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; script-src ${scriptHash}; style-src 'unsafe-inline'">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; script-src ${scriptHash}; style-src 'unsafe-inline'; img-src http: https:">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <style>${style}</style></head><body><div id="editor"></div><script>${script}</script></body></html>`;
 

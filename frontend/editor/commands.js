@@ -1,8 +1,26 @@
-const FORMATS = ['bold', 'italic', 'bulletList', 'orderedList', 'blockquote', 'link', 'table'];
+import { mentionCommands, nameBeingTyped } from './mention.js';
+import { pictureCommands } from './picture.js';
+import { readingCommands, selectedReading } from './reading.js';
+
+const FORMATS = [
+  'bold',
+  'italic',
+  'underline',
+  'reading',
+  'picture',
+  'bulletList',
+  'orderedList',
+  'blockquote',
+  'link',
+  'table',
+];
 
 export const describeSelection = (editor) => ({
   formats: FORMATS.filter((format) => editor.isActive(format)),
   href: editor.getAttributes('link').href,
+  description: editor.state.selection.node?.attrs.description,
+  nameBeingTyped: nameBeingTyped(editor),
+  ...selectedReading(editor),
 });
 
 function link(chain, href, editor) {
@@ -22,6 +40,7 @@ function link(chain, href, editor) {
 export const COMMANDS = {
   bold: (chain) => chain.toggleBold(),
   italic: (chain) => chain.toggleItalic(),
+  underline: (chain) => chain.toggleUnderline(),
   bulletList: (chain) => chain.toggleBulletList(),
   orderedList: (chain) => chain.toggleOrderedList(),
   blockquote: (chain) => chain.toggleBlockquote(),
@@ -33,4 +52,7 @@ export const COMMANDS = {
   deleteRow: (chain) => chain.deleteRow(),
   deleteColumn: (chain) => chain.deleteColumn(),
   deleteTable: (chain) => chain.deleteTable(),
+  ...readingCommands,
+  ...pictureCommands,
+  ...mentionCommands,
 };

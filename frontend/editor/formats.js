@@ -1,6 +1,9 @@
 import { TableKit } from '@tiptap/extension-table';
 import { Placeholder } from '@tiptap/extensions';
 import StarterKit from '@tiptap/starter-kit';
+import { mentionFormat } from './mention.js';
+import { pictureFormat } from './picture.js';
+import { Reading } from './reading.js';
 
 // Tiptap's numbered list guesses lists in pasted plain text, and would make one of "TP. Hồ Chí Minh".
 const Basics = StarterKit.extend({
@@ -12,14 +15,13 @@ const Basics = StarterKit.extend({
 });
 
 /** What can be written. Anything that the server's allow-list would drop is switched off. */
-export const formats = ({ placeholder }) => [
+export const formats = ({ placeholder, allowsEmbeds }) => [
   Basics.configure({
     code: false,
     codeBlock: false,
     heading: false,
     horizontalRule: false,
     strike: false,
-    underline: false,
     link: {
       openOnClick: false,
       defaultProtocol: 'https',
@@ -27,5 +29,8 @@ export const formats = ({ placeholder }) => [
     },
   }),
   TableKit.configure({ table: { cellMinWidth: 120 } }),
+  Reading,
+  pictureFormat(allowsEmbeds),
+  mentionFormat(allowsEmbeds),
   Placeholder.configure({ placeholder }),
 ];

@@ -44,8 +44,47 @@ blockquote {
   border-inline-start: 3px solid var(--border);
 }
 
-a {
+a,
+[data-mention] {
   color: var(--primary);
+}
+
+[data-mention] {
+  font-weight: 600;
+  unicode-bidi: isolate;
+}
+
+rt {
+  padding-inline: 1px;
+  font-size: 0.7em;
+}
+
+figure {
+  margin: 0;
+}
+
+figure,
+ruby {
+  cursor: pointer;
+}
+
+figure img {
+  display: block;
+  width: 100%;
+  height: 140px;
+  border-radius: 8px;
+  background: var(--chip);
+  object-fit: contain;
+}
+
+figcaption {
+  color: var(--secondary);
+  font-size: 0.875em;
+}
+
+.ProseMirror-selectednode {
+  border-radius: 4px;
+  outline: 2px solid var(--primary);
 }
 
 .tableWrapper {

@@ -1,3 +1,4 @@
+import { splitReadings } from './reading.js';
 import { rebuildWordLists } from './wordLists.js';
 
 function turnHeadingsBold(page) {
@@ -18,13 +19,29 @@ function dropEmptyLines(page) {
     if (!paragraph.textContent.trim()) paragraph.remove();
 }
 
+/** A document underlines its links by hand, and that would stay after the link was removed. */
+function plainLinks(page) {
+  for (const part of page.querySelectorAll('a, a span')) part.style.textDecoration = '';
+}
+
+const parse = (html) => new DOMParser().parseFromString(html, 'text/html');
+
+/** Prepares a stored post, which another program may have written. */
+export function tidyStored(html) {
+  const page = parse(html);
+  splitReadings(page);
+  return page.body.innerHTML;
+}
+
 /** Prepares HTML from Word, Google Docs or a web page. The editor's schema then drops the styling. */
 export function tidyPaste(html) {
-  const page = new DOMParser().parseFromString(html, 'text/html');
+  const page = parse(html);
   const isFromThisEditor = page.querySelector('[data-pm-slice]');
   if (isFromThisEditor) return html;
   rebuildWordLists(page);
   turnHeadingsBold(page);
   dropEmptyLines(page);
+  plainLinks(page);
+  splitReadings(page);
   return page.body.innerHTML;
 }

@@ -58,7 +58,13 @@ test('demo threads span recent weeks in order, with true counts and notification
   for (const thread of threads) {
     const { items: replies } = await lan.get(`/threads/${thread.id}/replies`);
     assert.equal(thread.replyCount, replies.length);
-    assert.equal(thread.lastActivityAt, (replies.at(-1) ?? thread).createdAt);
+    assert.equal(
+      thread.lastActivityAt,
+      [thread, ...replies]
+        .map((post) => post.createdAt)
+        .sort()
+        .at(-1),
+    );
     assert.ok(Date.parse(thread.lastActivityAt) < Date.now(), thread.title);
   }
   const { items: notifications } = await lan.get('/notifications');

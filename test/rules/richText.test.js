@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { check } from '@chalkbridge/rules/problems';
-import { linkInput, listCounter } from '@chalkbridge/rules/richText';
+import { linkInput } from '@chalkbridge/rules/editorInputs';
+import { listCounter } from '@chalkbridge/rules/richText';
 import { parseRichText } from '../../frontend/src/components/editor/parseRichText.js';
 
 const paragraph = (text) => ({ type: 'paragraph', runs: [{ text }] });

@@ -9,7 +9,49 @@ const threadTag = (id) => ({ type: 'Thread', id });
 const renewThread = (answer, error, thread) => ['Threads', threadTag(thread.id)];
 const renewThreadOfReply = (answer, error, reply) => ['Threads', threadTag(reply.threadId)];
 
-let latestVote;
+const ABOUT_A_THREAD = ['reply', 'followedReply', 'mention', 'threadMention', 'bestAnswer'];
+
+const switching = (field, pathOf) =>
+  inTurn((input) => (input[field] ? put : remove)(pathOf(input.id)));
+
+const inThread = ({ id }, change) => [forum.util.updateQueryData('thread', id, change)];
+
+const inReply = ({ id, threadId }, change, state) =>
+  forum.util
+    .selectCachedArgsForQuery(state, 'replies')
+    .filter((list) => list.id === threadId)
+    .map((list) =>
+      forum.util.updateQueryData('replies', list, ({ pages }) => {
+        pages
+          .flatMap(({ items }) => items)
+          .filter((reply) => reply.id === id)
+          .forEach(change);
+      }),
+    );
+
+const guessVote = (shown, { upvoted }) => ({
+  upvoted,
+  upvotes: shown.upvotes + Number(upvoted) - Number(shown.upvoted),
+});
+
+/** An `onQueryStarted` that shows its `guess` at once, and the server's answer to the latest tap. */
+function showAtOnce(updatesFor, guess) {
+  let latest;
+  return (input, { dispatch, getState, queryFulfilled, requestId }) => {
+    const show = (fieldsFor) =>
+      updatesFor(
+        input,
+        (shown) => void Object.assign(shown, fieldsFor(shown, input)),
+        getState(),
+      ).map((update) => dispatch(update));
+    const guesses = show(guess);
+    latest = requestId;
+    queryFulfilled.then(
+      ({ data }) => latest === requestId && show(() => data),
+      () => guesses.forEach(({ undo }) => undo()),
+    );
+  };
+}
 
 const forum = addEndpoints(['Threads', 'Thread'], (build) => ({
   threads: build.infiniteQuery(paged((params) => ({ url: '/threads', params }), ['Threads'])),
@@ -17,6 +59,11 @@ const forum = addEndpoints(['Threads', 'Thread'], (build) => ({
   thread: build.query({
     query: (id) => `/threads/${encodeURIComponent(id)}`,
     providesTags: (thread, error, id) => [threadTag(id)],
+  }),
+
+  similarThreads: build.query({
+    query: ({ q }) => ({ url: '/threads/similar', params: { title: q } }),
+    keepUnusedDataFor: 10,
   }),
 
   startThread: build.mutation({
@@ -35,18 +82,24 @@ const forum = addEndpoints(['Threads', 'Thread'], (build) => ({
   }),
 
   setUpvote: build.mutation({
-    queryFn: inTurn(({ id, upvoted }) => (upvoted ? put : remove)(`/threads/${id}/upvote`)),
-    onQueryStarted({ id, upvoted }, { dispatch, queryFulfilled, requestId }) {
-      const show = (change) => dispatch(forum.util.updateQueryData('thread', id, change));
-      const guess = show((thread) => {
-        thread.upvotes += Number(upvoted) - Number(thread.upvoted);
-        thread.upvoted = upvoted;
-      });
-      latestVote = requestId;
-      queryFulfilled.then(({ data }) => {
-        if (latestVote === requestId) show((thread) => ({ ...thread, ...data }));
-      }, guess.undo);
-    },
+    queryFn: switching('upvoted', (id) => `/threads/${id}/upvote`),
+    onQueryStarted: showAtOnce(inThread, guessVote),
+  }),
+
+  setReplyUpvote: build.mutation({
+    queryFn: switching('upvoted', (id) => `/replies/${id}/upvote`),
+    onQueryStarted: showAtOnce(inReply, guessVote),
+  }),
+
+  followThread: build.mutation({
+    queryFn: switching('following', (id) => `/threads/${id}/follow`),
+    onQueryStarted: showAtOnce(inThread, (shown, { following }) => ({ following })),
+    invalidatesTags: ['Threads'],
+  }),
+
+  chooseAnswer: build.mutation({
+    query: ({ id, replyId }) => put(`/threads/${id}/answer`, { replyId }),
+    invalidatesTags: renewThread,
   }),
 
   /** With a `replyId` the list starts just before that reply, and pages both ways. */
@@ -64,12 +117,12 @@ const forum = addEndpoints(['Threads', 'Thread'], (build) => ({
   }),
 
   addReply: build.mutation({
-    query: ({ threadId, bodyHtml }) => post(`/threads/${threadId}/replies`, { bodyHtml }),
+    query: ({ threadId, ...reply }) => post(`/threads/${threadId}/replies`, reply),
     invalidatesTags: renewThreadOfReply,
   }),
 
   editReply: build.mutation({
-    query: ({ id, bodyHtml }) => patch(`/replies/${id}`, { bodyHtml }),
+    query: ({ id, bodyHtml, voiceKey }) => patch(`/replies/${id}`, { bodyHtml, voiceKey }),
     invalidatesTags: renewThreadOfReply,
   }),
 
@@ -80,7 +133,8 @@ const forum = addEndpoints(['Threads', 'Thread'], (build) => ({
 }));
 
 onLive(['notification:new'], ({ type, refId }, { dispatch }) => {
-  if (type === 'reply') dispatch(forum.util.invalidateTags(['Threads', threadTag(refId)]));
+  if (ABOUT_A_THREAD.includes(type))
+    dispatch(forum.util.invalidateTags(['Threads', threadTag(refId)]));
 });
 
 export const {
@@ -89,7 +143,11 @@ export const {
   useStartThreadMutation,
   useEditThreadMutation,
   useDeleteThreadMutation,
+  useSimilarThreadsQuery,
   useSetUpvoteMutation,
+  useSetReplyUpvoteMutation,
+  useFollowThreadMutation,
+  useChooseAnswerMutation,
   useRepliesInfiniteQuery,
   useAddReplyMutation,
   useEditReplyMutation,

@@ -5,7 +5,26 @@ export const en = {
     notLoaded: 'The editor could not be loaded.',
     linkNotOpened: 'No app on this device can open that link.',
     deleteTableWarning: 'The table and everything typed in it will be removed.',
+    typeName: 'Type a colleague’s name.',
+    reading: {
+      base: 'Text',
+      reading: 'Reading',
+      hint: 'Furigana, pinyin or IPA. Spaces put one syllable above each character.',
+    },
+    picture: {
+      description: 'Description',
+      hint: 'Shown under the picture, and read aloud to those who cannot see it.',
+      add: 'Add picture',
+      enlarge: 'Enlarge the picture',
+    },
     tools: {
+      underline: 'Underline',
+      reading: 'Reading above text',
+      removeReading: 'Remove reading',
+      picture: 'Picture',
+      removePicture: 'Remove picture',
+      mention: 'Mention a member',
+      more: 'More formatting',
       bold: 'Bold',
       italic: 'Italic',
       bulletList: 'Bulleted list',
@@ -27,7 +46,12 @@ export const en = {
       keep: 'Keep writing',
     },
   },
-  errors: { bad_link_address: 'Enter an address such as example.com/page or lan@example.com.' },
+  errors: {
+    bad_link_address: 'Enter an address such as example.com/page or lan@example.com.',
+    too_many_pictures: 'A post can hold {{limit, number}} pictures at most.',
+    too_many_mentions: 'A post can hold {{limit, number}} mentions at most.',
+    description_too_long: 'A picture’s description can have {{limit, number}} characters at most.',
+  },
 };
 
 export const vi = {
@@ -37,7 +61,26 @@ export const vi = {
     notLoaded: 'Không tải được khung soạn thảo.',
     linkNotOpened: 'Thiết bị chưa có ứng dụng để mở liên kết này.',
     deleteTableWarning: 'Bảng và toàn bộ nội dung trong bảng sẽ bị xóa.',
+    typeName: 'Hãy gõ tên đồng nghiệp.',
+    reading: {
+      base: 'Chữ',
+      reading: 'Cách đọc',
+      hint: 'Furigana, pinyin hoặc IPA. Gõ dấu cách để mỗi âm tiết nằm trên một chữ.',
+    },
+    picture: {
+      description: 'Mô tả',
+      hint: 'Hiện bên dưới ảnh và được đọc lên cho người không xem được ảnh.',
+      add: 'Chèn ảnh',
+      enlarge: 'Phóng to ảnh',
+    },
     tools: {
+      underline: 'Gạch chân',
+      reading: 'Phiên âm trên chữ',
+      removeReading: 'Bỏ phiên âm',
+      picture: 'Ảnh',
+      removePicture: 'Gỡ ảnh',
+      mention: 'Nhắc tên thành viên',
+      more: 'Thêm định dạng',
       bold: 'In đậm',
       italic: 'In nghiêng',
       bulletList: 'Gạch đầu dòng',
@@ -59,5 +102,10 @@ export const vi = {
       keep: 'Viết tiếp',
     },
   },
-  errors: { bad_link_address: 'Hãy nhập địa chỉ có dạng example.com/trang hoặc lan@example.com.' },
+  errors: {
+    bad_link_address: 'Hãy nhập địa chỉ có dạng example.com/trang hoặc lan@example.com.',
+    too_many_pictures: 'Mỗi bài chỉ chèn được tối đa {{limit, number}} ảnh.',
+    too_many_mentions: 'Mỗi bài chỉ nhắc tên được tối đa {{limit, number}} lần.',
+    description_too_long: 'Mô tả ảnh dài tối đa {{limit, number}} ký tự.',
+  },
 };

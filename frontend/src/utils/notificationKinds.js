@@ -12,6 +12,10 @@ const aboutWorkshop =
     values: { time: formatDateTime(subject.startsAt) },
   });
 
+const aboutPost =
+  (icon) =>
+  ({ refId, subject }) => ({ icon, opens: ['Thread', { id: refId, replyId: subject.replyId }] });
+
 const aboutJob = ({ refId }) => ({ icon: 'briefcase', opens: ['Job', { id: refId }] });
 const aboutApplication = ({ refId, subject: { status } }) => ({
   icon: 'document-text',
@@ -29,10 +33,11 @@ const KINDS = {
   connectionRequest: () => ({ icon: 'person-add', opens: ['Requests'] }),
   connectionAccepted: ({ actor }) => ({ icon: 'people', opens: ['Profile', { id: actor.userId }] }),
   message: ({ refId }) => ({ icon: 'mail', opens: ['Conversation', { id: refId }] }),
-  reply: ({ refId, subject }) => ({
-    icon: 'chatbubble',
-    opens: ['Thread', { id: refId, replyId: subject.replyId }],
-  }),
+  reply: aboutPost('chatbubble'),
+  followedReply: aboutPost('chatbubbles'),
+  mention: aboutPost('at-circle'),
+  threadMention: aboutPost('at-circle'),
+  bestAnswer: aboutPost('checkmark-circle'),
   ...eventNotifications,
   workshopReminder: aboutWorkshop('alarm'),
   workshopMoved: aboutWorkshop('calendar'),

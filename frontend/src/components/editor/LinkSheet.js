@@ -1,22 +1,17 @@
-import { linkInput } from '@chalkbridge/rules/richText';
+import { linkInput } from '@chalkbridge/rules/editorInputs';
 import { useTranslation } from 'react-i18next';
 import useForm from '../../hooks/useForm';
 import TextField from '../forms/TextField';
 import Sheet from '../modals/Sheet';
 import Button from '../ui/Button';
 
-export default function LinkSheet({ href, onRun, onClose }) {
+export default function LinkSheet({ href, onFinish, onClose }) {
   const { t } = useTranslation();
-
-  function finish(command, argument) {
-    onClose();
-    onRun(command, argument);
-  }
 
   const form = useForm({
     schema: linkInput,
     defaults: { href: href ?? '' },
-    onSubmit: (link) => finish('link', link.href),
+    onSubmit: (link) => onFinish('link', link.href),
   });
 
   return (
@@ -33,7 +28,11 @@ export default function LinkSheet({ href, onRun, onClose }) {
       />
       <Button title={t('common.done')} onPress={form.submit} />
       {Boolean(href) && (
-        <Button title={t('editor.tools.unlink')} variant="plain" onPress={() => finish('unlink')} />
+        <Button
+          title={t('editor.tools.unlink')}
+          variant="plain"
+          onPress={() => onFinish('unlink')}
+        />
       )}
     </Sheet>
   );

@@ -1,28 +1,15 @@
-import { Text as Span, StyleSheet } from 'react-native';
-import { fonts } from '../../styles/tokens';
-import Text from '../ui/Text';
-import WebLink from '../ui/WebLink';
-import Italic from './Italic';
-
-function Run({ text, bold, italic, underline, href }) {
-  let run = text;
-  if (italic) run = <Italic bold={bold}>{run}</Italic>;
-  if (underline) run = <Span style={styles.underline}>{run}</Span>;
-  if (bold) run = <Span style={styles.bold}>{run}</Span>;
-  return href ? <WebLink href={href}>{run}</WebLink> : run;
-}
+import Text, { directionOf } from '../ui/Text';
+import Run from './Run';
+import WithReadings from './WithReadings';
 
 export default function Paragraph({ runs }) {
+  const words = runs.map(({ text, reading = '' }) => text + reading).join('');
+  if (runs.some(({ reading }) => reading)) return <WithReadings runs={runs} words={words} />;
   return (
-    <Text variant="reading" selectable>
+    <Text variant="reading" selectable style={directionOf(words)}>
       {runs.map((run, index) => (
-        <Run key={index} {...run} />
+        <Run key={index} words={words} {...run} />
       ))}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  bold: { fontFamily: fonts.bold },
-  underline: { textDecorationLine: 'underline' },
-});

@@ -7,6 +7,7 @@ import { useInputStyles } from '../ui/Input';
 import Spinner from '../ui/Spinner';
 import Text from '../ui/Text';
 import EditorFrame from './EditorFrame';
+import MentionChoices from './MentionChoices';
 import Toolbar from './Toolbar';
 import useEditorBridge from './useEditorBridge';
 import useEditorPage from './useEditorPage';
@@ -17,12 +18,16 @@ const SIZES = {
   small: { minHeight: 96, windowShare: 0.22 },
 };
 
-/** A form field whose value is HTML, or '' while it holds no text. */
-export default function RichTextField({ hint, hideLabel, size = 'medium', ...field }) {
+/**
+ * A form field whose value is HTML, or '' while it is blank. `withEmbeds` adds pictures and
+ * mentions, and the people `nearby` are the first to be offered for a mention.
+ */
+export default function RichTextField({ hint, hideLabel, size = 'medium', nearby, ...field }) {
   const { t } = useTranslation();
   const input = useInputStyles();
   const page = useEditorPage();
   const editor = useEditorBridge(field);
+  const { nameBeingTyped } = editor.selection;
   const { minHeight, windowShare } = SIZES[size];
   const height = Math.min(editor.height, useWindowDimensions().height * windowShare);
 
@@ -36,7 +41,7 @@ export default function RichTextField({ hint, hideLabel, size = 'medium', ...fie
           editor.error && input.invalid,
         ]}
       >
-        <Toolbar disabled={!editor.ready} selection={editor.selection} onRun={editor.run} />
+        <Toolbar editor={editor} withEmbeds={field.withEmbeds} isSlim={size === 'small'} />
         <View>
           <View style={[{ height: Math.max(minHeight, height) }, !editor.ready && styles.unseen]}>
             {page.html && (
@@ -58,6 +63,13 @@ export default function RichTextField({ hint, hideLabel, size = 'medium', ...fie
             </View>
           )}
         </View>
+        {field.withEmbeds && nameBeingTyped !== undefined && (
+          <MentionChoices
+            typed={nameBeingTyped}
+            nearby={nearby}
+            onChoose={(person) => editor.run('completeMention', person)}
+          />
+        )}
       </View>
     </Field>
   );

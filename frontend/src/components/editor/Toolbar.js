@@ -1,25 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useFeedback } from '../../context/FeedbackContext';
 import { themedStyles } from '../../context/ThemeContext';
+import useFilePicker from '../../hooks/useFilePicker';
 import { radius, TOUCH_SIZE } from '../../styles/tokens';
+import PickerProblem from '../files/PickerProblem';
 import Button from '../ui/Button';
 import Touchable from '../ui/Touchable';
 import FormatIcon from './FormatIcon';
+import { keepFocus } from './keepFocus';
 import LinkSheet from './LinkSheet';
+import PictureSheet from './PictureSheet';
+import ReadingSheet from './ReadingSheet';
 
-const FORMATS = ['bold', 'italic', 'bulletList', 'orderedList', 'blockquote', 'link', 'table'];
+const TEXT_TOOLS = ['bold', 'italic', 'underline', 'reading'];
+const EMBED_TOOLS = ['picture', 'mention'];
+const LAYOUT_TOOLS = ['link', 'bulletList', 'orderedList', 'blockquote', 'table'];
 const TABLE_ACTIONS = ['addRow', 'addColumn', 'deleteRow', 'deleteColumn', 'deleteTable'];
+const SHEETS = { link: LinkSheet, reading: ReadingSheet, picture: PictureSheet };
+const ONE_ROW_FROM_WIDTH = 520;
 
-// In a browser a pressed button would take the focus from the text, and the keyboard would close.
-const keepFocus = (event) => event.preventDefault();
-
-export default function Toolbar({ selection: { formats, href }, disabled, onRun }) {
+/** A slim toolbar keeps to one row on a phone, where it shares the screen with a thread and a keyboard. */
+export default function Toolbar({ editor, withEmbeds, isSlim }) {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
   const styles = useStyles();
-  const [linking, setLinking] = useState(false);
+  const picker = useFilePicker('picture');
+  const [isUnfolded, setUnfolded] = useState(!isSlim);
+  const showsAll = useWindowDimensions().width >= ONE_ROW_FROM_WIDTH || isUnfolded;
+  const tools = [
+    ...TEXT_TOOLS,
+    ...(withEmbeds ? EMBED_TOOLS : []),
+    ...(showsAll ? LAYOUT_TOOLS : ['more']),
+  ];
+  const { selection, sheet, setSheet, run } = editor;
+  const { formats } = selection;
+  const ToolSheet = SHEETS[sheet?.tool];
   const inTable = formats.includes('table');
 
   async function deleteTable() {
@@ -29,20 +46,32 @@ export default function Toolbar({ selection: { formats, href }, disabled, onRun 
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (confirmed) onRun('deleteTable');
+    if (confirmed) run('deleteTable');
+  }
+
+  async function pickPicture() {
+    const file = await picker.pick();
+    if (file) setSheet({ tool: 'picture', file });
   }
 
   function press(tool) {
-    if (tool === 'link') setLinking(true);
+    if (tool === 'more') setUnfolded(true);
+    else if (tool === 'picture' && selection.description === undefined) pickPicture();
+    else if (tool in SHEETS) setSheet({ tool });
     else if (tool === 'deleteTable' || (tool === 'table' && inTable)) deleteTable();
-    else onRun(tool);
+    else run(tool);
+  }
+
+  function finish(command, argument) {
+    setSheet(undefined);
+    run(command, argument);
   }
 
   return (
     <>
       <View role="toolbar" aria-label={t('editor.toolbar')} onMouseDown={keepFocus}>
         <View style={[styles.bar, styles.formats]}>
-          {FORMATS.map((format) => {
+          {tools.map((format) => {
             const active = formats.includes(format);
             return (
               <Touchable
@@ -50,7 +79,7 @@ export default function Toolbar({ selection: { formats, href }, disabled, onRun 
                 label={t(`editor.tools.${format}`)}
                 aria-pressed={active}
                 accessibilityState={{ selected: active }}
-                disabled={disabled}
+                disabled={!editor.ready}
                 onPress={() => press(format)}
                 style={[styles.tool, active && styles.active]}
               >
@@ -73,7 +102,15 @@ export default function Toolbar({ selection: { formats, href }, disabled, onRun 
           </ScrollView>
         )}
       </View>
-      {linking && <LinkSheet href={href} onRun={onRun} onClose={() => setLinking(false)} />}
+      <PickerProblem problem={picker.problem} />
+      {ToolSheet && (
+        <ToolSheet
+          {...selection}
+          file={sheet.file}
+          onFinish={finish}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
     </>
   );
 }

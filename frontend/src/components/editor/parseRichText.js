@@ -1,5 +1,5 @@
 import { isSafeLink } from '@chalkbridge/rules/richText';
-import { parseDocument } from 'htmlparser2';
+import { DomUtils, parseDocument } from 'htmlparser2';
 import { layOutTable } from './tableLayout.js';
 
 const MARKS = {
@@ -7,6 +7,8 @@ const MARKS = {
   em: () => ({ italic: true }),
   u: () => ({ underline: true }),
   a: ({ href }) => (isSafeLink(href) ? { href } : {}),
+  span: ({ 'data-mention': userId, 'data-left': hasLeft }) => ({ mention: { userId, hasLeft } }),
+  rt: () => ({}),
 };
 
 const BLOCKS = {
@@ -16,8 +18,8 @@ const BLOCKS = {
     ...BLOCKS.ul(node, marks),
     numbering: { type: node.attribs.type, start: Number(node.attribs.start ?? 1) },
   }),
-  img: ({ attribs: { src, width, height, alt } }) => ({
-    type: 'picture',
+  img: ({ attribs: { src, width, height, alt, 'data-picture': fileKey } }) => ({
+    type: fileKey ? 'figure' : 'picture',
     url: src,
     width: Number(width),
     height: Number(height),
@@ -63,10 +65,24 @@ function blocksOf(nodes, outerMarks) {
     if (text) runs.push({ ...marks, text });
   }
 
+  /** Each reading stands above whatever came since the one before, in the format that this began with. */
+  function addReadings(ruby, marks) {
+    let start = runs.length;
+    for (const child of ruby.children) {
+      const base = child.name === 'rt' ? runs.splice(start) : [];
+      if (base.length === 0) visit(child, marks);
+      else {
+        const text = base.map((run) => run.text).join('');
+        start = runs.push({ ...base[0], text, reading: DomUtils.textContent(child).trim() });
+      }
+    }
+  }
+
   function visit(node, marks) {
     if (node.type === 'text') addText(node.data, marks);
     else if (node.type !== 'tag') return;
     else if (node.name === 'br') runs.push({ text: '\n' });
+    else if (node.name === 'ruby') addReadings(node, marks);
     else if (Object.hasOwn(MARKS, node.name)) {
       const marked = { ...marks, ...MARKS[node.name](node.attribs) };
       for (const child of node.children) visit(child, marked);

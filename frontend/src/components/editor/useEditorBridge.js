@@ -1,12 +1,14 @@
 import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { DeviceEventEmitter, useWindowDimensions } from 'react-native';
+import { useConfirmUploadMutation } from '../../api/library';
 import { useTheme } from '../../context/ThemeContext';
 import useField from '../../hooks/useField';
+import useServerLink from '../../hooks/useServerLink';
 import { typography } from '../../styles/tokens';
 import { OVERLAY_OPENED } from '../modals/Overlay';
 
 /** Keeps a form's field and the editor page in step. `frameProps` go to the `EditorFrame`. */
-export default function useEditorBridge({ form, name, label, placeholder, autoFocus }) {
+export default function useEditorBridge({ form, name, label, placeholder, autoFocus, withEmbeds }) {
   const { value, onChange, onBlur, ref: fieldRef, error } = useField(form, name);
   const { name: scheme, colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -16,6 +18,9 @@ export default function useEditorBridge({ form, name, label, placeholder, autoFo
   const [height, setHeight] = useState(0);
   const [focused, setFocused] = useState(false);
   const [selection, setSelection] = useState({ formats: [] });
+  const [sheet, setSheet] = useState();
+  const [confirmUpload] = useConfirmUploadMutation();
+  const toServer = useServerLink();
   const { getValues } = form;
   const invalid = Boolean(error);
 
@@ -33,8 +38,8 @@ export default function useEditorBridge({ form, name, label, placeholder, autoFo
 
   useEffect(() => {
     const variables = { ...colors, scheme, size: `${typography.reading.fontSize * fontScale}px` };
-    if (starts) send('configure', { label, placeholder, invalid, variables });
-  }, [starts, send, label, placeholder, invalid, colors, scheme, fontScale]);
+    if (starts) send('configure', { label, placeholder, invalid, variables, withEmbeds });
+  }, [starts, send, label, placeholder, invalid, colors, scheme, fontScale, withEmbeds]);
 
   useEffect(() => {
     // `value` can lag a keystroke behind, and loading old text would break a composition.
@@ -69,6 +74,12 @@ export default function useEditorBridge({ form, name, label, placeholder, autoFo
     },
     height: setHeight,
     selection: setSelection,
+    tapped: (tool) => setSheet({ tool }),
+    async pictureWanted(fileKey) {
+      // Confirming again changes nothing, and gives the file's owner a fresh link.
+      const { data } = await confirmUpload(fileKey);
+      if (data?.url) send('showPicture', { fileKey, url: toServer(data.url) });
+    },
   };
 
   function onMessage(message) {
@@ -82,5 +93,5 @@ export default function useEditorBridge({ form, name, label, placeholder, autoFo
   }
 
   const frameProps = { ref: frame, onMessage };
-  return { ready: starts > 0, height, focused, selection, error, run, frameProps };
+  return { ready: starts > 0, height, focused, selection, error, run, sheet, setSheet, frameProps };
 }

@@ -6,8 +6,11 @@ import Button from '../ui/Button';
 import Spinner from '../ui/Spinner';
 import SignedImage from './SignedImage';
 
-/** Holds its place while it loads, so that nothing jumps on a slow link. `children` lie over it. */
-export default function Picture({ url, width, height, alt, style, children }) {
+/**
+ * Holds its place while it loads, so that nothing jumps on a slow link. `children` lie over it, and
+ * so does a `control`, once it can no longer cover the button that loads the picture again.
+ */
+export default function Picture({ url, width, height, alt, style, control, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isLoaded, setLoaded] = useState(false);
@@ -38,6 +41,7 @@ export default function Picture({ url, width, height, alt, style, children }) {
         }
       />
       {children}
+      {isLoaded && control}
     </View>
   );
 }

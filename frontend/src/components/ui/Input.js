@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import { themedStyles, useTheme } from '../../context/ThemeContext';
 import { fonts, radius, space, TOUCH_SIZE } from '../../styles/tokens';
 import Icon from './Icon';
+import { directionOf } from './Text';
 
 export default function Input({
   label,
@@ -36,7 +37,7 @@ export default function Input({
         placeholderTextColor={colors.secondary}
         onFocus={track(true, onFocus)}
         onBlur={track(false, onBlur)}
-        style={[styles.text, multiline && styles.multiline, style]}
+        style={[styles.text, multiline && styles.multiline, directionOf(props.value ?? ''), style]}
         {...props}
       />
       {trailing}

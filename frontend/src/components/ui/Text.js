@@ -1,21 +1,45 @@
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { typography } from '../../styles/tokens';
+import { isRightToLeft } from '../../utils/scripts';
+import HanRuns, { HAN_RUN } from './HanRuns';
+
+const wordsIn = (children) =>
+  typeof children === 'string'
+    ? children
+    : [children]
+        .flat()
+        .filter((child) => typeof child === 'string')
+        .join('');
+
+/** A phone would align Arabic or Hebrew as it does the app's own language. */
+export const directionOf = (words) => isRightToLeft(words) && styles.rightToLeft;
 
 /** `variant` names a type style and `tone` a colour, both from the tokens. */
-export default function Text({ variant = 'body', tone = 'text', centred, style, ...props }) {
+export default function Text({
+  variant = 'body',
+  tone = 'text',
+  centred,
+  style,
+  children,
+  ...props
+}) {
   const { colors } = useTheme();
+  const words = wordsIn(children);
   return (
     <NativeText
       style={[
         styles[variant],
         styles.wraps,
         { color: colors[tone] },
+        directionOf(words),
         centred && styles.centred,
         style,
       ]}
       {...props}
-    />
+    >
+      {HAN_RUN.test(words) ? <HanRuns words={words}>{children}</HanRuns> : children}
+    </NativeText>
   );
 }
 
@@ -23,5 +47,9 @@ const styles = StyleSheet.create({
   ...typography,
   // A browser would not otherwise shrink text below its longest word, such as an e-mail address.
   wraps: { flexShrink: 1, minWidth: 0 },
+  rightToLeft: Platform.select({
+    web: {},
+    default: { textAlign: 'right', writingDirection: 'rtl' },
+  }),
   centred: { textAlign: 'center' },
 });

@@ -1,21 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDeleteThreadMutation } from '../../api/forum';
-import RichText from '../../components/editor/RichText';
 import Badge from '../../components/ui/Badge';
 import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
+import useMember from '../../hooks/useMember';
+import useShareActions from '../../hooks/useShareActions';
 import { dotted, languageName } from '../../utils/names';
+import PostBody from './PostBody';
 import PostHeading from './PostHeading';
-import UpvoteButton from './UpvoteButton';
+import ThreadActions from './ThreadActions';
 
-export default function OpeningPostCard({ thread }) {
+export default function OpeningPostCard({ thread, fetchClipLink }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [deleteThread] = useDeleteThreadMutation();
-  const { id, language, level, topic, tags } = thread;
+  const isMine = useMember().id === thread.authorId;
+  const { id, title, language, level, topic, tags } = thread;
+  const sharing = useShareActions({ kind: 'thread', id, title, isShareable: !thread.hidden });
 
   async function remove() {
     await deleteThread({ id }).unwrap();
@@ -27,12 +31,13 @@ export default function OpeningPostCard({ thread }) {
       <PostHeading
         kind="thread"
         post={thread}
+        sharing={sharing}
         onEdit={() => navigation.navigate('EditThread', { id })}
         onDelete={remove}
       />
       <Column gap="xs">
         <Text variant="header" role="heading" aria-level={2} selectable>
-          {thread.title}
+          {title}
         </Text>
         <Text variant="meta" tone="secondary">
           {dotted(
@@ -42,7 +47,8 @@ export default function OpeningPostCard({ thread }) {
           )}
         </Text>
       </Column>
-      <RichText html={thread.bodyHtml} />
+      {thread.solved && <Badge tone="success" icon="checkmark-circle" label={t('forum.solved')} />}
+      <PostBody post={thread} fetchClipLink={fetchClipLink} />
       {tags.length > 0 && (
         <Row wrap gap="xs">
           {tags.map((tag) => (
@@ -50,7 +56,10 @@ export default function OpeningPostCard({ thread }) {
           ))}
         </Row>
       )}
-      <UpvoteButton thread={thread} />
+      {thread.upvotes > 0 && (
+        <Text tone="secondary">{t('forum.upvotes', { count: thread.upvotes })}</Text>
+      )}
+      {!isMine && <ThreadActions thread={thread} />}
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import { dotted } from '../../utils/names';
 import { timeAgo } from '../../utils/time';
 
 /** Who wrote a post and when, with its menu. `kind` is `thread` or `reply`. */
-export default function PostHeading({ kind, post, onEdit, onDelete }) {
+export default function PostHeading({ kind, post, sharing = [], onEdit, onDelete }) {
   const { t } = useTranslation();
   const { confirm, toast } = useFeedback();
   const isMine = useMember().id === post.authorId;
@@ -31,6 +31,7 @@ export default function PostHeading({ kind, post, onEdit, onDelete }) {
   }
 
   const actions = [
+    ...sharing,
     isMine && { title: t('common.edit'), icon: 'create-outline', onPress: onEdit },
     isMine && {
       title: t('common.delete'),

@@ -16,12 +16,19 @@ const draftOf = ({ id, threadId }) => (id ? `editReply:${id}` : `newReply:${thre
  * The foot of a thread: a slim bar, or the form for `reply`, which is new while it has no id.
  * The editor is mounted only then, so reading a thread loads no WebView.
  */
-export default function ReplyBox({ threadId, takesReplies, reply, onChange, onAdded }) {
+export default function ReplyBox({
+  threadId,
+  takesReplies,
+  reply,
+  participants,
+  onChange,
+  onAdded,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { profile } = useMember();
-  const blank = { threadId, bodyHtml: '' };
-  const hasDraft = useSelector((state) => Boolean(state.drafts[draftOf(blank)]?.bodyHtml));
+  const blank = { threadId };
+  const hasDraft = useSelector((state) => Boolean(state.drafts[draftOf(blank)]));
 
   // A reply begun before the thread was deleted or hidden can still be opened, to copy its words.
   if (!takesReplies && !reply && !hasDraft) return null;
@@ -37,6 +44,7 @@ export default function ReplyBox({ threadId, takesReplies, reply, onChange, onAd
           key={draftOf(reply)}
           draft={draftOf(reply)}
           reply={reply}
+          participants={participants}
           onAdded={onAdded}
           onClose={() => onChange(undefined)}
         />

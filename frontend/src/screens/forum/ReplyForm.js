@@ -5,25 +5,26 @@ import { useAddReplyMutation, useEditReplyMutation } from '../../api/forum';
 import RichTextField from '../../components/editor/RichTextField';
 import DiscardDraftButton from '../../components/forms/DiscardDraftButton';
 import SubmitButton from '../../components/forms/SubmitButton';
+import VoiceField from '../../components/forms/VoiceField';
 import Column from '../../components/ui/Column';
 import IconButton from '../../components/ui/IconButton';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
-import useForm from '../../hooks/useForm';
+import usePostForm from './usePostForm';
 
-export default function ReplyForm({ reply, draft, onAdded, onClose }) {
+export default function ReplyForm({ reply, draft, participants, onAdded, onClose }) {
   const { t } = useTranslation();
   const [addReply] = useAddReplyMutation();
   const [editReply] = useEditReplyMutation();
   const label = t(reply.id ? 'forum.editReply' : 'forum.yourReply');
 
-  const form = useForm({
+  const form = usePostForm({
     schema: replyInput,
-    defaults: { bodyHtml: reply.bodyHtml },
+    post: reply,
     draft,
-    async onSubmit({ bodyHtml }) {
-      if (reply.id) await editReply({ ...reply, bodyHtml }).unwrap();
-      else onAdded(await addReply({ ...reply, bodyHtml }).unwrap());
+    async onSubmit(fields) {
+      if (reply.id) await editReply({ ...reply, ...fields }).unwrap();
+      else onAdded(await addReply({ ...reply, ...fields }).unwrap());
       onClose();
     },
   });
@@ -43,7 +44,17 @@ export default function ReplyForm({ reply, draft, onAdded, onClose }) {
         />
       </Row>
       <Column>
-        <RichTextField form={form} name="bodyHtml" label={label} size="small" hideLabel autoFocus />
+        <RichTextField
+          form={form}
+          name="bodyHtml"
+          label={label}
+          size="small"
+          hideLabel
+          autoFocus
+          withEmbeds
+          nearby={participants}
+        />
+        <VoiceField form={form} name="voice" />
         <SubmitButton form={form} title={t(reply.id ? 'common.save' : 'forum.reply')} />
       </Column>
     </View>

@@ -6,14 +6,16 @@ import Column from '../../components/ui/Column';
 import EmptyState from '../../components/ui/EmptyState';
 import Notice from '../../components/ui/Notice';
 import Text from '../../components/ui/Text';
+import useMember from '../../hooks/useMember';
 import OpeningPostCard from './OpeningPostCard';
 import ReplyCard from './ReplyCard';
 
 const GLIMPSE_OF_PREVIOUS = 56;
 
 /** The opening post with its replies below. The reply named by `replyId` is marked and scrolled to. */
-export default function ReplyList({ thread, query, replyId, onEdit }) {
+export default function ReplyList({ thread, query, replyId, fetchClipLink, onEdit }) {
   const { t } = useTranslation();
+  const isAsker = useMember().id === thread.authorId;
   const list = useRef();
   const namedCard = useRef();
   const landedOn = useRef();
@@ -32,7 +34,7 @@ export default function ReplyList({ thread, query, replyId, onEdit }) {
       {thread.deleted ? (
         <Notice icon="trash-outline" message={t('forum.deletedNotice')} />
       ) : (
-        <OpeningPostCard thread={thread} />
+        <OpeningPostCard thread={thread} fetchClipLink={fetchClipLink} />
       )}
       {thread.replyCount > 0 && (
         <Text variant="title" role="heading" aria-level={2}>
@@ -59,7 +61,13 @@ export default function ReplyList({ thread, query, replyId, onEdit }) {
       query={query}
       header={header}
       renderItem={(reply) => (
-        <ReplyCard reply={reply} onEdit={onEdit} {...(reply.id === replyId && named)} />
+        <ReplyCard
+          reply={reply}
+          isAsker={isAsker}
+          fetchClipLink={fetchClipLink}
+          onEdit={onEdit}
+          {...(reply.id === replyId && named)}
+        />
       )}
       empty={
         !thread.deleted && <EmptyState icon="chatbubble-outline" message={t('forum.noReplies')} />

@@ -7,24 +7,20 @@ import PickerField from '../../components/forms/PickerField';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TagsField from '../../components/forms/TagsField';
 import TextField from '../../components/forms/TextField';
+import VoiceField from '../../components/forms/VoiceField';
 import Column from '../../components/ui/Column';
-import useForm from '../../hooks/useForm';
 import { languageOptions, levelOptions, optionsOf } from '../../utils/names';
+import SimilarThreads from './SimilarThreads';
+import usePostForm from './usePostForm';
 
 export default function ThreadForm({ thread, draft, submitTitle, onSubmit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const {
-    title = '',
-    bodyHtml = '',
-    language,
-    level = null,
-    topic = 'general',
-    tags = [],
-  } = thread;
-  const form = useForm({
+  const { title = '', language, level = null, topic = 'general', tags = [] } = thread;
+  const form = usePostForm({
+    post: thread,
     schema: threadInput,
-    defaults: { title, bodyHtml, language, level, topic, tags },
+    defaults: { title, language, level, topic, tags },
     draft,
     onSubmit,
   });
@@ -37,12 +33,15 @@ export default function ThreadForm({ thread, draft, submitTitle, onSubmit }) {
         label={t('forum.threadTitle')}
         placeholder={t('forum.titlePrompt')}
       />
+      {!thread.id && <SimilarThreads form={form} />}
       <RichTextField
         form={form}
         name="bodyHtml"
         label={t('forum.body')}
         placeholder={t('forum.bodyPrompt')}
+        withEmbeds
       />
+      <VoiceField form={form} name="voice" />
       <PickerField
         form={form}
         name="language"

@@ -1,8 +1,14 @@
 import { useCallback, useState } from 'react';
 import { useRepliesInfiniteQuery, useThreadQuery } from '../../api/forum';
 import { AwaitingData, usableData } from '../../components/lists/queryState';
+import { SubjectLanguage } from '../../components/ui/HanRuns';
 import ReplyBox from './ReplyBox';
 import ReplyList from './ReplyList';
+
+const postsOf = (thread, replies) => [
+  thread,
+  ...(replies?.pages.flatMap(({ items }) => items) ?? []),
+];
 
 export default function ThreadScreen({ navigation, route }) {
   const { id, replyId } = route.params;
@@ -18,13 +24,24 @@ export default function ThreadScreen({ navigation, route }) {
     [refetchThread, refetchReplies],
   );
 
+  const fetchClipLink = useCallback(
+    async (voiceKey) => {
+      const renewed = await Promise.all([refetchThread().unwrap(), refetchReplies().unwrap()]);
+      const post = postsOf(...renewed).find((one) => one.voiceKey === voiceKey);
+      if (!post) throw { code: 'not_found' };
+      return post.voice.url;
+    },
+    [refetchThread, refetchReplies],
+  );
+
   return (
-    <>
+    <SubjectLanguage value={thread?.language}>
       {thread ? (
         <ReplyList
           thread={thread}
           query={{ ...replies, refetch }}
           replyId={replyId}
+          fetchClipLink={fetchClipLink}
           onEdit={setReplyInHand}
         />
       ) : (
@@ -34,9 +51,10 @@ export default function ThreadScreen({ navigation, route }) {
         threadId={id}
         takesReplies={thread?.deleted === false}
         reply={replyInHand}
+        participants={postsOf(thread, replies.data).flatMap((post) => post?.author ?? [])}
         onChange={setReplyInHand}
         onAdded={(reply) => navigation.setParams({ replyId: reply.id })}
       />
-    </>
+    </SubjectLanguage>
   );
 }

@@ -7,6 +7,7 @@ import FileSummary from '../../components/files/FileSummary';
 import Button from '../../components/ui/Button';
 import Column from '../../components/ui/Column';
 import Text from '../../components/ui/Text';
+import VoicePlayer from '../../components/voice/VoicePlayer';
 import { themedStyles } from '../../context/ThemeContext';
 import useServerLink from '../../hooks/useServerLink';
 import { radius, space } from '../../styles/tokens';
@@ -44,6 +45,9 @@ export default function QuotedContent({ content, fetchLink }) {
           cachePolicy="memory"
           style={styles.picture}
         />
+      )}
+      {file?.mimeType.startsWith('audio/') && fetchLink && (
+        <VoicePlayer clip={file} fetchLink={fetchLink} />
       )}
       {content.isFileGone && <Text tone="secondary">{t('moderation.fileGone')}</Text>}
       {file && <FileSummary file={file} />}

@@ -4,7 +4,7 @@ import PagedList from '../../components/lists/PagedList';
 import PreviewPage from '../../components/previews/PreviewPage';
 import { themedStyles } from '../../context/ThemeContext';
 import { readableWidth, shadow, space } from '../../styles/tokens';
-import Pinchable from './Pinchable';
+import Pinchable from '../../components/ui/Pinchable';
 import useZoom from './useZoom';
 import ZoomBar from './ZoomBar';
 
