@@ -3,9 +3,11 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { space } from '../../styles/tokens';
+import { isRightToLeft } from '../../utils/scripts';
 import Picture from '../files/Picture';
 import Column from '../ui/Column';
 import Text from '../ui/Text';
+import Figure from './Figure';
 import Paragraph from './Paragraph';
 import { parseRichText } from './parseRichText';
 import Table from './Table';
@@ -15,9 +17,12 @@ const MARKER_WIDTH = 24;
 // Any deeper, and a phone would have no width left for the words.
 const MAX_INDENTS = 6;
 
+const opensRightToLeft = ([first]) => isRightToLeft(first?.runs?.[0].text ?? '');
+
 function Quote({ blocks, depth }) {
   const styles = useStyles();
-  return <Blocks blocks={blocks} depth={depth + 1} style={depth < MAX_INDENTS && styles.quote} />;
+  const style = opensRightToLeft(blocks) ? styles.mirroredQuote : styles.quote;
+  return <Blocks blocks={blocks} depth={depth + 1} style={depth < MAX_INDENTS && style} />;
 }
 
 function List({ items, numbering, depth }) {
@@ -25,7 +30,13 @@ function List({ items, numbering, depth }) {
   return (
     <Column role="list" gap="xs">
       {items.map((blocks, index) => (
-        <View key={index} role="listitem" style={depth < MAX_INDENTS && styles.item}>
+        <View
+          key={index}
+          role="listitem"
+          style={
+            depth < MAX_INDENTS && (opensRightToLeft(blocks) ? styles.mirroredItem : styles.item)
+          }
+        >
           <Text variant="reading" style={styles.marker}>
             {numbering
               ? `${listCounter(numbering.type, numbering.start + index)}.`
@@ -42,7 +53,14 @@ const Grid = ({ depth, ...table }) => (
   <Table {...table} renderCell={({ blocks }) => <Blocks blocks={blocks} depth={depth} />} />
 );
 
-const VIEWS = { paragraph: Paragraph, quote: Quote, list: List, table: Grid, picture: Picture };
+const VIEWS = {
+  paragraph: Paragraph,
+  quote: Quote,
+  list: List,
+  table: Grid,
+  picture: Picture,
+  figure: Figure,
+};
 
 function Blocks({ blocks, depth, ...props }) {
   return (
@@ -62,6 +80,8 @@ export default memo(function RichText({ html }) {
 
 const useStyles = themedStyles((colors) => ({
   quote: { paddingStart: space.m, borderStartWidth: 3, borderStartColor: colors.border },
+  mirroredQuote: { paddingEnd: space.m, borderEndWidth: 3, borderEndColor: colors.border },
   item: { flexDirection: 'row' },
+  mirroredItem: { flexDirection: 'row-reverse' },
   marker: { minWidth: MARKER_WIDTH, flexShrink: 0, paddingHorizontal: space.xs },
 }));

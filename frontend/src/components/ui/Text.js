@@ -33,6 +33,7 @@ export default function Text({
         styles.wraps,
         { color: colors[tone] },
         directionOf(words),
+        words.includes('\n') && styles.lineByLine,
         centred && styles.centred,
         style,
       ]}
@@ -51,5 +52,7 @@ const styles = StyleSheet.create({
     web: {},
     default: { textAlign: 'right', writingDirection: 'rtl' },
   }),
+  // Otherwise a browser gives every line the direction of the first.
+  lineByLine: Platform.select({ web: { unicodeBidi: 'plaintext' }, default: {} }),
   centred: { textAlign: 'center' },
 });
