@@ -15,6 +15,8 @@ create table profile_languages (
 );
 create index on profile_languages (language, user_id);
 create index on profile_languages (language, country, user_id);
+insert into profile_languages (language, user_id, country)
+select unnest(languages), user_id, case when visibility = 'public' then country end from profiles;
 
 create function list_profile_languages() returns trigger language plpgsql as $$
 begin

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { readSettings } from '../../backend/platform/settings.js';
+import { sql } from '../../backend/platform/database/sql.js';
+import { readS3Settings, readSettings } from '../../backend/platform/settings.js';
 import { createServer } from '../../backend/server.js';
+import { createApiClient } from '../support/apiClient.js';
+import { addColleagues, joinChat } from '../support/chat.js';
+import { eventually } from '../support/eventually.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -32,4 +36,51 @@ test('a development server refuses a production database', async (t) => {
   const development = createServer({ settings: server.settings, purpose: 'development' });
   t.after(() => development.stop());
   await assert.rejects(development.start(), /production database/);
+});
+
+test('an S3 store needs its own address and keys', () => {
+  assert.throws(
+    () => readS3Settings({ S3_BUCKET: 'files' }),
+    /S3_ENDPOINT is missing\nS3_ACCESS_KEY_ID is missing\nS3_SECRET_ACCESS_KEY is missing/,
+  );
+});
+
+test('a stopping server takes nothing new, answers what it has begun, and tells the others', async () => {
+  const leaving = await server.startAnother();
+  const { lan, minh, conversationId } = await addColleagues(server);
+  const bodyHtml = '<p>Pair work</p>';
+  const thread = await minh.post('/threads', { title: 'Large classes', bodyHtml, language: 'en' });
+  const hers = await joinChat(leaving, lan, conversationId);
+  const his = await joinChat(server, minh, conversationId);
+
+  const begun = await server.db.transaction(async (tx) => {
+    await tx.run(sql`select from conversations, threads for update`);
+    const writes = [
+      hers.say('Just in time'),
+      createApiClient(leaving.url, lan.accessToken).post(`/threads/${thread.id}/replies`, {
+        bodyHtml,
+      }),
+    ];
+    const held = sql`
+      select distinct pid from pg_locks
+      where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+    await eventually(async () => (await tx.run(held)) === 2, 'both writes to be held');
+    const stopped = leaving.stop();
+    await assert.rejects(fetch(`${leaving.url}/health`));
+    return [...writes, stopped];
+  });
+  const [message, reply] = await Promise.all(begun);
+  assert.equal(reply.bodyHtml, bodyHtml);
+  assert.equal((await his.hear('message:new')).id, message.id);
+});
+
+test('a rate limit counts a member’s requests on every server together', async (t) => {
+  const other = await server.startAnother();
+  t.after(() => other.stop());
+  const attempt = { email: (await server.addMember()).email, password: 'not her password' };
+  const guests = [server.guest, createApiClient(other.url)];
+  for (let turn = 0; turn < 10; turn += 1)
+    await guests[turn % 2].send('POST', '/auth/signin', attempt);
+  for (const guest of guests)
+    assert.equal(await guest.refusal('POST', '/auth/signin', attempt), '429 too_many_attempts');
 });
