@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { insertMessage } from '../../backend/apps/chat/messageQueries.js';
+import { insertMessages } from '../../backend/apps/chat/messageQueries.js';
 import { addColleagues, joinChat } from '../support/chat.js';
 import { connect } from '../support/connections.js';
 import { startCuttableLink } from '../support/cuttableLink.js';
@@ -250,7 +250,9 @@ test('when the sender of unread messages deletes their account, the badge falls 
 test('a message that was stored but never announced is announced when it is repeated', async () => {
   const { lan, minh, hers, his, conversationId, textsFor } = await startTalking();
   const message = { uuid: randomUUID(), conversationId, text: 'Still there?' };
-  await insertMessage(server.db, lan.id, message, new Date(Date.now() - 5000));
+  await insertMessages(server.db, [{ ...message, senderId: lan.id }], {
+    now: new Date(Date.now() - 5000),
+  });
   await times(2, () => hers.say(message.text, message));
   assert.equal((await his.hear('message:new')).id, message.uuid);
   assert.equal((await notificationsOf(minh)).length, 1);

@@ -1,6 +1,6 @@
 import { MESSAGES_A_MINUTE } from '@chalkbridge/rules/chat';
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { empty, raw, sql } from '../../platform/database/sql.js';
+import { empty, raw, sql, tableOf } from '../../platform/database/sql.js';
 import { ATTACHMENT, CARD, IS_LOCKED, shownTo, unreadBy } from './fragments.js';
 
 const BY_SEQ = ['m.seq', 'seq', 'integer'];
@@ -22,32 +22,45 @@ const messageAtLimit = (senderId, now) => sql`
 
 export const findMessageAtLimit = (db, senderId) => db.row(messageAtLimit(senderId, new Date()));
 
+const DRAFT_TYPES = {
+  uuid: 'uuid',
+  senderId: 'bigint',
+  conversationId: 'bigint',
+  text: 'text',
+  attachmentKey: 'bigint',
+  cardKind: 'text',
+  cardId: 'bigint',
+};
+
 /**
  * Checks, numbers and stores in one statement, so a uuid that races its own repeat rolls the number
- * back too. Gives nothing when a check fails.
+ * back too. No two drafts may share a sender or a conversation. Leaves out those that fail a check,
+ * and with `skipBusy` those that would have to wait.
  */
-export const insertMessage = (
-  db,
-  senderId,
-  { uuid, conversationId, text, attachmentKey, card },
-  now,
-) =>
-  db.row(sql`
-    with numbered as (
+export const insertMessages = (db, drafts, { now = new Date(), skipBusy } = {}) =>
+  db.rows(sql`
+    with allowed as (
+      select draft.* from ${tableOf('draft', DRAFT_TYPES, drafts)}, lateral (
+        select from conversations c
+        where c.id = draft.conversation_id and draft.sender_id in (c.first_id, c.second_id)
+          and not ${IS_LOCKED}
+          and not exists (select from messages where id = draft.uuid offset 0)
+          and not exists (${messageAtLimit(sql`draft.sender_id`, now)})
+        for no key update of c ${skipBusy ? sql`skip locked` : empty}) held
+    ), numbered as (
       update conversations c set last_seq = last_seq + 1, active_at = ${now}
-      where c.id = ${conversationId} and ${senderId} in (c.first_id, c.second_id) and not ${IS_LOCKED}
-        and not exists (select from messages where id = ${uuid})
-        and not exists (${messageAtLimit(senderId, now)})
-      returning c.id, c.last_seq,
-        case c.first_id when ${senderId} then c.second_id else c.first_id end as recipient_id)
+      from allowed
+      where c.id = allowed.conversation_id and c.id = any(array(select conversation_id from allowed))
+      returning allowed.*, c.last_seq,
+        case c.first_id when sender_id then c.second_id else c.first_id end as recipient_id)
     insert into messages as m
       (id, conversation_id, seq, sender_id, recipient_id, text, attachment_key, card_kind, card_id, sent_at)
-    select ${uuid}, id, last_seq, ${senderId}, recipient_id, ${text}, ${attachmentKey ?? null},
-      ${card?.kind ?? null}, ${card?.id ?? null}, ${now}
+    select uuid, conversation_id, last_seq, sender_id, recipient_id, text, attachment_key, card_kind,
+      card_id, ${now}
     from numbered
     returning ${MESSAGE}, not exists (
-      select from numbered, ${unreadBy(sql`numbered.recipient_id`)}
-        and m.conversation_id = numbered.id
+      select from (select m.recipient_id, m.conversation_id) sent, ${unreadBy(sql`sent.recipient_id`)}
+        and m.conversation_id = sent.conversation_id
         and m.sent_at > ${now}::timestamptz - interval '15 minutes') as starts_burst`);
 
 export const findMessage = (db, viewer, id) =>

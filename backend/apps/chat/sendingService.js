@@ -1,11 +1,18 @@
+import { gathered } from '../../platform/database/batching.js';
 import { Refusal } from '../../platform/refusal.js';
-import { findAnyMessage, findMessageAtLimit, insertMessage } from './messageQueries.js';
+import { findAnyMessage, findMessageAtLimit, insertMessages } from './messageQueries.js';
 
 const UNIQUE_VIOLATION = '23505';
+const SENDER_HAS_LEFT = 'P0002';
+const DEADLOCK = '40P01';
+const ONE_DRAFT_AT_FAULT = [UNIQUE_VIOLATION, SENDER_HAS_LEFT, DEADLOCK];
 const TIME_TO_ANNOUNCE_MS = 2000;
 
 const mayBeUnannounced = ({ deliveredAt, hidden, sentAt }) =>
   !deliveredAt && !hidden && Date.now() - Date.parse(sentAt) > TIME_TO_ANNOUNCE_MS;
+
+const firstOfEach = (field, drafts) =>
+  Array.from(Map.groupBy(drafts, (draft) => draft[field]).values(), ([first]) => first);
 
 export function createSendingService(context, { presentMessage }, conversations) {
   const { db, log, files, realtime, notifications } = context;
@@ -19,13 +26,12 @@ export function createSendingService(context, { presentMessage }, conversations)
     });
   }
 
-  function store(member, input) {
+  async function storeAlone(member, draft) {
     const insert = async () =>
-      (await insertMessage(db, member.id, input, new Date())) ??
-      refuse(member, input.conversationId);
-    if (!input.attachmentKey) return insert();
+      (await insertMessages(db, [draft]))[0] ?? refuse(member, draft.conversationId);
+    if (!draft.attachmentKey) return insert();
     return db.transaction(async () => {
-      await files.take(member, input.attachmentKey, ['attachment', 'voice'], 'attachmentKey');
+      await files.take(member, draft.attachmentKey, ['attachment', 'voice'], 'attachmentKey');
       return insert();
     });
   }
@@ -38,32 +44,61 @@ export function createSendingService(context, { presentMessage }, conversations)
     if (stored.senderId !== member.id || stored.conversationId !== conversationId)
       throw new Refusal('message_id_taken');
     // The server that stored it may have stopped before it told anyone.
-    return mayBeUnannounced(stored)
-      ? announce({ ...stored, startsBurst: true })
-      : presentMessage(stored);
+    if (!mayBeUnannounced(stored)) return presentMessage(stored);
+    return (await announce([{ ...stored, startsBurst: true }]))[0];
   }
 
-  const notify = ({ recipientId, conversationId, senderId }) =>
+  const notify = (messages) =>
     notifications
-      .notify([recipientId], { type: 'message', refId: conversationId, actorId: senderId })
+      .notifyEach(
+        'message',
+        messages.map(({ recipientId, conversationId, senderId }) => ({
+          userId: recipientId,
+          refId: conversationId,
+          actorId: senderId,
+        })),
+      )
       .catch((err) => log.error({ err }, 'a stored message made no notification'));
 
   async function announce(stored) {
     // First, or a quick reader would clear the notification before it exists.
-    if (stored.startsBurst) await notify(stored);
-    const message = presentMessage(stored);
-    realtime.tell([stored.senderId, stored.recipientId], 'message:new', message);
-    return message;
+    await notify(stored.filter(({ startsBurst }) => startsBurst));
+    return stored.map((row) => {
+      const message = presentMessage(row);
+      realtime.tell([row.senderId, row.recipientId], 'message:new', message);
+      return message;
+    });
   }
 
-  async function send(member, input) {
+  /** Messages that arrive together share a commit. Any that it leaves out is then tried alone. */
+  const sendWithOthers = gathered(async (drafts) => {
+    const apart = firstOfEach(
+      'senderId',
+      firstOfEach('conversationId', firstOfEach('uuid', drafts)),
+    );
+    const stored = await insertMessages(db, apart, { skipBusy: true }).catch((error) => {
+      // Any other failure leaves it unknown whether they were stored.
+      if (!ONE_DRAFT_AT_FAULT.includes(error.code)) throw error;
+      return [];
+    });
+    const sent = await announce(stored);
+    return new Map(apart.map((draft) => [draft, sent.find(({ id }) => id === draft.uuid)]));
+  });
+
+  async function sendAlone(member, draft) {
     let stored;
     try {
-      stored = await store(member, input);
+      stored = await storeAlone(member, draft);
     } catch (error) {
-      return answerRepeat(member, input, error);
+      return answerRepeat(member, draft, error);
     }
-    return announce(stored);
+    return (await announce([stored]))[0];
+  }
+
+  async function send(member, { card, ...input }) {
+    const draft = { ...input, senderId: member.id, cardKind: card?.kind, cardId: card?.id };
+    const sent = draft.attachmentKey ? undefined : (await sendWithOthers(draft)).get(draft);
+    return sent ?? sendAlone(member, draft);
   }
 
   return { send };

@@ -1,12 +1,12 @@
 import { columnValues, sql } from '../../platform/database/sql.js';
 
-// The subselect hides the number of ids, so PostgreSQL keeps one plan.
+// The subselect hides the number of ids, so PostgreSQL keeps one plan. "offset 0" keeps it to indexes.
 export const findSignedInMembers = (db, sessionIds) =>
   db.rows(sql`
-    select u.id, s.id as session_id, u.role, u.status, u.suspended_until, p.account_type
-    from sessions s
-    join users u on u.id = s.user_id
-    left join profiles p on p.user_id = u.id
+    select s.id as session_id, member.* from sessions s, lateral (
+      select u.id, u.role, u.status, u.suspended_until,
+        (select account_type from profiles where user_id = u.id)
+      from users u where u.id = s.user_id offset 0) member
     where s.id = any(array(select unnest(${sessionIds}::uuid[])))`);
 
 export const insertSession = (db, userId) =>

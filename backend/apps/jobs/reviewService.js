@@ -8,12 +8,14 @@ const STANDING = ['submitted', ...REVIEW_STATUSES];
 export function createReviewService({ db, notifications }) {
   async function move({ orgId, from = STANDING, ...wanted }) {
     const moved = await queries.moveApplications(db, { ...wanted, from });
-    for (const { id, applicantId } of moved)
-      await notifications.notify([applicantId], {
-        type: 'applicationStatus',
+    await notifications.notifyEach(
+      'applicationStatus',
+      moved.map(({ id, applicantId }) => ({
+        userId: applicantId,
         refId: id,
         detail: wanted.status,
-      });
+      })),
+    );
     const ids = moved.map(({ id }) => id);
     if (ids.length > 0)
       await notifications.settle({ type: 'application', refId: ids, userIds: [orgId] });

@@ -13,6 +13,7 @@ export function createNotifications(context) {
   choiceRoutes(context.routes, choices);
   return {
     service,
+    tasks: { mailUnread: service.mailUnread },
     letters: notificationLetters(context, service, choices),
     memberData: memberData(context, service),
   };

@@ -1,5 +1,5 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { empty, matching, sql } from '../../platform/database/sql.js';
+import { empty, matching, sql, tableOf } from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
 import { blockedEitherWay } from '../visibility/index.js';
 
@@ -38,17 +38,26 @@ export const findNotification = (db, subject, id) =>
     sql`select ${COLUMNS}, about.subject from ${visibleNotifications(subject)} and n.id = ${id}`,
   );
 
-export function insertNotifications(db, kind, subject, userIds, notification) {
-  const { type, refId, sourceId = null, actorId = null, detail = null } = notification;
+const WANTED_TYPES = {
+  userId: 'bigint',
+  refId: 'bigint',
+  sourceId: 'bigint',
+  actorId: 'bigint',
+  detail: 'text',
+};
+
+export function insertNotifications(db, { type, ...kind }, subject, notifications) {
   return db.rows(sql`
     with n as (
-      insert into notifications (user_id, type, ref_id, source_id, actor_id, detail, burst)
-      select u.id, ${type}, ${refId}, ${sourceId}, ${actorId}, ${detail}, ${Boolean(kind.burst)}
-      from users u
-      where u.id = ${anyOf(userIds)} and u.status <> 'deleted'
-        ${kind.toggle ? sql`and ${kind.toggle} <> all(u.muted_toggles)` : empty}
-        ${kind.despiteBlocks ? empty : sql`and not ${blockedEitherWay(sql`u.id`, actorId)}`}
-      order by u.id
+      insert into notifications (user_id, ref_id, source_id, actor_id, detail, type, burst)
+      select wanted.*, ${type}, ${Boolean(kind.burst)}
+      from ${tableOf('wanted', WANTED_TYPES, notifications)}
+      where exists (
+        select from users u where u.id = wanted.user_id and u.status <> 'deleted'
+          ${kind.toggle ? sql`and ${kind.toggle} <> all(u.muted_toggles)` : empty}
+          ${kind.despiteBlocks ? empty : sql`and not ${blockedEitherWay(sql`u.id`, sql`wanted.actor_id`)}`}
+        offset 0)
+      order by wanted.user_id, wanted.ref_id
       on conflict do nothing
       returning *)
     select ${COLUMNS}, ${subject} as subject from n`);
@@ -77,3 +86,6 @@ export const markRead = (db, userId, ids) =>
   db.run(sql`
     update notifications set read = true
     where user_id = ${userId} and not read ${ids ? sql`and id = any(${ids})` : empty}`);
+
+export const findUnread = (db, ids) =>
+  db.rows(sql`select id, user_id from notifications where id = ${anyOf(ids)} and not read`);

@@ -11,36 +11,46 @@ import * as queries from './queries.js';
  * - `burst`: while one is unread, no second is made with the same `refId`.
  * - `mail`: `{ en, vi, afterMinutes? }`. With a delay, it is mailed only if still unread.
  */
-export function createNotificationService({ db, realtime, mail, profiles, declared }, subjects) {
+export function createNotificationService(context, subjects) {
+  const { db, realtime, scheduler, mail, profiles, declared } = context;
   const present = (row) => ({ ...row, actor: profiles.presentPerson(row.actor) });
 
-  const queueMail = (rows, { afterMinutes = 0 }) =>
+  const mailNow = (rows) =>
     mail.queueEach(
       'notification',
       rows.map(({ id, userId }) => ({ userId, ids: { notificationId: id } })),
-      { runAt: new Date(Date.now() + afterMinutes * 60_000) },
     );
 
+  function queueMail(rows, { afterMinutes }) {
+    if (!afterMinutes) return mailNow(rows);
+    const runAt = new Date(Date.now() + afterMinutes * 60_000);
+    return scheduler.enqueue('mailUnread', { ids: rows.map(({ id }) => id) }, { runAt });
+  }
+
+  async function mailUnread({ ids }) {
+    const unread = await queries.findUnread(db, ids);
+    if (unread.length > 0) await mailNow(unread);
+  }
+
   /**
-   * A notification is `{ type, refId, sourceId?, actorId?, detail? }`. `refId` is what it opens;
+   * Each notification is `{ userId, refId, sourceId?, actorId?, detail? }`. `refId` is what it opens;
    * `sourceId` is what caused it, where that differs; `detail` is a code, such as a new status.
    */
-  async function notify(userIds, notification) {
-    const { type, actorId } = notification;
-    const recipients = userIds.filter((userId) => userId && userId !== actorId);
-    if (recipients.length === 0) return;
-    const kind = declared('notificationKinds')[type];
-    const rows = await queries.insertNotifications(
-      db,
-      kind,
-      subjects.of(type),
-      recipients,
-      notification,
-    );
+  async function notifyEach(type, notifications) {
+    const wanted = notifications.filter(({ userId, actorId }) => userId && userId !== actorId);
+    if (wanted.length === 0) return;
+    const kind = { type, ...declared('notificationKinds')[type] };
+    const rows = await queries.insertNotifications(db, kind, subjects.of(type), wanted);
     const visible = rows.filter((row) => row.subject);
     for (const row of visible) realtime.tell([row.userId], 'notification:new', present(row));
     if (kind.mail && visible.length > 0) await queueMail(visible, kind.mail);
   }
+
+  const notify = (userIds, { type, ...notification }) =>
+    notifyEach(
+      type,
+      Array.from(new Set(userIds), (userId) => ({ ...notification, userId })),
+    );
 
   async function markRead(member, ids) {
     const changed = await queries.markRead(db, member.id, ids);
@@ -61,6 +71,8 @@ export function createNotificationService({ db, realtime, mail, profiles, declar
 
   return {
     notify,
+    notifyEach,
+    mailUnread,
     /** `which` is `{ type, refId, sourceId?, userIds? }`; `type` and `refId` may be lists. */
     settle: async (which) => tellDealtWith(await queries.markReadConcerning(db, which)),
     withdraw: async (which) => tellDealtWith(await queries.deleteConcerning(db, which)),

@@ -1,26 +1,38 @@
 import { setImmediate as endOfTurn } from 'node:timers/promises';
 
 /**
- * Turns `findAll(keys)` into `find(key)`. The keys asked for in one turn of the event loop share a
- * statement, which starts only after the last of them, so no answer is older than its question.
- * Not for use inside a transaction, which the others' look-ups would join.
+ * Turns `runAll(items)` into `run(item)`, which gives the outcome for all. The items of one turn of
+ * the event loop share a call, which starts only after the last of them, so no answer is older than
+ * its question. Not for use inside a transaction, which the others' work would join.
  */
-export function batched(keyField, findAll) {
+export function gathered(runAll) {
   let waiting;
 
-  async function run(keys) {
+  async function run(items) {
     await endOfTurn();
     waiting = undefined;
-    return new Map((await findAll([...keys])).map((row) => [row[keyField], row]));
+    return runAll(items);
   }
 
-  return async function find(key) {
+  return function add(item) {
     if (!waiting) {
-      const keys = new Set();
-      waiting = { keys, rows: run(keys) };
+      const items = [];
+      waiting = { items, outcome: run(items) };
     }
-    waiting.keys.add(key);
-    const row = (await waiting.rows).get(key);
+    waiting.items.push(item);
+    return waiting.outcome;
+  };
+}
+
+/** Turns `findAll(keys)` into a gathered `find(key)`. */
+export function batched(keyField, findAll) {
+  const findWithOthers = gathered(async (keys) => {
+    const rows = await findAll([...new Set(keys)]);
+    return new Map(rows.map((row) => [row[keyField], row]));
+  });
+
+  return async function find(key) {
+    const row = (await findWithOthers(key)).get(key);
     // Two callers may share a key, and each is free to change its row.
     return row && { ...row };
   };

@@ -4,6 +4,8 @@ import { openTransaction } from './transaction.js';
 
 // Each prepared statement costs memory on every connection.
 const MAX_PREPARED = 1000;
+// With the default cost, which suits spinning disks, a table of a few thousand rows is read whole.
+const SESSION_SETTINGS = '-c jit=off -c timezone=UTC -c random_page_cost=1.1';
 
 export const camelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
@@ -20,7 +22,7 @@ function toObject(fields, values) {
 export function createDatabase({ settings, log }) {
   const pool = createPool(
     { settings, log },
-    { max: 10, pipeline: true, types: apiTypes, options: '-c jit=off -c timezone=UTC' },
+    { max: 10, pipeline: true, types: apiTypes, options: SESSION_SETTINGS },
   );
   const transactions = new AsyncLocalStorage();
   const prepared = new Map();

@@ -21,3 +21,14 @@ export function columnValues(record) {
   const entries = given(record);
   return sql`(${join(entries.map(([field]) => column(field)))}) values (${join(entries.map(([, value]) => value))})`;
 }
+
+/**
+ * For a `from` clause: `records` as the table `name`, with a column of each of `types`.
+ * The subselects hide the number of rows, so PostgreSQL keeps one plan.
+ */
+export function tableOf(name, types, records) {
+  const arrays = Object.entries(types).map(
+    ([field, type]) => sql`(select ${records.map((record) => record[field])}::${raw(type)}[])`,
+  );
+  return sql`unnest(${join(arrays)}) ${raw(name)} (${join(Object.keys(types).map(column))})`;
+}
