@@ -4,6 +4,7 @@ import { raw, sql } from '../backend/platform/database/sql.js';
 const COUNTS = {
   'threads.reply_count': 'count(*) from replies where thread_id = own.id and not hidden',
   'threads.upvotes': 'count(*) from thread_votes where thread_id = own.id',
+  'replies.upvotes': 'count(*) from reply_votes where reply_id = own.id',
   'resources.rating_count': 'count(*) from ratings where resource_id = own.id',
   'resources.rating_sum': 'coalesce(sum(stars), 0) from ratings where resource_id = own.id',
   'resources.download_count': 'count(*) from downloads where resource_id = own.id',

@@ -7,7 +7,8 @@ import { personView } from './profiles.js';
 
 export const MESSAGES_A_MINUTE = 300;
 
-const seq = z.coerce.number().pipe(z.int32().min(0));
+const seq = z.int32().min(0);
+const seqInQuery = z.coerce.number().pipe(seq).optional();
 
 export const messageId = z.guid().toLowerCase();
 export const messageText = paragraphs({ max: 4000 });
@@ -29,7 +30,7 @@ export const messageInput = inConversation
 export const readInput = inConversation.extend({ seq: seq.optional() });
 
 /** With `after` the oldest come first, and otherwise the newest. */
-export const messagesQuery = pageQuery.extend({ after: seq.optional(), before: seq.optional() });
+export const messagesQuery = pageQuery.extend({ after: seqInQuery, before: seqInQuery });
 
 export const messageView = z.object({
   id: z.string(),

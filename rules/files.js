@@ -78,7 +78,7 @@ const NOT_IN_A_NAME = /^.*[/\\]|[\p{Cc}\u202a-\u202e\u2066-\u2069]/gsu;
 
 export const fileClaim = z.object({
   fileName: characters({ min: 1, max: 255 }, (name) => name.replace(NOT_IN_A_NAME, '').trim()),
-  mimeType: z.string().max(255).nullish(),
+  mimeType: characters({ max: 255 }).nullish(),
   sizeBytes: z.int().min(0),
   durationMs: z.int32().min(1).nullish(),
 });

@@ -21,7 +21,7 @@ const device = { locale: oneOf(LOCALES).optional(), timeZone: timeZone.optional(
 
 export const signUpInput = z.object({ email, password: newPassword, ...device });
 export const signInInput = z.object({ email, password: currentPassword, ...device });
-export const refreshInput = z.object({ refreshToken: z.string().max(200).optional() });
+export const refreshInput = z.object({ refreshToken: characters({ max: 200 }).optional() });
 export const accountChanges = z.object(device);
 export const resetInput = z.object({ email });
 export const resetConfirmInput = z.object({ email, code, password: newPassword });

@@ -7,15 +7,15 @@ export const PRIVACY_NOTICE = {
     sections: [
       {
         heading: 'What is kept',
-        text: 'Your e-mail address, a hash of your password, your app language, time zone and notification choices; your profile; what you post, upload and send; and your votes, ratings, saved items, downloads, connections, blocks, registrations, applications, job alerts and reports. If your phone gives the app a notification token, that is kept until you sign out.',
+        text: 'Your e-mail address, a hash of your password, your app language, time zone and notification choices; your profile; what you post, upload and send; and your votes, ratings, saved items, downloads, follows, connections, blocks, registrations, applications, job alerts and reports. So is what moderators have done about your account or content. If your phone gives the app a notification token, that is kept until you sign out.',
       },
       {
         heading: 'Who sees your profile and posts',
-        text: 'Only signed-in members, but anyone can sign up. Your e-mail address is never shown to them. If you limit your profile to connections, others see your name, photo and languages, and what you post or share. A certificate’s check page shows your name and the workshop to anyone who has its link.',
+        text: 'Only signed-in members, but anyone can sign up. Your e-mail address is never shown to them. If you limit your profile to connections, others see your name, photo and languages, and what you post or share. If your profile is reported, moderators see its text and photo. A link to a file works for whoever has it, for up to an hour. A certificate’s check page shows your name and the workshop to anyone who has its link.',
       },
       {
         heading: 'Messages, applications and workshops',
-        text: 'A conversation is for its two members, who see when a message is delivered and read. If one of them reports a message, moderators see that message alone. Applying shows your full profile, note and resume to that organisation. A host sees who has registered. Messages are not end-to-end encrypted: whoever runs the server can read its database.',
+        text: 'A conversation is for its two members, who see when a message is delivered and read. If one of them reports a message, moderators see that message alone. Applying shows your full profile, note and resume to that organisation, which can keep a private note about you. A host sees who has registered. Messages are not end-to-end encrypted: whoever runs the server can read its database.',
       },
       {
         heading: 'Photos and files',
@@ -35,7 +35,7 @@ export const PRIVACY_NOTICE = {
       },
       {
         heading: 'Taking your data, and leaving',
-        text: 'In Settings you can download your data or delete your account, even while suspended. Deleting removes your profile, resources, files, sent messages, applications, certificates, ratings and votes. Forum posts stay as “Deleted member” unless you choose to erase them too. Workshops and jobs that others took part in stay in their records, without your name. Others keep the messages that they wrote to you, and whatever they have downloaded. If something of yours has been reported, moderators keep a copy of its text until the report is settled.',
+        text: 'In Settings you can download your data or delete your account, even while suspended. Deleting removes your profile, resources, comments, collections, files, sent messages, applications, certificates, ratings and votes. Forum posts stay as “Deleted member”, without their pictures and voice clips, unless you choose to erase them too. Workshops and jobs that others took part in stay in their records, without your name. Others keep the messages that they wrote to you, and whatever they have downloaded. If something of yours has been reported, moderators keep a copy of its text until the report is settled.',
       },
     ],
     contact: {
@@ -50,15 +50,15 @@ export const PRIVACY_NOTICE = {
     sections: [
       {
         heading: 'Những gì được lưu',
-        text: 'Địa chỉ email, bản băm của mật khẩu, ngôn ngữ ứng dụng, múi giờ và lựa chọn thông báo; hồ sơ của bạn; nội dung bạn đăng, tải lên và gửi đi; cùng các lượt bình chọn, đánh giá, mục đã lưu, lượt tải về, kết nối, danh sách chặn, đăng ký hội thảo, đơn ứng tuyển, đăng ký nhận tin việc làm và báo cáo. Nếu điện thoại cấp mã nhận thông báo, mã đó được lưu đến khi bạn đăng xuất.',
+        text: 'Địa chỉ email, bản băm của mật khẩu, ngôn ngữ ứng dụng, múi giờ và lựa chọn thông báo; hồ sơ của bạn; nội dung bạn đăng, tải lên và gửi đi; cùng các lượt bình chọn, đánh giá, mục đã lưu, lượt tải về, mục đang theo dõi, kết nối, danh sách chặn, đăng ký hội thảo, đơn ứng tuyển, đăng ký nhận tin việc làm và báo cáo. Quyết định của kiểm duyệt viên đối với tài khoản hoặc nội dung của bạn cũng được lưu. Nếu điện thoại cấp mã nhận thông báo, mã đó được lưu đến khi bạn đăng xuất.',
       },
       {
         heading: 'Ai xem được hồ sơ và bài đăng',
-        text: 'Chỉ thành viên đã đăng nhập, nhưng ai cũng có thể đăng ký. Họ không bao giờ thấy địa chỉ email của bạn. Nếu bạn chỉ mở hồ sơ cho người đã kết nối, người khác sẽ thấy tên, ảnh, ngôn ngữ và những gì bạn đăng hoặc chia sẻ. Trang xác thực chứng nhận hiển thị tên bạn và tên hội thảo cho bất kỳ ai có đường dẫn.',
+        text: 'Chỉ thành viên đã đăng nhập, nhưng ai cũng có thể đăng ký. Họ không bao giờ thấy địa chỉ email của bạn. Nếu bạn chỉ mở hồ sơ cho người đã kết nối, người khác sẽ thấy tên, ảnh, ngôn ngữ và những gì bạn đăng hoặc chia sẻ. Nếu hồ sơ bị báo cáo, kiểm duyệt viên sẽ thấy phần chữ và ảnh trong đó. Ai có đường dẫn tới một tệp đều mở được tệp đó trong tối đa một giờ. Trang xác thực chứng nhận hiển thị tên bạn và tên hội thảo cho bất kỳ ai có đường dẫn.',
       },
       {
         heading: 'Tin nhắn, ứng tuyển và hội thảo',
-        text: 'Cuộc trò chuyện chỉ dành cho hai thành viên; cả hai biết khi tin nhắn đã đến và đã được đọc. Nếu một người báo cáo tin nhắn, kiểm duyệt viên chỉ thấy đúng tin nhắn đó. Khi bạn ứng tuyển, tổ chức đó xem được toàn bộ hồ sơ, thư giới thiệu và CV của bạn. Người tổ chức hội thảo biết ai đã đăng ký. Tin nhắn không được mã hóa đầu cuối: người quản trị máy chủ có thể đọc cơ sở dữ liệu.',
+        text: 'Cuộc trò chuyện chỉ dành cho hai thành viên; cả hai biết khi tin nhắn đã đến và đã được đọc. Nếu một người báo cáo tin nhắn, kiểm duyệt viên chỉ thấy đúng tin nhắn đó. Khi bạn ứng tuyển, tổ chức đó xem được toàn bộ hồ sơ, thư giới thiệu và CV của bạn, đồng thời có thể lưu ghi chú nội bộ về bạn. Người tổ chức hội thảo biết ai đã đăng ký. Tin nhắn không được mã hóa đầu cuối: người quản trị máy chủ có thể đọc cơ sở dữ liệu.',
       },
       {
         heading: 'Ảnh và tệp',
@@ -78,7 +78,7 @@ export const PRIVACY_NOTICE = {
       },
       {
         heading: 'Tải dữ liệu và rời đi',
-        text: 'Trong Cài đặt, bạn có thể tải dữ liệu về hoặc xóa tài khoản, kể cả khi đang bị tạm khóa. Khi xóa tài khoản, hồ sơ, tài liệu, tệp, tin nhắn đã gửi, đơn ứng tuyển, chứng nhận, đánh giá và bình chọn của bạn đều bị xóa. Bài trên diễn đàn vẫn còn dưới tên “Thành viên đã xóa”, trừ khi bạn chọn xóa luôn. Hội thảo và tin tuyển dụng đã có người tham gia vẫn nằm trong lịch sử của họ, nhưng không còn tên bạn. Người khác vẫn giữ tin nhắn họ đã viết cho bạn và những gì họ đã tải về. Nếu nội dung của bạn đang bị báo cáo, kiểm duyệt viên giữ bản sao phần chữ đến khi xử lý xong.',
+        text: 'Trong Cài đặt, bạn có thể tải dữ liệu về hoặc xóa tài khoản, kể cả khi đang bị tạm khóa. Khi xóa tài khoản, hồ sơ, tài liệu, nhận xét, bộ tài liệu, tệp, tin nhắn đã gửi, đơn ứng tuyển, chứng nhận, đánh giá và bình chọn của bạn đều bị xóa. Bài trên diễn đàn vẫn còn dưới tên “Thành viên đã xóa” nhưng không còn ảnh và bản ghi âm, trừ khi bạn chọn xóa luôn. Hội thảo và tin tuyển dụng đã có người tham gia vẫn nằm trong lịch sử của họ, nhưng không còn tên bạn. Người khác vẫn giữ tin nhắn họ đã viết cho bạn và những gì họ đã tải về. Nếu nội dung của bạn đang bị báo cáo, kiểm duyệt viên giữ bản sao phần chữ đến khi xử lý xong.',
       },
     ],
     contact: {

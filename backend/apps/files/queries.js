@@ -1,4 +1,5 @@
 import { assignments, columnValues, matching, raw, sql } from '../../platform/database/sql.js';
+import { isSuspendedNow } from '../visibility/index.js';
 
 const FILE = sql`
   id as file_key, purpose, status, file_name, mime_type, size_bytes, width, height, duration_ms, hidden`;
@@ -21,6 +22,9 @@ export const insertFile = (db, file) =>
 
 export const findFile = (db, fileKey) =>
   db.row(sql`select ${FILE} from files where id = ${fileKey}`);
+
+export const isOwnerSuspended = (db, fileKey) =>
+  db.row(sql`select from files f where f.id = ${fileKey} and ${isSuspendedNow('f.owner_id')}`);
 
 export const lockOwnFile = (db, ownerId, id) =>
   db.row(sql`select ${FILE} from files where ${matching({ id, ownerId })} for update`);

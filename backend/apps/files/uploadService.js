@@ -42,6 +42,7 @@ export function createUploadService({ db, fileStore }, links, files) {
     const upload = await queries.updateFile(db, { id, status: 'announced' }, atStep('arriving'));
     if (!upload && found(await queries.findFile(db, id))) throw new Refusal('upload_already_sent');
     try {
+      if (await queries.isOwnerSuspended(db, id)) throw new Refusal('suspended');
       const facts = await storeUpload(fileStore, upload, body);
       found(await queries.updateFile(db, { id }, { ...facts, ...atStep('stored') }));
     } catch (error) {

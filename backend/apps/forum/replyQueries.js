@@ -69,6 +69,9 @@ export async function pageReplies(db, viewer, threadId, query) {
   );
 }
 
+export const findReply = (db, viewer, replyId) =>
+  db.row(sql`select ${replyFor(viewer)} from ${visibleReplies(viewer)} and r.id = ${replyId}`);
+
 export const findStoredReply = (db, viewer, replyId) =>
   db.row(sql`select r.* from ${visibleReplies(viewer)} and r.id = ${replyId}`);
 

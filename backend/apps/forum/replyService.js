@@ -13,6 +13,9 @@ export function createReplyService(context, { presenter, threadSearch, bodies })
     return mapPage(page, presenter.presentReply);
   }
 
+  const read = async (member, replyId) =>
+    presenter.presentReply(found(await queries.findReply(db, member, replyId)));
+
   /** A unique index keeps, for each member, only the first reason that they have not switched off. */
   async function tellOf(reply, membersByReason) {
     const about = { refId: reply.threadId, sourceId: reply.id, actorId: reply.authorId };
@@ -66,5 +69,5 @@ export function createReplyService(context, { presenter, threadSearch, bodies })
       await files.setHidden(await queries.findFilesOfReply(tx, replyId), hidden || thread.hidden);
     });
 
-  return { list, add, edit, remove, setHidden };
+  return { list, read, add, edit, remove, setHidden };
 }

@@ -33,7 +33,13 @@ export function threadRoutes(routes, threads) {
 
   routes.post(
     '/threads',
-    { summary: 'Start a thread', body: threadInput, status: 201, returns: threadView },
+    {
+      summary: 'Start a thread',
+      body: threadInput,
+      status: 201,
+      returns: threadView,
+      reread: threads.read,
+    },
     ({ member, body }) => threads.start(member, body),
   );
 
@@ -76,6 +82,7 @@ export function replyRoutes(routes, replies) {
       body: replyInput,
       status: 201,
       returns: replyView,
+      reread: replies.read,
     },
     ({ member, params, body }) => replies.add(member, params.id, body),
   );

@@ -4,7 +4,7 @@ import { ownPost } from './guards.js';
 import * as queries from './threadQueries.js';
 
 export function createThreadService(context, { presenter, threadSearch, bodies }) {
-  const { db, files, notifications } = context;
+  const { db, files, notifications, profiles } = context;
 
   async function list(member, query) {
     const page = query.q
@@ -60,5 +60,13 @@ export function createThreadService(context, { presenter, threadSearch, bodies }
     await files.setHidden(await queries.findFilesShownIn(db, threadId), hidden);
   }
 
-  return { list, listSimilar, read, start, edit, remove, setHidden };
+  return {
+    list: profiles.guardPortfolio('authorId', list),
+    listSimilar,
+    read,
+    start,
+    edit,
+    remove,
+    setHidden,
+  };
 }

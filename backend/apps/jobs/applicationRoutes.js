@@ -18,7 +18,13 @@ const LIST = { query: applicationQuery, returns: pageOf(applicationCard) };
 export function applicationRoutes(routes, applications) {
   routes.post(
     '/jobs/:id/applications',
-    { summary: 'Apply for a job', body: applicationInput, status: 201, ...ONE },
+    {
+      summary: 'Apply for a job',
+      body: applicationInput,
+      status: 201,
+      ...ONE,
+      reread: applications.read,
+    },
     ({ member, params, body }) => applications.apply(member, params.id, body),
   );
 

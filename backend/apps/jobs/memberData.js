@@ -15,6 +15,7 @@ export function memberData({ db, search, notifications }) {
   async function erase(userId) {
     await queries.deleteApplicationsAndAlerts(db, userId);
     await closeJobsOf(userId);
+    await queries.deleteJobsWithoutApplicants(db, userId);
   }
 
   return { jobs: { erase, records: queries.ownRecords } };

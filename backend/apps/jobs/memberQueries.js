@@ -17,9 +17,14 @@ export const deleteApplicationsAndAlerts = (db, userId) =>
 export const retireJobs = async (db, orgId) =>
   (
     await db.rows(sql`
-    update jobs set status = 'closed', description = ''
+    update jobs set status = 'closed', description = '', city = ''
     where org_id = ${orgId} and description <> '' returning id`)
   ).map(({ id }) => id);
+
+export const deleteJobsWithoutApplicants = (db, orgId) =>
+  db.run(sql`
+    delete from jobs j
+    where j.org_id = ${orgId} and not exists (select from applications where job_id = j.id)`);
 
 export const eraseNotes = (db, jobIds) =>
   db.rows(sql`

@@ -20,7 +20,13 @@ export function collectionRoutes(routes, collections) {
 
   routes.post(
     '/collections',
-    { summary: 'Start a collection', body: collectionInput, status: 201, returns: collectionView },
+    {
+      summary: 'Start a collection',
+      body: collectionInput,
+      status: 201,
+      returns: collectionView,
+      reread: collections.read,
+    },
     ({ member, body }) => collections.create(member, body),
   );
 

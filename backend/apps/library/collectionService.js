@@ -4,7 +4,7 @@ import { found, Refusal } from '../../platform/refusal.js';
 import * as queries from './collectionQueries.js';
 import { ownedBy } from './guards.js';
 
-export function createCollectionService({ db }, { presentCard, presentCollection }) {
+export function createCollectionService({ db, profiles }, { presentCard, presentCollection }) {
   const list = async (member, query) =>
     mapPage(await queries.pageCollections(db, member, query), presentCollection);
 
@@ -40,7 +40,7 @@ export function createCollectionService({ db }, { presentCard, presentCollection
     });
 
   return {
-    list,
+    list: profiles.guardPortfolio('ownerId', list),
     read,
     create,
     edit,

@@ -22,6 +22,7 @@ export function commentRoutes(routes, comments) {
       body: commentInput,
       status: 201,
       returns: commentView,
+      reread: comments.read,
     },
     ({ member, params, body }) => comments.add(member, params.id, body),
   );

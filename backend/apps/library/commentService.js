@@ -11,6 +11,9 @@ export function createCommentService({ db, notifications }, { presentComment }) 
     return mapPage(page, presentComment);
   }
 
+  const read = async (member, id) =>
+    presentComment(found(await queries.findComment(db, member, id)));
+
   const add = (member, resourceId, input) =>
     db.transaction(async (tx) => {
       const comment = found(await queries.insertComment(tx, member, resourceId, input));
@@ -34,5 +37,5 @@ export function createCommentService({ db, notifications }, { presentComment }) 
     await queries.deleteComment(db, id);
   }
 
-  return { list, add, edit, remove };
+  return { list, read, add, edit, remove };
 }

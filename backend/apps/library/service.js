@@ -23,7 +23,7 @@ function checkScale({ language, proficiency }) {
 }
 
 export function createResourceService(
-  { db, files, search, previews },
+  { db, files, search, previews, profiles },
   { presentCard, presentResource },
 ) {
   const index = (resource) => previews.index('resource', resource, searchDocumentOf(resource));
@@ -84,5 +84,14 @@ export function createResourceService(
     await files.uploads.cancel(member, id);
   }
 
-  return { list, read, readPreview, listTextbooks, beginUpload, confirmUpload, edit, remove };
+  return {
+    list: profiles.guardPortfolio('ownerId', list),
+    read,
+    readPreview,
+    listTextbooks,
+    beginUpload,
+    confirmUpload,
+    edit,
+    remove,
+  };
 }

@@ -1,7 +1,6 @@
 import { id } from '@chalkbridge/rules/fields';
 import { z } from 'zod';
 import { mapPage } from '../../platform/database/paging.js';
-import { forgetAnswersAbout } from '../../platform/http/idempotency.js';
 import { found } from '../../platform/refusal.js';
 import { findContent, lockTarget } from './contentQueries.js';
 import { endHiding, pageHidden } from './logQueries.js';
@@ -40,9 +39,7 @@ export function createContentService({ db, declared }, presenter, log) {
 
     const { authorId, parentId } = content;
     await kind.setHidden(target.targetId, hidden);
-    await (hidden
-      ? forgetAnswersAbout(db, target.targetId, { except: authorId })
-      : endHiding(db, target));
+    if (!hidden) await endHiding(db, target);
     const entry = { ...target, parentId, memberId: authorId, inForce: hidden, reason };
     await log.recordAndTell(moderator, hidden ? 'hide' : 'restore', entry);
     return content;

@@ -27,6 +27,11 @@ export function createReportService(context, presenter, { content, members, log 
     });
   }
 
+  async function readOwn(member, reportId) {
+    const report = await queries.findReport(db, reportId);
+    return found(report?.reporterId === member.id && report);
+  }
+
   const listOpen = async (query) =>
     mapPage(await queries.pageQueue(db, declared('contentKinds'), query), presenter.presentQueued);
 
@@ -58,5 +63,5 @@ export function createReportService(context, presenter, { content, members, log 
       if (alsoHide) await content.hide(moderator, targetOf(report), reason);
     });
 
-  return { send, listOpen, hide, dismiss, suspend };
+  return { send, readOwn, listOpen, hide, dismiss, suspend };
 }

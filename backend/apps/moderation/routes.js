@@ -24,7 +24,13 @@ const VERDICTS = {
 export function reportRoutes(routes, reports) {
   routes.post(
     '/reports',
-    { summary: 'Report something', body: reportInput, status: 201, returns: reportView },
+    {
+      summary: 'Report something',
+      body: reportInput,
+      status: 201,
+      returns: reportView,
+      reread: reports.readOwn,
+    },
     ({ member, body }) => reports.send(member, body),
   );
 

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { forgetAnswersAbout, forgetAnswersTo } from '../../platform/http/idempotency.js';
+import { forgetAnswersTo } from '../../platform/http/idempotency.js';
 import { lockMember } from './queries.js';
 
 // Well within the 15 seconds that the app waits for an answer.
@@ -9,7 +9,6 @@ const TAKE_OVER_AFTER_MS = 30_000;
 export function createDeletionService({ db, log, identity, scheduler, rateLimits, declared }) {
   async function eraseFromPlatform(userId) {
     await forgetAnswersTo(db, userId);
-    await forgetAnswersAbout(db, userId);
     await rateLimits.forget(userId);
     // This includes the task that would take over, so it comes last.
     await scheduler.cancelAllFor(userId);

@@ -47,6 +47,9 @@ export const deleteProfile = (db, userId) =>
 export const findShownProfile = (db, viewer, userId) =>
   db.row(sql`select from profiles p where p.user_id = ${userId} and ${profileShownTo(viewer)}`);
 
+export const isShownInFull = (db, userId, inFull) =>
+  db.row(sql`select from profiles p where p.user_id = ${userId} and ${inFull}`);
+
 export const selectReportedProfile = (userId) => sql`
   select p.user_id as author_id, p.hidden, p.display_name as title, p.photo_key as file_key,
     array_to_string(array[p.bio, p.study_programme] || p.expertise

@@ -37,6 +37,14 @@ export function createProfileService({ db, files, search, declared }, presenter)
     };
   }
 
+  /** A list that its query's `field` narrows to one member is a portfolio, which a limited profile lacks. */
+  const guardPortfolio = (field, list) => async (viewer, query) => {
+    const userId = query[field] ?? viewer.id;
+    const isOpen =
+      userId === viewer.id || (await queries.isShownInFull(db, userId, inFull(viewer)));
+    return isOpen ? list(viewer, query) : { items: [], nextCursor: null };
+  };
+
   async function replacePhoto(member, current, photoKey) {
     if (photoKey) await files.take(member, photoKey, 'photo');
     if (photoKey && current.hidden) await files.setHidden(photoKey, true);
@@ -67,6 +75,7 @@ export function createProfileService({ db, files, search, declared }, presenter)
     findOwn,
     read,
     saveOwn,
+    guardPortfolio,
     pageView: z.lazy(() => profilePage.extend(mapParts(({ view }) => view.optional()))),
     /** Columns for `presentCard`: of the profile `p` in the caller's select, and of any member's id. */
     card: (viewer) => queries.card(inFull(viewer)),

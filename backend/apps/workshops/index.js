@@ -20,7 +20,7 @@ export function createWorkshops(context) {
   const workshops = createWorkshopService(context, presenter, timetable, seats);
   const attendance = createAttendanceService(context);
   workshopRoutes(context.routes, workshops);
-  seatRoutes(context.routes, seats);
+  seatRoutes(context.routes, seats, workshops);
   attendanceRoutes(context.routes, attendance);
   certificateRoutes(context.routes, createCertificateService(context));
 

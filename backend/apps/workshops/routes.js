@@ -50,10 +50,10 @@ export function workshopRoutes(routes, workshops) {
   );
 }
 
-export function seatRoutes(routes, seats) {
+export function seatRoutes(routes, seats, workshops) {
   routes.post(
     '/workshops/:id/registrations',
-    { summary: 'Take a seat', ...ONE_WORKSHOP, status: 201 },
+    { summary: 'Take a seat', ...ONE_WORKSHOP, status: 201, reread: workshops.read },
     ({ member, params }) => seats.take(member, params.id),
   );
 

@@ -12,7 +12,8 @@ function checkStart(workshop) {
   if (hasStarted(workshop)) throw Refusal.about('startsAt', 'start_in_past');
 }
 
-export function createWorkshopService({ db, search, notifications }, presenter, timetable, seats) {
+export function createWorkshopService(context, presenter, timetable, seats) {
+  const { db, search, notifications, profiles } = context;
   const index = ({ id, title, description }) => search.index(KIND, id, { title, description });
 
   const tellEveryone = async (workshopId, type) =>
@@ -86,5 +87,14 @@ export function createWorkshopService({ db, search, notifications }, presenter, 
   const listForHome = async (member) =>
     (await queries.soonestWorkshopsFor(db, member)).map(presenter.presentCard);
 
-  return { list, listForHome, read, readCalendarEvent, host, edit, cancel, index };
+  return {
+    list: profiles.guardPortfolio('hostId', list),
+    listForHome,
+    read,
+    readCalendarEvent,
+    host,
+    edit,
+    cancel,
+    index,
+  };
 }

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { sql } from '../database/sql.js';
 import { Refusal, validated } from '../refusal.js';
 
-const WITHDRAWN = '';
-
 const header = z.object({ 'Idempotency-Key': z.string().max(200) });
 
 /**
@@ -20,8 +18,7 @@ export function answerOnce(db, { memberId, key, path }, create) {
       on conflict do nothing`);
     if (!isFirst) {
       const first = await tx.row(sql`select path, answer from idempotency_keys where ${thisKey}`);
-      if (first.path !== path || first.answer === WITHDRAWN)
-        throw new Refusal('idempotency_key_reused');
+      if (first.path !== path) throw new Refusal('idempotency_key_reused');
       return first.answer;
     }
     const answer = await create();
@@ -37,15 +34,3 @@ export const forgetOldAnswers = (db) =>
 
 export const forgetAnswersTo = (db, memberId) =>
   db.run(sql`delete from idempotency_keys where user_id = ${memberId}`);
-
-/**
- * Withdraws the stored answers that mention this id, `except` those of one member. Their keys stay,
- * so a repeat is told that it was already done instead of being done again.
- */
-export const forgetAnswersAbout = (db, id, { except = null } = {}) =>
-  db.run(sql`
-    update idempotency_keys set answer = ${WITHDRAWN}
-    where (user_id, key) in (
-      select user_id, key from idempotency_keys
-      where strpos(answer, ${JSON.stringify(id)}) > 0 and user_id is distinct from ${except}
-      for update skip locked)`);

@@ -11,16 +11,36 @@ const bearerToken = (request) => request.headers.authorization?.match(/^Bearer +
 const withoutBlanks = (query) =>
   Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
+// Parsing drops every field that the contract does not name.
+const asJson = ({ returns }, result) => returns && JSON.stringify(returns.parse(result));
+
 /**
  * `routes.post(path, contract, handler)` turns a contract into checks and an OpenAPI entry.
  *
  * A contract holds a `summary`; zod schemas for `params`, `query`, `body` and `returns`; a `status`;
  * and what the gate reads. With no `returns` the answer is 204. A 201 honours `Idempotency-Key`.
+ * Where its answer shows or depends on what another member may hide or delete, `reread(member, id)`
+ * answers a repeat, and no copy is kept.
  * A route that names the media type that it `produces` writes the response itself.
  */
 export function createRoutes({ db, admit }) {
   const router = express.Router();
   const declared = [];
+
+  async function createOnce(route, handler, input, key) {
+    const { member, request } = input;
+    let first;
+    const kept = await answerOnce(
+      db,
+      { memberId: member.id, key, path: request.path },
+      async () => {
+        const created = await handler(input);
+        first = asJson(route, created);
+        return route.reread ? created.id : first;
+      },
+    );
+    return first ?? (route.reread ? asJson(route, await route.reread(member, kept)) : kept);
+  }
 
   const serve = (route, handler) => async (request, response) => {
     const member = await admit(bearerToken(request), route);
@@ -35,15 +55,10 @@ export function createRoutes({ db, admit }) {
     response.setHeader('Cache-Control', 'no-store');
     if (route.produces) return handler(input);
 
-    async function answer() {
-      const result = await handler(input);
-      // Parsing drops every field that the contract does not name.
-      return route.returns && JSON.stringify(route.returns.parse(result));
-    }
     const key = member && route.status === 201 && request.headers['idempotency-key'];
-    const json = await (key
-      ? answerOnce(db, { memberId: member.id, key, path: request.path }, answer)
-      : answer());
+    const json = key
+      ? await createOnce(route, handler, input, key)
+      : asJson(route, await handler(input));
     if (json) response.setHeader('Content-Type', 'application/json; charset=utf-8');
     response.status(route.status).end(json);
   };

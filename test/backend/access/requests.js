@@ -65,6 +65,7 @@ export async function perform({ method, target, body, headers }, person) {
     method,
     body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
     headers: {
+      'accept-encoding': 'identity',
       'content-type': 'application/json',
       ...(person.accessToken && { authorization: `Bearer ${person.accessToken}` }),
       ...headers,

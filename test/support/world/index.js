@@ -5,6 +5,7 @@ import { addLibrary } from './library.js';
 import { addModeration } from './moderation.js';
 import { addAccountDetails, addPeople } from './people.js';
 import { addWorkshops } from './workshops.js';
+import { recordCreations } from './writer.js';
 
 const AREAS = [
   addAccountDetails,
@@ -29,7 +30,9 @@ const AREAS = [
 export async function buildWorld(server, dress = (word) => word) {
   const world = { server, things: {}, words: [], files: [] };
   world.people = await addPeople(world, dress);
+  const stops = Object.values(world.people).map(recordCreations);
   for (const addArea of AREAS) Object.assign(world.things, await addArea(world.people, world));
+  for (const stop of stops) stop();
   await server.finishPreviews();
   await server.finishTasks();
   return world;

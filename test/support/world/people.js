@@ -1,4 +1,4 @@
-import { asWriter, withRetries } from './writer.js';
+import { asWriter } from './writer.js';
 
 const PEOPLE = {
   owner: {},
@@ -15,7 +15,7 @@ const PEOPLE = {
 export async function addPeople(world, dress) {
   const people = {};
   for (const [name, details] of Object.entries(PEOPLE)) {
-    const member = asWriter(withRetries(await world.server.addMember(details)), world, dress);
+    const member = asWriter(await world.server.addMember(details), world, dress);
     await member.patch('/profiles/me', { displayName: member.say(`${name}.name`) });
     people[name] = Object.assign(member, { name });
   }

@@ -34,16 +34,19 @@ export function asWriter(member, { words, files }, dress) {
   return Object.assign(member, { say, sayInHtml, compose, store });
 }
 
-/** Sends each POST with an Idempotency-Key, as the app does. `creations` can then be sent again. */
-export function withRetries(member) {
+/**
+ * Sends an Idempotency-Key as the app does, and keeps the member's `creations` to be sent again.
+ * Gives the way to stop.
+ */
+export function recordCreations(member) {
   const { send } = member;
   member.creations = [];
-  member.send = async (method, path, body, headers) => {
-    if (method !== 'POST' || headers) return send(method, path, body, headers);
-    const request = [method, path, body, { 'idempotency-key': randomUUID() }];
-    const answer = await send(...request);
+  member.send = async (method, target, body) => {
+    const headers = { 'idempotency-key': randomUUID() };
+    const answer = await send(method, target, body, headers);
+    const request = { method, target, body, headers };
     if (answer.status === 201) member.creations.push({ request, id: answer.body.id });
     return answer;
   };
-  return member;
+  return () => (member.send = send);
 }
