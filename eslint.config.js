@@ -89,7 +89,8 @@ export default [
     },
   },
   {
-    files: ['**/*.web.js', 'frontend/editor/**', 'test/browser/**'],
+    files: ['**/*.web.js', 'frontend/editor/**', 'test/browser/**', 'dev/bench/app/**'],
     languageOptions: { globals: globals.browser },
   },
+  { files: ['frontend/serviceWorker.js'], languageOptions: { globals: globals.serviceworker } },
 ];

@@ -1,4 +1,4 @@
-// Draws the mark into frontend/assets: an arch bridge whose deck is a stick of chalk.
+// Draws the mark into frontend/assets and frontend/public: an arch bridge whose deck is a stick of chalk.
 // Run `node dev/drawAssets.js` after changing it.
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -19,6 +19,8 @@ const tile = (corner) => `<rect width="100" height="100" rx="${corner}" fill="${
 
 // Android may mask an adaptive icon down to a circle of 61% of its width.
 const INSIDE_MASK = 0.68;
+// An installed web app's icon keeps a circle of 80%.
+const INSIDE_WEB_MASK = 0.88;
 
 const PICTURES = {
   icon: { size: 1024, shapes: tile(0) + bridge(), opaque: true },
@@ -27,6 +29,10 @@ const PICTURES = {
   splash: { size: 512, shapes: tile(23) + bridge() },
   logo: { size: 240, shapes: tile(23) + bridge() },
   favicon: { size: 64, shapes: tile(23) + bridge({ scale: 1.15 }) },
+  '../public/icon-192': { size: 192, shapes: tile(23) + bridge() },
+  '../public/icon-512': { size: 512, shapes: tile(23) + bridge() },
+  '../public/icon-maskable': { size: 512, shapes: tile(0) + bridge({ scale: INSIDE_WEB_MASK }) },
+  '../public/apple-touch-icon': { size: 180, shapes: tile(0) + bridge(), opaque: true },
 };
 
 const svgOf = (size, shapes) =>

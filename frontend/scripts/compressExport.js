@@ -1,16 +1,34 @@
-// Writes a .br and a .gz beside each text and font file of the web export, for the server to send as they are.
-import { globSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
+import { hash } from 'node:crypto';
+import { existsSync, globSync } from 'node:fs';
+import { copyFile, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
 const brotli = promisify(zlib.brotliCompress);
 const gzip = promisify(zlib.gzip);
 
+// Brotli's best level takes seconds a megabyte, so the last build's results are kept, by content.
+const KEPT = join(import.meta.dirname, '../.expo/brotli');
+
 async function compress(file) {
   const bytes = await readFile(file);
-  await writeFile(`${file}.br`, await brotli(bytes));
+  const name = hash('sha256', bytes);
+  const kept = join(KEPT, name);
+  if (!existsSync(kept)) {
+    // Moved when whole, so that an interrupted build leaves no half for the next to reuse.
+    await writeFile(`${file}.br`, await brotli(bytes));
+    await rename(`${file}.br`, kept);
+  }
+  await copyFile(kept, `${file}.br`);
   await writeFile(`${file}.gz`, await gzip(bytes, { level: 9 }));
+  return name;
 }
 
-await Promise.all(globSync('dist/**/*.{js,css,html,svg,ttf}').map(compress));
+/** Writes a .br and a .gz beside each text file, for the server to send as they are. */
+export async function compressExport(folder) {
+  await mkdir(KEPT, { recursive: true });
+  const files = globSync('**/*.{js,css,html,svg}', { cwd: folder });
+  const inUse = await Promise.all(files.map((file) => compress(join(folder, file))));
+  for (const name of await readdir(KEPT)) if (!inUse.includes(name)) await rm(join(KEPT, name));
+}

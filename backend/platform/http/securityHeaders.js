@@ -44,6 +44,7 @@ export const webAppPolicy = ({ publicUrl }, scriptHashes) =>
       imgSrc: [SELF, 'blob:', 'data:'],
       mediaSrc: [SELF, 'blob:'],
       fontSrc: [SELF],
+      manifestSrc: [SELF],
       // A workshop's page may be on any host.
       frameSrc: ['https:'],
     },

@@ -7,6 +7,8 @@ import { webAppPolicy } from './securityHeaders.js';
 const WEB_EXPORT = fileURLToPath(new URL('../../../frontend/dist', import.meta.url));
 const SCRIPT_HASHES = `${WEB_EXPORT}/script-hashes.json`;
 const CONTENT_HASH = /[0-9a-f]{32}/;
+// A worker obeys the policy that came with its own script.
+const UNDER_APP_POLICY = ['/index.html', '/service-worker.js'];
 
 // Read with each page, so that a new build needs no restart.
 const scriptHashes = () =>
@@ -33,7 +35,7 @@ export function serveWebExport(settings) {
     .get('/', (request, response) => response.redirect('/app/'))
     .use('/app', (request, response, next) => {
       if (!/\.\w+$/.test(request.path)) request.url = '/index.html';
-      if (request.path === '/index.html') policy(request, response, next);
+      if (UNDER_APP_POLICY.includes(request.path)) policy(request, response, next);
       else next();
     })
     .use('/app', files);

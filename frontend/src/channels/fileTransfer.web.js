@@ -1,3 +1,7 @@
+import { eraseKeptFiles } from './keptFiles';
+
+export { saveBytes, saveFile } from './downloadFolder';
+
 export const sizeOf = ({ file }) => file.size;
 
 /** `fetch` cannot report an upload's progress. */
@@ -14,17 +18,7 @@ export const sendFile = ({ blob }, url, { onProgress, signal }) =>
     request.send(blob);
   });
 
-/** The browser takes the download over, and shows its progress. */
-export async function saveFile({ url, fileName }) {
-  Object.assign(document.createElement('a'), { href: url, download: fileName }).click();
+/** What went to the browser's download folder belongs to its user, and stays. */
+export function eraseLocalFiles(userId, { keepDownloads }) {
+  if (!keepDownloads) eraseKeptFiles(userId);
 }
-
-export async function saveBytes(bytes, { fileName, mimeType }) {
-  const url = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
-  await saveFile({ url, fileName });
-  // Safari reads the address only after its user has agreed to the download.
-  setTimeout(() => URL.revokeObjectURL(url), 60_000);
-}
-
-/** A browser's downloads belong to its user, and the app keeps no copies. */
-export function eraseLocalFiles() {}

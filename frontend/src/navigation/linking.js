@@ -1,4 +1,4 @@
-import { getStateFromPath } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { stackScreensAt, tabScreens } from './screens';
 
@@ -34,6 +34,8 @@ const stagesWith = (path) =>
 export const linkingAt = (stage, serverUrl) => ({
   prefixes: prefixesOf(serverUrl),
   config: tableAt(stage),
+  // Without its slash, Home's address would lie outside the installed web app.
+  getPathFromState: (...place) => getPathFromState(...place).replace(/^\/app$/, '/app/'),
   // The address of another stage's screen is not unknown, so it opens this stage's first screen.
   getStateFromPath(path) {
     const stages = stagesWith(path);

@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
@@ -6,6 +5,7 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import { space, TOUCH_SIZE } from '../../styles/tokens';
 import { idOf } from './PagedList';
+import SteadyCard from './SteadyCard';
 
 /** The first few cards of a longer list, under a heading. */
 export default function CardSection({ title, items, renderItem, onSeeAll }) {
@@ -28,7 +28,7 @@ export default function CardSection({ title, items, renderItem, onSeeAll }) {
       </Row>
       <Column gap="m">
         {items.map((item) => (
-          <Fragment key={idOf(item)}>{renderItem(item)}</Fragment>
+          <SteadyCard key={idOf(item)}>{renderItem(item)}</SteadyCard>
         ))}
       </Column>
     </Column>

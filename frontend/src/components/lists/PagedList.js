@@ -5,6 +5,7 @@ import useRefresh from '../../hooks/useRefresh';
 import { readableWidth, space } from '../../styles/tokens';
 import Spinner from '../ui/Spinner';
 import { AwaitingData, StaleNotice, usableData } from './queryState';
+import SteadyCard from './SteadyCard';
 
 const CLEAR_OF_CREATE_BUTTON = 80;
 export const idOf = (item) => item.id ?? item.userId;
@@ -51,7 +52,11 @@ export default function PagedList({
       <FlatList
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <SteadyCard>{renderItem(item)}</SteadyCard>
+          </View>
+        )}
         ListHeaderComponent={
           <View style={[styles.part, header && styles.item]}>
             {header}
@@ -73,6 +78,8 @@ export default function PagedList({
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         windowSize={9}
+        // Android would detach a row that the keyboard pushes out of sight, and so close its sheet.
+        removeClippedSubviews={false}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -1,5 +1,5 @@
-import Ionicons from '@react-native-vector-icons/ionicons';
 import { useTheme } from '../../context/ThemeContext';
+import { Ionicons } from '../../styles/typefaces';
 
 export default function Icon({ name, size = 20, tone = 'secondary' }) {
   return <Ionicons name={name} size={size} color={useTheme().colors[tone]} aria-hidden />;

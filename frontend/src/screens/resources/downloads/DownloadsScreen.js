@@ -7,7 +7,7 @@ import { formatSize } from '../../../utils/fileFacts';
 import NothingGathered from '../NothingGathered';
 import KeptFileCard from './KeptFileCard';
 
-/** Read from the phone alone, so it needs no signal. */
+/** Read from the device alone, so it needs no signal. */
 export default function DownloadsScreen() {
   const { t } = useTranslation();
   const { files, ...actions } = useKeptFiles();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import ActionMenu from '../../../components/modals/ActionMenu';
 import Card from '../../../components/ui/Card';
 import Column from '../../../components/ui/Column';
@@ -23,7 +23,7 @@ export default function KeptFileCard({ file, open, share, remove }) {
       onPress: () => navigation.navigate('Resource', { id: file.fileKey }),
     },
     {
-      title: t('downloads.remove'),
+      title: t('downloads.remove', { context: Platform.OS }),
       icon: 'trash-outline',
       destructive: true,
       onPress: () => remove(file),

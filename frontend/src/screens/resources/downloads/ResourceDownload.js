@@ -3,7 +3,7 @@ import { saveFile } from '../../../channels/fileTransfer';
 import { CAN_KEEP_FILES } from '../../../channels/keptFiles';
 import DownloadButton from '../../../components/files/DownloadButton';
 import useMember from '../../../hooks/useMember';
-import PhoneDownload from './PhoneDownload';
+import KeepableDownload from './KeepableDownload';
 
 export default function ResourceDownload({ resource, fetchLink }) {
   const { id, fileKey, fileName, mimeType, sizeBytes, title, type } = resource;
@@ -18,7 +18,7 @@ export default function ResourceDownload({ resource, fetchLink }) {
   };
 
   return CAN_KEEP_FILES ? (
-    <PhoneDownload download={download} counted={counted} />
+    <KeepableDownload download={download} counted={counted} />
   ) : (
     <DownloadButton {...download} save={counted(saveFile)} />
   );

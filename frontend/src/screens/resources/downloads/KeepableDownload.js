@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { saveFile } from '../../../channels/fileTransfer';
 import DownloadButton from '../../../components/files/DownloadButton';
 import Button from '../../../components/ui/Button';
@@ -10,8 +11,10 @@ import Text from '../../../components/ui/Text';
 import { useFeedback } from '../../../context/FeedbackContext';
 import useKeptFiles from '../../../hooks/useKeptFiles';
 
-/** Download and Share, which use the copy on the phone once there is one. */
-export default function PhoneDownload({ download, counted }) {
+const LESSER = { variant: 'tinted', size: 'small' };
+
+/** Download and Share, which use the copy on the device once there is one. */
+export default function KeepableDownload({ download, counted }) {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
   const navigation = useNavigation();
@@ -19,8 +22,7 @@ export default function PhoneDownload({ download, counted }) {
   const [isKeeping, setKeeping] = useState(false);
   const kept = files.find(({ fileKey }) => fileKey === download.file.fileKey);
   const shareLook = {
-    variant: 'tinted',
-    size: 'small',
+    ...LESSER,
     icon: 'share-outline',
     title: t('downloads.share'),
   };
@@ -36,15 +38,23 @@ export default function PhoneDownload({ download, counted }) {
   }
 
   if (!kept) {
-    return (
+    const keeping = { ...download, save: counted(keepWhileHere) };
+    const saving = { ...download, disabled: isKeeping, save: counted(saveFile) };
+    // In a browser, Download is expected to fill the download folder.
+    return Platform.OS === 'web' ? (
       <>
-        <DownloadButton {...download} save={counted(keepWhileHere)} />
+        <DownloadButton {...saving} />
         <DownloadButton
-          {...download}
-          {...shareLook}
-          disabled={isKeeping}
-          save={counted(saveFile)}
+          {...keeping}
+          {...LESSER}
+          icon="cloud-offline-outline"
+          title={t('downloads.keep')}
         />
+      </>
+    ) : (
+      <>
+        <DownloadButton {...keeping} />
+        <DownloadButton {...saving} {...shareLook} />
       </>
     );
   }
@@ -53,7 +63,7 @@ export default function PhoneDownload({ download, counted }) {
       <Row gap="xs" role="status">
         <Icon name="checkmark-circle" size={16} tone="success" />
         <Text variant="meta" tone="secondary">
-          {t('downloads.kept')}
+          {t('downloads.kept', { context: Platform.OS })}
         </Text>
       </Row>
       <Button icon="open-outline" title={t('downloads.open')} onPress={() => open(kept)} />

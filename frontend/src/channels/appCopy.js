@@ -1,0 +1,2 @@
+/** A phone holds the whole app from the start. */
+export const keepAppOnDevice = async () => true;
