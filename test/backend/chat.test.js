@@ -92,6 +92,38 @@ test('a repeated uuid gives the stored message, from any device and even once lo
   assert.equal(his.heard('message:new').length, 2);
 });
 
+test('messages that arrive together are each stored, repeated or refused as if alone', async () => {
+  const [one, other] = [await startTalking(), await startTalking()];
+  const uuid = randomUUID();
+  const send = (member, { conversationId }, text, more) =>
+    server.services.chat.messages
+      .send(member, { uuid: randomUUID(), conversationId, text, ...more })
+      .then(
+        (message) => message.text,
+        (refusal) => refusal.code,
+      );
+
+  const outcomes = await Promise.all([
+    send(one.lan, one, 'first', { uuid }),
+    send(one.lan, one, 'first again', { uuid }),
+    send(one.minh, one, 'second'),
+    send(other.lan, other, 'same uuid', { uuid }),
+    send(other.lan, one, 'not her conversation'),
+    send(other.minh, other, 'elsewhere'),
+  ]);
+  assert.deepEqual(outcomes, [
+    'first',
+    'first',
+    'second',
+    'message_id_taken',
+    'not_found',
+    'elsewhere',
+  ]);
+  assert.deepEqual(await one.textsFor(one.lan), ['first', 'second']);
+  assert.deepEqual(await other.textsFor(other.lan), ['elsewhere']);
+  assert.equal((await other.hers.hear('message:new')).seq, 1);
+});
+
 test('a conversation is only for its two members, and takes only sound messages', async () => {
   const { hers, path, conversationId } = await startTalking();
   const { id } = await hers.say('𠮷'.repeat(4000));
