@@ -1,4 +1,6 @@
+import { sql } from '../../backend/platform/database/sql.js';
 import { button, expect, field, shown, test } from './fixtures.js';
+import { mostThreadsMounted } from './measures.js';
 
 const ask = (member, title, language = 'en') =>
   member.post('/threads', {
@@ -107,4 +109,27 @@ test('a list that went out of date off screen still has its saved copy', async (
   await page.context().setOffline(true);
   await button(page, 'Notifications, 2 unread').click();
   await expect(shown(page, 'replied to your thread').first()).toBeVisible();
+});
+
+test('the saved Home shows before any answer, and a long list keeps few rows mounted', async ({
+  server,
+  open,
+}) => {
+  const lan = await server.addMember();
+  await ask(lan, 'Saved for the bus');
+  const page = await open('', lan);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Saved for the bus'));
+  const neverAnswer = () => {};
+  await page.route((url) => !url.pathname.startsWith('/app'), neverAnswer);
+  await page.reload();
+  await expect(shown(page, 'Saved for the bus')).toBeVisible();
+  await expect(button(page, 'Try again')).toBeHidden();
+
+  await server.db.run(sql`
+    insert into threads (author_id, title, excerpt, language, topic, tags, body_html)
+    select author_id, title, excerpt, language, topic, tags, body_html
+    from threads, generate_series(1, 200)`);
+  await page.unrouteAll();
+  await page.goto('/app/forum');
+  expect(await mostThreadsMounted(page, 200)).toBeLessThan(100);
 });

@@ -1,5 +1,6 @@
 import { sql } from '../../backend/platform/database/sql.js';
 import { button, expect, field, shown, test } from './fixtures.js';
+import { bytesFetched } from './measures.js';
 
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 const ask = (member, title, language = 'en') =>
@@ -153,13 +154,7 @@ test('Welcome is light, and once signed in a screen not yet visited opens with n
 }) => {
   const page = await open('');
   await expect(field(page, 'E-mail')).toBeVisible();
-  const scriptBytes = await page.evaluate(() =>
-    performance
-      .getEntriesByType('resource')
-      .filter(({ name }) => name.endsWith('.js'))
-      .reduce((sum, script) => sum + script.encodedBodySize, 0),
-  );
-  expect(scriptBytes).toBeLessThan(450_000);
+  expect(await bytesFetched(page, '.js')).toBeLessThan(450_000);
 
   const preloaded = page.waitForResponse('**/NotFoundScreen-*.js');
   await signIn(page, await server.addMember());
