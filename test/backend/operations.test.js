@@ -19,6 +19,20 @@ test('the API description holds every route, with its limits', async () => {
   assert.deepEqual(title, { type: 'string', minLength: 5, maxLength: 150 });
 });
 
+test('a long answer is compressed only for a client that accepts it', async () => {
+  const ask = async (accepted) => {
+    const response = await fetch(`${server.url}/threads`, {
+      headers: { 'accept-encoding': accepted, authorization: `Bearer ${member.accessToken}` },
+    });
+    return [response.headers.get('content-encoding'), (await response.json()).items[0].title];
+  };
+  const member = await server.addMember();
+  const thread = { title: 'Giáo án mẫu', bodyHtml: '<p>Xin chào</p>', language: 'vi' };
+  for (let count = 0; count < 4; count += 1) await member.post('/threads', thread);
+  assert.deepEqual(await ask('br, gzip'), ['gzip', thread.title]);
+  assert.deepEqual(await ask('gzip;q=0'), [null, thread.title]);
+});
+
 test('health needs no sign-in', async () => {
   assert.deepEqual(await server.guest.get('/health'), { status: 'ok' });
 });

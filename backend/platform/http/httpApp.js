@@ -11,7 +11,7 @@ export function createHttpApp({ settings, log, extraOrigins }, router, webApp) {
   app.use(requestLog(log), securityHeaders(settings));
   if (extraOrigins.length > 0)
     app.use(cors({ origin: extraOrigins, credentials: true, maxAge: 3600 }));
-  app.use(compression(), router, webApp, () => {
+  app.use(router, compression(), webApp, () => {
     throw new Refusal('not_found');
   });
 

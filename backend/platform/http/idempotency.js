@@ -5,26 +5,28 @@ import { Refusal, validated } from '../refusal.js';
 const header = z.object({ 'Idempotency-Key': z.string().max(200) });
 
 /**
- * Runs `create` once for a member's key, and gives a repeat the first answer.
+ * Commits `create` once for a member's key, and gives a repeat the first answer.
  * The key commits with the write, so a crash keeps both or neither, and a concurrent repeat waits
- * on the key's row.
+ * on the key's row. A repeat fails there, and so does the first statement of its `create`.
  */
-export function answerOnce(db, { memberId, key, path }, create) {
+export async function answerOnce(db, { memberId, key, path }, create) {
   validated(header, { 'Idempotency-Key': key });
   const thisKey = sql`user_id = ${memberId} and key = ${key}`;
-  return db.transaction(async (tx) => {
-    const isFirst = await tx.run(sql`
-      insert into idempotency_keys (user_id, key, path) values (${memberId}, ${key}, ${path})
-      on conflict do nothing`);
-    if (!isFirst) {
-      const first = await tx.row(sql`select path, answer from idempotency_keys where ${thisKey}`);
-      if (first.path !== path) throw new Refusal('idempotency_key_reused');
-      return first.answer;
-    }
-    const answer = await create();
-    await tx.run(sql`update idempotency_keys set answer = ${answer} where ${thisKey}`);
-    return answer;
-  });
+  try {
+    return await db.transaction(async (tx) => {
+      await tx.send(
+        sql`insert into idempotency_keys (user_id, key, path) values (${memberId}, ${key}, ${path})`,
+      );
+      const answer = await create();
+      await tx.send(sql`update idempotency_keys set answer = ${answer} where ${thisKey}`);
+      return answer;
+    });
+  } catch (error) {
+    if (error.constraint !== 'idempotency_keys_pkey') throw error;
+  }
+  const first = await db.row(sql`select path, answer from idempotency_keys where ${thisKey}`);
+  if (first?.path !== path) throw new Refusal('idempotency_key_reused');
+  return first.answer;
 }
 
 export const forgetOldAnswers = (db) =>

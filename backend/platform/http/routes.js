@@ -1,8 +1,11 @@
+import compression from 'compression';
 import express from 'express';
 import { found, validated } from '../refusal.js';
 import { answerOnce } from './idempotency.js';
+import { sendJson } from './sendJson.js';
 
 const METHODS = ['get', 'post', 'put', 'patch', 'delete'];
+const compress = compression();
 const readJson = express.json({ limit: '512kb' });
 
 const bearerToken = (request) => request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
@@ -59,15 +62,16 @@ export function createRoutes({ db, admit }) {
     const json = key
       ? await createOnce(route, handler, input, key)
       : asJson(route, await handler(input));
-    if (json) response.setHeader('Content-Type', 'application/json; charset=utf-8');
-    response.status(route.status).end(json);
+    response.status(route.status);
+    return json ? sendJson(request, response, json) : response.end();
   };
 
   const declare = (method) => (path, contract, handler) => {
     const status = contract.returns || contract.produces ? 200 : 204;
     const route = { method, path, status, writes: method !== 'get', ...contract };
     declared.push(route);
-    router[method](path, route.body ? [readJson] : [], serve(route, handler));
+    const before = [route.body && readJson, route.produces && compress].filter(Boolean);
+    router[method](path, before, serve(route, handler));
   };
 
   return {
