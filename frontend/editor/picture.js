@@ -1,4 +1,5 @@
 import { Node } from '@tiptap/core';
+import { Selection } from '@tiptap/pm/state';
 import { tellApp } from './bridge.js';
 
 // The address comes from the app, never from the HTML: a draft's would expire, and a paste's could be anyone's.
@@ -39,13 +40,16 @@ export const pictureFormat = (isAllowed) =>
     addNodeView: () => drawPicture,
   });
 
+// The caret ends below the picture, so that typing does not replace it.
 export const pictureCommands = {
-  // The paragraph takes the caret, so that typing goes on below the picture and does not replace it.
   picture: (chain, attrs, editor) =>
     chain.insertContentAt(editor.state.selection.to, [
       { type: 'picture', attrs },
       { type: 'paragraph' },
     ]),
-  describePicture: (chain, description) => chain.updateAttributes('picture', { description }),
+  describePicture: (chain, description) =>
+    chain
+      .updateAttributes('picture', { description })
+      .command(({ tr }) => tr.setSelection(Selection.near(tr.selection.$to))),
   removePicture: (chain) => chain.deleteSelection(),
 };

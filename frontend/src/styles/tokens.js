@@ -59,15 +59,26 @@ export const fonts = {
   bold: family('Inter_700Bold'),
 };
 
+// Inter has a family for each weight, but a browser needs the number too, for the scripts that Inter lacks.
+const face = (fontFamily, fontWeight) => ({
+  fontFamily,
+  ...Platform.select({ web: { fontWeight, fontSynthesis: 'style' } }),
+});
+export const faces = {
+  regular: face(fonts.regular, '400'),
+  semibold: face(fonts.semibold, '600'),
+  bold: face(fonts.bold, '700'),
+};
+
 // Lines are at least 1.3 times the size, or stacked Vietnamese marks are cut off.
-const type = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+const type = (typeface, fontSize, lineHeight) => ({ ...typeface, fontSize, lineHeight });
 export const typography = {
-  meta: type(fonts.regular, 12, 17),
-  metaStrong: type(fonts.semibold, 12, 17),
-  body: type(fonts.regular, 14, 21),
-  label: type(fonts.semibold, 14, 21),
-  reading: type(fonts.regular, 16, 24),
-  title: type(fonts.semibold, 16, 23),
-  header: type(fonts.bold, 18, 26),
-  figure: type(fonts.bold, 24, 32),
+  meta: type(faces.regular, 12, 17),
+  metaStrong: type(faces.semibold, 12, 17),
+  body: type(faces.regular, 14, 21),
+  label: type(faces.semibold, 14, 21),
+  reading: type(faces.regular, 16, 24),
+  title: type(faces.semibold, 16, 23),
+  header: type(faces.bold, 18, 26),
+  figure: type(faces.bold, 24, 32),
 };

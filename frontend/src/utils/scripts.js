@@ -1,4 +1,5 @@
-const RIGHT_TO_LEFT = '\u0590-\u08ff\ufb1d-\ufdcf\ufdf0-\ufdff\ufe70-\ufefc';
+export const RIGHT_TO_LEFT_MARK = '\u200f';
+const RIGHT_TO_LEFT = `${RIGHT_TO_LEFT_MARK}\u0590-\u08ff\ufb1d-\ufdcf\ufdf0-\ufdff\ufe70-\ufefc`;
 const OPENS_RIGHT_TO_LEFT = new RegExp(`^\\P{L}*[${RIGHT_TO_LEFT}]`, 'u');
 
 export const CJK = '\u3001-\u30ff\u3400-\u9fff\uf900-\ufaff\uff01-\uff9f\u{20000}-\u{323af}';

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { space } from '../../styles/tokens';
-import { isRightToLeft } from '../../utils/scripts';
+import { isRightToLeft, RIGHT_TO_LEFT_MARK } from '../../utils/scripts';
 import Picture from '../files/Picture';
 import Column from '../ui/Column';
 import Text from '../ui/Text';
@@ -38,6 +38,7 @@ function List({ items, numbering, depth }) {
           }
         >
           <Text variant="reading" style={styles.marker}>
+            {opensRightToLeft(blocks) && RIGHT_TO_LEFT_MARK}
             {numbering
               ? `${listCounter(numbering.type, numbering.start + index)}.`
               : BULLETS[depth % BULLETS.length]}

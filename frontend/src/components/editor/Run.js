@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Text as Span, StyleSheet } from 'react-native';
-import { fonts } from '../../styles/tokens';
+import { faces } from '../../styles/tokens';
 import HanRuns from '../ui/HanRuns';
 import Text from '../ui/Text';
 import WebLink from '../ui/WebLink';
@@ -36,7 +36,7 @@ export default function Run({ text, words, bold, italic, underline, href, mentio
 }
 
 const styles = StyleSheet.create({
-  bold: { fontFamily: fonts.bold },
+  bold: faces.bold,
   underline: { textDecorationLine: 'underline' },
-  mention: { fontFamily: fonts.semibold },
+  mention: faces.semibold,
 });
