@@ -25,19 +25,20 @@ export function createScheduler({ settings, log, db }) {
   return {
     /** A later task with the same `key` replaces this one, unless it says `keepEarlier`. */
     enqueue: (task, payload, { runAt = new Date(), key = null, keepEarlier = false } = {}) =>
-      db.run(sql`
+      db.send(sql`
         select from graphile_worker.add_job(${task}, ${JSON.stringify(payload)}::json,
           run_at => ${runAt}, job_key => ${key}, flags => ${flagsFor(payload?.userId ?? null)},
           job_key_mode => ${keepEarlier ? 'preserve_run_at' : 'replace'})`),
 
     /** One task for each payload, in one statement. */
     enqueueEach: (task, payloads, { runAt = new Date() } = {}) =>
-      db.run(sql`
-        select from json_array_elements(${JSON.stringify(payloads)}::json) as given (payload),
-          graphile_worker.add_job(${task}, given.payload, run_at => ${runAt},
-            flags => ${flagsFor(sql`given.payload ->> 'userId'`)})`),
+      db.send(sql`
+        select from graphile_worker.add_jobs(array(
+          select (${task}::text, given.payload, null, ${runAt}::timestamptz, null, null, null,
+            ${flagsFor(sql`given.payload ->> 'userId'`)})::graphile_worker.job_spec
+          from json_array_elements(${JSON.stringify(payloads)}::json) as given (payload)))`),
 
-    cancel: (key) => db.run(sql`select from graphile_worker.remove_job(${key})`),
+    cancel: (key) => db.send(sql`select from graphile_worker.remove_job(${key})`),
 
     /** Drops every task that is waiting to be done for this member. */
     cancelAllFor: (userId) =>

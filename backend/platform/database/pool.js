@@ -14,13 +14,21 @@ export const apiTypes = new pg.TypeOverrides();
 apiTypes.setTypeParser(TIMESTAMPTZ, isoTime);
 apiTypes.setTypeParser(DATE, (text) => text);
 
-export function createPool({ settings, log }, options) {
+// A machine that vanishes closes nothing, and PostgreSQL would keep its locks for two hours.
+const NOTICE_SILENCE =
+  '-c tcp_keepalives_idle=20 -c tcp_keepalives_interval=10 -c tcp_user_timeout=50000';
+
+export function createPool({ settings, log }, { options = '', ...config }) {
   const pool = new pg.Pool({
     connectionString: settings.databaseUrl,
     connectionTimeoutMillis: 10_000,
     // A closed connection takes its prepared statements with it.
     idleTimeoutMillis: 120_000,
-    ...options,
+    query_timeout: 30_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 20_000,
+    options: `${NOTICE_SILENCE} ${options}`,
+    ...config,
   });
   // Without listeners on both, a dropped connection would end the process.
   pool.on('error', () => {});

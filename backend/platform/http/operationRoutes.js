@@ -3,6 +3,8 @@ import { sql } from '../database/sql.js';
 import { Refusal } from '../refusal.js';
 import { describeApi } from './openapi.js';
 
+const HEALTH_LIMIT_MS = 2000;
+
 export function operationRoutes(routes, { db }) {
   routes.get(
     '/health',
@@ -12,7 +14,13 @@ export function operationRoutes(routes, { db }) {
       returns: z.object({ status: z.literal('ok') }),
     },
     () =>
-      db.row(sql`select 'ok' as status`).catch(() => Promise.reject(new Refusal('unavailable'))),
+      new Promise((resolve, reject) => {
+        const giveUp = () => reject(new Refusal('unavailable'));
+        const timer = setTimeout(giveUp, HEALTH_LIMIT_MS);
+        db.row(sql`select 'ok' as status`)
+          .then(resolve, giveUp)
+          .finally(() => clearTimeout(timer));
+      }),
   );
 
   let description;

@@ -10,7 +10,7 @@ const never = new Promise(() => {});
 
 /** Carries events to the sockets of every server on this database. */
 export function createCluster({ settings, log }, io) {
-  const pool = createPool({ settings, log }, { max: 3, keepAlive: true });
+  const pool = createPool({ settings, log }, { max: 3 });
   const listening = Promise.withResolvers();
   let gathered = [];
   let isClosed = false;
