@@ -14,10 +14,11 @@ import { isModerator, isOrganisation } from './permissions.js';
 import { personView } from './profiles.js';
 import { passageView } from './search.js';
 
+export { isOver, overAt } from './timetable.js';
+
 export const NEWS_KINDS = ['news', 'event'];
 export const EVENT_PERIODS = ['upcoming', 'past'];
 export const MAX_EVENT_MS = 90 * 24 * 3_600_000;
-const USUAL_EVENT_MS = 3 * 3_600_000;
 
 export const canWriteNews = (member) => isModerator(member) || isOrganisation(member);
 export const canChangeNewsItem = (member, item) =>
@@ -25,11 +26,6 @@ export const canChangeNewsItem = (member, item) =>
 
 /** Published words have passed a moderator, so an organiser can then change only the times. */
 export const canReword = (member, item) => isModerator(member) || item.status !== 'published';
-
-/** An event with no stated end counts as under way for a few hours. */
-export const overAt = ({ eventStart, eventEnd }) =>
-  new Date(eventEnd ?? Date.parse(eventStart) + USUAL_EVENT_MS);
-export const isOver = (event) => overAt(event) <= new Date();
 
 function checkTimes({ kind, eventStart, eventEnd }, context) {
   if (kind !== 'event') return;

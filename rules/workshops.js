@@ -4,6 +4,8 @@ import { pageQuery } from './paging.js';
 import { personView } from './profiles.js';
 import { LOCALES } from './vocabulary.js';
 
+export { hasStarted, statusNow } from './timetable.js';
+
 export const WORKSHOP_LISTS = ['upcoming', 'past', 'mine'];
 export const REMINDER_MINUTES = [24 * 60, 15];
 const MAX_CAPACITY = 10_000;
@@ -93,11 +95,5 @@ export const registrationView = z.object({
   attended: z.boolean(),
   createdAt: z.string(),
 });
-
-export const hasStarted = ({ startsAt }) => Date.parse(startsAt) <= Date.now();
-
-/** The clock decides, so a late task or a saved copy never shows an ended session as scheduled. */
-export const statusNow = ({ status, endsAt }) =>
-  status === 'scheduled' && Date.parse(endsAt) <= Date.now() ? 'finished' : status;
 
 export const asHours = (minutes) => Math.round((minutes / 60) * 100) / 100;

@@ -2,12 +2,17 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Header from './Header';
-import { lazyScreen } from './lazyScreen';
+import { lazyScreen, preloadInTurn } from './lazyScreen';
 import ScreenFrame from './ScreenFrame';
-import { stackScreensAt } from './screens';
+import { homeScreen, stackScreensAt } from './screens';
 
 const Stack = createStackNavigator();
-const AppTabs = lazyScreen(() => import('./AppTabs')).component;
+const AppTabs = lazyScreen(() => {
+  const tabs = import('./AppTabs');
+  // Home's code comes alongside, instead of waiting for the tabs to be drawn.
+  preloadInTurn([homeScreen]);
+  return tabs;
+}).component;
 
 // Without the flex, a list inside a card does not scroll on the web.
 const SCREEN_OPTIONS = {

@@ -41,3 +41,8 @@ export function lazyScreen(load) {
 
   return { component: LazyScreen, preload };
 }
+
+export async function preloadInTurn(screens) {
+  // A screen that fails here reports it when it is opened.
+  for (const screen of screens) await screen.preload().catch(() => {});
+}

@@ -50,6 +50,7 @@ export const screens = AREAS.flat().map((screen) => ({
 }));
 
 export const tabScreens = screens.filter((screen) => screen.tabIcon);
+export const [homeScreen] = tabScreens;
 
 export const stackScreensAt = (stage) =>
   [stage, 'any'].flatMap((wanted) =>

@@ -3,20 +3,16 @@ import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import { keepAppOnDevice } from '../channels/appCopy';
 import { selectOnline } from '../store/connection';
-import { stackScreensAt, tabScreens } from './screens';
+import { preloadInTurn } from './lazyScreen';
+import { homeScreen, stackScreensAt, tabScreens } from './screens';
 
 const HEAD_START_MS = 1500;
 
-async function preload(screens) {
-  // A screen that fails here reports it when it is opened.
-  for (const screen of screens) await screen.preload().catch(() => {});
-}
-
-async function fetchAhead(isSignedIn) {
-  const [welcome] = stackScreensAt('signedOut');
-  await preload(isSignedIn ? tabScreens : [welcome]);
+async function fetchAhead(stage) {
+  const isSignedIn = stage !== 'signedOut';
+  if (isSignedIn) await preloadInTurn(tabScreens);
   const isKept = await keepAppOnDevice();
-  if (isSignedIn && !isKept) await preload(stackScreensAt('member'));
+  if (isSignedIn && !isKept) await preloadInTurn(stackScreensAt('member'));
 }
 
 /**
@@ -26,8 +22,8 @@ async function fetchAhead(isSignedIn) {
 export default function usePreloadedScreens(stage) {
   const online = useSelector(selectOnline);
   useEffect(() => {
-    if (Platform.OS !== 'web' || !online) return undefined;
-    const timer = setTimeout(fetchAhead, HEAD_START_MS, stage !== 'signedOut');
-    return () => clearTimeout(timer);
+    if (Platform.OS !== 'web' || !online) return;
+    const firstScreen = stage === 'member' ? homeScreen : stackScreensAt(stage)[0];
+    preloadInTurn([firstScreen]).then(() => setTimeout(fetchAhead, HEAD_START_MS, stage));
   }, [stage, online]);
 }

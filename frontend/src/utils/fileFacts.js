@@ -1,4 +1,4 @@
-import { formatOfType, MB } from '@chalkbridge/rules/files';
+import { formatOfType, MB } from '@chalkbridge/rules/fileFormats';
 import i18n from '../locales';
 import { dotted } from './names';
 

@@ -1,4 +1,4 @@
-import { proficienciesFor, proficiencyName } from '@chalkbridge/rules/catalogue';
+import { proficienciesFor, proficiencyName } from '@chalkbridge/rules/proficiencies';
 import i18n from '../locales';
 import { dotted, languageName } from './names';
 

@@ -1,4 +1,4 @@
-import { isOver } from '@chalkbridge/rules/news';
+import { isOver } from '@chalkbridge/rules/timetable';
 import { useTranslation } from 'react-i18next';
 import { dotted, languageName } from '../../utils/names';
 import Column from '../ui/Column';

@@ -1,4 +1,4 @@
-import { hasStarted, statusNow } from '@chalkbridge/rules/workshops';
+import { hasStarted, statusNow } from '@chalkbridge/rules/timetable';
 import { useTranslation } from 'react-i18next';
 import useMember from '../../hooks/useMember';
 import Badge from '../ui/Badge';
