@@ -135,3 +135,18 @@ test('impact is counted by month in the member’s own zone, and follows hiding 
   await hide(await server.addMember({ role: 'moderator' }), 'resource', id);
   assert.equal((await lan.get('/me/impact')).totals.downloads, 0);
 });
+
+test('a best answer counts this month, until the asker picks another', async () => {
+  const [asker, lan] = [await server.addMember(), await server.addMember()];
+  const path = `/threads/${(await asker.post('/threads', THREAD)).id}`;
+  async function pickAnswerBy(member) {
+    const reply = await member.post(`${path}/replies`, { bodyHtml: '<p>Hum it first.</p>' });
+    await asker.put(`${path}/answer`, { replyId: reply.id });
+  }
+  const countFor = async (member) => (await member.get('/me/impact')).months.at(-1).bestAnswers;
+
+  await pickAnswerBy(lan);
+  assert.equal(await countFor(lan), 1);
+  await pickAnswerBy(asker);
+  assert.deepEqual([await countFor(lan), await countFor(asker)], [0, 0]);
+});
