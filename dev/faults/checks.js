@@ -45,6 +45,20 @@ async function isHeardAcross([from, to], [sender, recipient], until) {
   return isHeard();
 }
 
+async function seeAtWork(route, { db, members, until }) {
+  const [{ name, health }] = route;
+  await until('good health', async () => (await health()) === 200);
+  await until('its task workers', () =>
+    db.row(sql`
+      select from pg_locks join pg_stat_activity using (pid)
+      where locktype = 'advisory' and mode = 'ExclusiveLock'
+        and datname = current_database() and application_name = ${name}`),
+  );
+  await until('its events to reach the other', () =>
+    isHeardAcross(route, members, until).catch(() => false),
+  );
+}
+
 export const CHECKS = {
   'Each acknowledged thread is there once': stored(
     ({ threads }) => threads.map(({ title }) => title),
@@ -126,9 +140,8 @@ export const CHECKS = {
   }),
 
   // A server that ends by itself has already stopped the run.
-  'Each server recovered by itself': ({ servers, members, until }) =>
-    each([servers, servers.toReversed()], async (route) => {
-      await until('both sockets to stay open', () => isHeardAcross(route, members, until));
-      return (await route[0].health()) !== 200 && `the ${route[0].name} is unhealthy`;
-    }),
+  'Each server recovered by itself': (scene) =>
+    each([scene.servers, scene.servers.toReversed()], (route) =>
+      seeAtWork(route, scene).catch((error) => `the ${route[0].name}: ${error.message}`),
+    ),
 };

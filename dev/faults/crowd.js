@@ -46,12 +46,13 @@ export async function gatherCrowd(stage, { seed, pairs }) {
   const doAnything = (device, _, dice) => dice.pick(DOINGS)(device, ledger, dice);
   // However few turns a slow machine leaves, each check then has something to examine.
   for (const act of new Set([...DOINGS, chat])) await act(members[0], ledger, newDice());
-  const busy = Promise.all(
+  let hasFinished = false;
+  Promise.all(
     members.flatMap((device) => [
       repeat(doAnything, device, LONGEST_PAUSE_MS.doing),
       repeat(chat, device, LONGEST_PAUSE_MS.message),
     ]),
-  ).catch(stage.fail);
+  ).then(() => (hasFinished = true), stage.fail);
 
   function untilMore(tally) {
     const goal = ledger[tally] + 2 * members.length;
@@ -67,10 +68,9 @@ export async function gatherCrowd(stage, { seed, pairs }) {
     progress: () => untilMore('answers'),
     suffer: () => untilMore('setbacks'),
 
-    async finish() {
+    finish() {
       isFinishing = true;
-      await busy;
-      stage.signal.throwIfAborted();
+      return stage.until('the last writes', () => hasFinished);
     },
   };
 }

@@ -40,11 +40,13 @@ const interruption = new AbortController();
 for (const name of ['SIGINT', 'SIGTERM']) process.on(name, () => interruption.abort());
 console.log(`Seed ${options.seed}: two servers and ${options.pairs * 2} members.`);
 
-const { mishaps, checks } = await runFaults({
-  ...options,
-  signal: interruption.signal,
-  announce: console.error,
-});
+const { signal } = interruption;
+const { mishaps, checks } = await runFaults({ ...options, signal, announce: console.error }).catch(
+  (error) => {
+    console.error(signal.aborted ? 'Interrupted.' : `FAILED: ${error.message}`);
+    process.exit(1);
+  },
+);
 printTable(
   ['Fault', 'Seconds until writes flowed again', 'Attempts that failed'],
   mishaps.map(({ name, seconds, setbacks }) => [name, seconds.toFixed(1), setbacks]),

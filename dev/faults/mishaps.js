@@ -9,6 +9,12 @@ const healthBecomes = (stage, servers, status) =>
     ),
   );
 
+async function newcomersMailIs({ stage, crowd }, state, condition) {
+  const { id } = await crowd.addMember();
+  const task = sql`select from graphile_worker.jobs where flags ? ${`member:${id}`} and ${condition}`;
+  await stage.until(`a mail to be ${state}`, () => stage.db.row(task));
+}
+
 async function whileDown({ crowd }, server) {
   await crowd.progress();
   await server.start();
@@ -61,9 +67,12 @@ export const MISHAPS = {
     await whileDown(scene, scene.victim);
   },
 
-  async 'Both servers lose the database'({ stage, crowd }) {
-    const { servers } = stage;
+  async 'Both servers lose the database in the middle of a mail'({ stage, crowd }) {
+    const { servers, mailLink } = stage;
+    mailLink.stallAnswers();
+    await newcomersMailIs({ stage, crowd }, 'on its way', sql`locked_at is not null`);
     servers.forEach((server) => server.databaseLink.cut());
+    mailLink.mend();
     await healthBecomes(stage, servers, 503);
     await crowd.suffer();
     servers.forEach((server) => server.databaseLink.mend());
@@ -80,11 +89,7 @@ export const MISHAPS = {
 
   async 'The mail server is down'({ stage, crowd }) {
     stage.mailLink.cut();
-    const { id } = await crowd.addMember();
-    await stage.until('a mail to be deferred', () =>
-      stage.db.row(sql`
-        select from graphile_worker.jobs where flags ? ${`member:${id}`} and last_error is not null`),
-    );
+    await newcomersMailIs({ stage, crowd }, 'deferred', sql`last_error is not null`);
     stage.mailLink.mend();
   },
 

@@ -50,7 +50,7 @@ export async function connectSocket(server, member) {
   socket.heard = (name) =>
     events.filter((event) => event.name === name).map((event) => event.payload);
   await new Promise((resolve, reject) =>
-    socket.once('connect', resolve).once('connect_error', reject),
+    socket.once('connect', resolve).once('connect_error', reject).once('disconnect', reject),
   );
   return socket;
 }
