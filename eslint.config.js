@@ -52,6 +52,7 @@ export default [
     rules: {
       eqeqeq: 'error',
       'prefer-const': 'error',
+      'no-use-before-define': ['error', { functions: false, variables: false }],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'import/named': 'error',
       'import/no-duplicates': 'error',

@@ -8,7 +8,8 @@ export const listTables = (db) =>
     select table_name::text as name, string_agg(quote_ident(column_name), ', ') as columns,
       exists (select from information_schema.triggers
         where event_object_table = table_name and action_timing = 'AFTER') as has_effects
-    from information_schema.columns where table_schema = 'public' and is_generated = 'NEVER'
+    from information_schema.columns join information_schema.tables using (table_schema, table_name)
+    where table_schema = 'public' and table_type = 'BASE TABLE' and is_generated = 'NEVER'
     group by table_name order by 1`);
 
 // Foreign keys are checked at the end of a statement, so within one the tables need no order.

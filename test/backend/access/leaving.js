@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { afterEach, describe, test } from 'node:test';
 import { wrongCounts } from '../../../dev/storedCounts.js';
+import { suspend } from '../../support/moderation.js';
+import { hoursFromNow } from '../../support/workshops.js';
 import {
   labelled,
   labelsSeen,
@@ -70,7 +72,6 @@ describe('leaving', () => {
       ({ place, text }) => !text && !PASSING_TABLES.includes(place),
     );
     assert.deepEqual(empty, []);
-    assert.notDeepEqual(await tasksFor(owner), []);
   });
 
   test("a member's zip holds all that they wrote, sent and chose, and nothing private of others", async () => {
@@ -99,6 +100,8 @@ describe('leaving', () => {
   });
 
   test('a teacher leaves only the text of their posts, and what others need', async () => {
+    await suspend(moderator, owner, { until: hoursFromNow(24) });
+    assert.notDeepEqual(await tasksFor(owner), []);
     await leave(owner, { ...TEACHERS_LEAVING, kept: [...POST_TEXT, ...KEPT_FOR_OTHERS] });
     assert.partialDeepStrictEqual(await colleague.get(`/threads/${things.thread}`), {
       author: null,

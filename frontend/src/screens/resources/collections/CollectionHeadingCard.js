@@ -17,10 +17,10 @@ export default function CollectionHeadingCard({ collection, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [editing, setEditing] = useState(false);
+  const { id, shared, description, resources } = collection;
   const isShareable = shared && !collection.hidden;
   const share = useShareActions({ kind: 'collection', id, isShareable });
   const [deleteCollection] = useDeleteCollectionMutation();
-  const { id, shared, description, resources } = collection;
 
   async function erase() {
     await deleteCollection(id).unwrap();
