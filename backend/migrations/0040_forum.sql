@@ -56,6 +56,8 @@ create index on replies (thread_id, id);
 create index on replies (thread_id, created_at) where not hidden;
 create index on replies (author_id, id);
 create unique index on replies (thread_id) where chosen_at is not null;
+-- The best answer's place in its thread, so that a page merges it with the other replies unsorted.
+create index on replies (thread_id, (id * 0)) where chosen_at is not null;
 create index on replies (author_id, chosen_at) where chosen_at is not null;
 create trigger forget_search after delete on replies
   for each row execute function forget_search_document('thread', 'thread_id', 'id');

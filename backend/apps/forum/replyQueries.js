@@ -10,12 +10,15 @@ const IS_ANSWER = sql`(r.chosen_at is not null and not r.hidden)`;
 
 // The best answer has the place 0, and any other reply its id. Each half is read from its own index.
 const PLACED = sql`(
-  select 0::bigint as place, true as leads, * from replies
+  select id * 0 as place, true as leads, * from replies
   union all select id, false, * from replies)`;
 
-const BY_PLACE = ['r.place', 'id', 'bigint'];
-const BACKWARDS = ordering('desc', BY_PLACE);
-const BY_AGE = ordering('asc', BY_PLACE);
+const BY_PLACE = [
+  ['r.thread_id', 'threadId', 'bigint'],
+  ['r.place', 'id', 'bigint'],
+];
+const BACKWARDS = ordering('desc', ...BY_PLACE);
+const BY_AGE = ordering('asc', ...BY_PLACE);
 const AFTER_ANSWER = 'answer';
 const ANSWER_FIRST = {
   ...BY_AGE,
@@ -31,8 +34,8 @@ const replyFor = (viewer) => sql`
     select from reply_votes where reply_id = r.id and user_id = ${viewer.id} offset 0) as upvoted`;
 
 /** A reply is visible only inside a visible thread. */
-export const visibleReplies = (viewer, replies = sql`replies`) => sql`
-  ${replies} r join threads t on t.id = r.thread_id
+export const visibleReplies = (viewer) => sql`
+  replies r join threads t on t.id = r.thread_id
   where ${visibleTo(viewer, 'r.author_id')} and ${visibleTo(viewer, 't.author_id')}`;
 
 /** A hidden reply leads nobody to its thread, not even its author. */
@@ -61,8 +64,11 @@ async function pageEndingAt(db, viewer, replies, { until, limit }) {
 }
 
 export async function pageReplies(db, viewer, threadId, query) {
+  // Given `=`, the planner expects few replies, and would sort all those of a long thread.
   const replies = sql`
-    ${visibleReplies(viewer, PLACED)} and r.thread_id = ${threadId} and r.leads = ${IS_ANSWER}`;
+    ${PLACED} r where r.thread_id between ${threadId} and ${threadId} and r.leads = ${IS_ANSWER}
+      and ${visibleTo(viewer, 'r.author_id')} and exists (
+        select from threads t where t.id = ${threadId} and ${visibleTo(viewer, 't.author_id')})`;
   const asked = query.until && !query.cursor && (await pageEndingAt(db, viewer, replies, query));
   return (
     asked || fetchPage(db, ANSWER_FIRST, query, sql`select ${replyFor(viewer)} from ${replies}`)

@@ -1,13 +1,11 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { empty, matching, sql, tableOf } from '../../platform/database/sql.js';
+import { empty, matching, opaque, sql, tableOf } from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
 import { blockedEitherWay } from '../visibility/index.js';
 
 const NEWEST = ordering('desc', ['n.user_id', 'userId', 'bigint'], ['n.id', 'id', 'bigint']);
 const COLUMNS = sql`n.id, n.user_id, n.type, n.ref_id, n.read, n.created_at, ${person('n.actor_id')} as actor`;
 
-// A subselect hides a value from the planner, so PostgreSQL keeps one plan for these long statements.
-const opaque = (id) => sql`(select ${id}::bigint)`;
 const anyOf = (ids) => sql`any(array(select unnest(${ids}::bigint[])))`;
 
 // "offset 0" keeps the planner from working each subject out twice.

@@ -1,4 +1,4 @@
-import { columnValues, empty, raw, sql } from '../../platform/database/sql.js';
+import { columnValues, empty, opaque, raw, sql } from '../../platform/database/sql.js';
 import { STRETCH } from './documents.js';
 import { PASSAGE_LENGTH } from './passages.js';
 
@@ -12,8 +12,7 @@ const BYTES_PER_CHARACTER = 2;
 const bytes = (characters) => raw(String(characters * BYTES_PER_CHARACTER));
 const PIECE_BYTES = bytes(3 * STRETCH + PASSAGE_LENGTH);
 
-// The subselect hides the number of ids, so PostgreSQL keeps one plan.
-const uncounted = (ids) => sql`(select ${ids}::bigint[])::bigint[]`;
+const uncounted = (ids) => sql`${opaque(ids, 'bigint[]')}::bigint[]`;
 
 const isVisible = ({ visiblePart }) =>
   visiblePart ? sql`(d.part_id = 0 or ${visiblePart(raw('d.part_id'))})` : sql`d.part_id = 0`;
@@ -72,7 +71,7 @@ function matchingDocument(source, { anywhere }, idColumn) {
     union all select d.terms, d.body from search_documents d
     where (select true ${inOrder} offset ${FIRST_PARTS} limit 1) and d.shelf = 0
       and d.terms @@ format('@%s/8/%s', ${source.kind}::text, ${raw(idColumn)} >> 8)::tsquery
-      and d.terms @@ (select ${anywhere}::tsquery) and (${ofThing}) is true and ${isVisible(source)}`;
+      and d.terms @@ ${opaque(anywhere, 'tsquery')} and (${ofThing}) is true and ${isVisible(source)}`;
   return sql`(
     select d.terms, d.body from (select * ${inOrder} limit ${FIRST_PARTS}) d
     where ts_match_vq(d.terms, ${anywhere}::tsquery) and ${isVisible(source)}
@@ -90,12 +89,12 @@ export const leadingMatches = (db, source, conditions, { cursor, limit }, known)
   db.rows(sql`
     select ahead.id from (
       ${source.select} ${cursor ? source.order.after(cursor) : empty}
-        and (${raw(source.idColumn)} < (select ${known.from}::bigint)
+        and (${raw(source.idColumn)} < ${opaque(known.from)}
           or ${raw(source.idColumn)} in (select unnest(${uncounted(known.ids)})))
       order by ${source.order.clause} limit ${LEADING_ROWS}) ahead
-    where ahead.id >= (select ${known.from}::bigint)
+    where ahead.id >= ${opaque(known.from)}
       or (select true from ${matchingDocument(source, conditions, 'ahead.id')})
-    limit (select ${limit + 1}::integer)`);
+    limit ${opaque(limit + 1)}`);
 
 /**
  * For each thing, the piece of its body where the last of the keywords first appears: that is the

@@ -6,10 +6,12 @@ import { raw, sql } from '../../platform/database/sql.js';
 export const notBlockedBy = (viewer, memberColumn) => sql`not exists (
   select from blocks where blocker_id = ${viewer.id} and blocked_id = ${raw(memberColumn)})`;
 
+const hasBlocked = (one, other) =>
+  sql`exists (select from blocks where blocker_id = ${one} and blocked_id = ${other})`;
+
 /** Each side is an id or an SQL fragment. */
-export const blockedEitherWay = (one, other) => sql`exists (
-  select from blocks where (blocker_id = ${one} and blocked_id = ${other})
-    or (blocker_id = ${other} and blocked_id = ${one}))`;
+export const blockedEitherWay = (one, other) =>
+  sql`(${hasBlocked(one, other)} or ${hasBlocked(other, one)})`;
 
 /** Each side is an id or an SQL fragment. "offset 0" keeps the planner from hashing a whole circle. */
 export const areConnected = (one, other) =>

@@ -4,8 +4,13 @@ import { openTransaction } from './transaction.js';
 
 // Each prepared statement costs memory on every connection.
 const MAX_PREPARED = 1000;
-// With the default cost, which suits spinning disks, a table of a few thousand rows is read whole.
-const SESSION_SETTINGS = '-c jit=off -c timezone=UTC -c random_page_cost=1.1';
+const SESSION_SETTINGS = [
+  '-c timezone=UTC',
+  // Compiling, or starting workers, would take longer than a statement runs.
+  '-c jit=off -c max_parallel_workers_per_gather=0',
+  // With the default cost, which suits spinning disks, a table of a few thousand rows is read whole.
+  '-c random_page_cost=1.1',
+].join(' ');
 
 export const camelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 

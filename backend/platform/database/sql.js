@@ -2,6 +2,9 @@ import sql, { empty, join, raw } from 'sql-template-tag';
 
 export { sql, empty, join, raw };
 
+/** A value that the planner cannot see, so that PostgreSQL keeps one plan for a long statement. */
+export const opaque = (value, type = 'bigint') => sql`(select ${value}::${raw(type)})`;
+
 const column = (field) => raw(field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
 const given = (values) => Object.entries(values).filter(([, value]) => value !== undefined);
 const equalities = (values) =>
@@ -22,13 +25,9 @@ export function columnValues(record) {
   return sql`(${join(entries.map(([field]) => column(field)))}) values (${join(entries.map(([, value]) => value))})`;
 }
 
-/**
- * For a `from` clause: `records` as the table `name`, with a column of each of `types`.
- * The subselects hide the number of rows, so PostgreSQL keeps one plan.
- */
+/** For a `from` clause: `records` as the table `name`, with a column of each of `types`. */
 export function tableOf(name, types, records) {
-  const arrays = Object.entries(types).map(
-    ([field, type]) => sql`(select ${records.map((record) => record[field])}::${raw(type)}[])`,
-  );
+  const valuesOf = (field) => records.map((record) => record[field]);
+  const arrays = Object.entries(types).map(([field, type]) => opaque(valuesOf(field), `${type}[]`));
   return sql`unnest(${join(arrays)}) ${raw(name)} (${join(Object.keys(types).map(column))})`;
 }
