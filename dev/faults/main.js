@@ -48,7 +48,7 @@ const { mishaps, checks } = await runFaults({ ...options, signal, announce: cons
   },
 );
 printTable(
-  ['Fault', 'Seconds until writes flowed again', 'Attempts that failed'],
+  ['Fault', 'Seconds', 'Attempts that failed'],
   mishaps.map(({ name, seconds, setbacks }) => [name, seconds.toFixed(1), setbacks]),
 );
 printTable(
