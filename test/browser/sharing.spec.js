@@ -28,7 +28,7 @@ test('a voice message is recorded, kept as a draft, and heard slowly by a collea
   const hers = await open(`conversations/${conversationId}`, lan);
   const his = await open(`conversations/${conversationId}`, minh);
   const fetched = [];
-  his.on('request', (request) => request.url().includes('/files/') && fetched.push(request));
+  his.on('request', (request) => /\/files\/\d/.test(request.url()) && fetched.push(request.url()));
 
   await recordClip(hers);
   await hers.reload();
