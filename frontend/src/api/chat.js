@@ -1,3 +1,4 @@
+import { itemsOf } from '../utils/pages';
 import { addEndpoints, paged } from '.';
 import { renewOn } from './live';
 
@@ -21,7 +22,7 @@ export const useUnreadMessageCount = () => chatApi.useUnreadMessagesQuery().data
 
 const selectList = chatApi.endpoints.conversations.select();
 
-const selectListed = (state) => selectList(state).data?.pages.flatMap((page) => page.items) ?? [];
+const selectListed = (state) => itemsOf(selectList(state).data);
 
 export const selectListedConversation = (state, id) =>
   selectListed(state).find((conversation) => conversation.id === id);

@@ -1,3 +1,4 @@
+import { itemsOf } from '../utils/pages';
 import { addEndpoints, inTurn, paged, patch, post, put, remove } from '.';
 import { onLive } from './live';
 
@@ -21,9 +22,8 @@ const inReply = ({ id, threadId }, change, state) =>
     .selectCachedArgsForQuery(state, 'replies')
     .filter((list) => list.id === threadId)
     .map((list) =>
-      forum.util.updateQueryData('replies', list, ({ pages }) => {
-        pages
-          .flatMap(({ items }) => items)
+      forum.util.updateQueryData('replies', list, (replies) => {
+        itemsOf(replies)
           .filter((reply) => reply.id === id)
           .forEach(change);
       }),

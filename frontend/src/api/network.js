@@ -1,3 +1,4 @@
+import { itemsOf } from '../utils/pages';
 import { addEndpoints, api, paged, post, put, remove, renewEverything } from '.';
 import { renewOn } from './live';
 
@@ -14,7 +15,7 @@ async function showConnection({ userId }, { dispatch, getState, queryFulfilled }
   const shown = api.util.selectInvalidatedBy(getState(), ['People', 'Suggestions', 'Profile']);
   for (const { endpointName, originalArgs } of shown) {
     const change = api.util.updateQueryData(endpointName, originalArgs, (data) => {
-      const people = data.pages?.flatMap((page) => page.items) ?? [data];
+      const people = data.pages ? itemsOf(data) : [data];
       const person = people.find((one) => one.userId === userId);
       if (person) person.relation.connection = connection;
     });

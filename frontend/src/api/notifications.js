@@ -1,3 +1,4 @@
+import { itemsOf } from '../utils/pages';
 import { addEndpoints, api, paged, patch, post } from '.';
 import { onLive, renewOn } from './live';
 
@@ -5,9 +6,8 @@ const TAGS = ['Notifications', 'UnreadNotifications'];
 
 // Changed in place, since fetching the list again would cost a call for each page on screen.
 const showAsRead = ({ ids }) =>
-  api.util.updateQueryData('notifications', undefined, ({ pages }) => {
-    for (const item of pages.flatMap((page) => page.items))
-      item.read ||= !ids || ids.includes(item.id);
+  api.util.updateQueryData('notifications', undefined, (list) => {
+    for (const item of itemsOf(list)) item.read ||= !ids || ids.includes(item.id);
   });
 
 const showSettings = ({ toggles, ...changes }) =>

@@ -52,15 +52,19 @@ export const en = {
     posts: {
       thread: {
         actions: 'Thread actions',
-        deleteQuestion: 'Delete this thread?',
-        deleteWarning: 'Your post will be gone for good. Any replies to it will stay.',
-        deleted: 'Thread deleted.',
+        deleting: {
+          title: 'Delete this thread?',
+          message: 'Your post will be gone for good. Any replies to it will stay.',
+          done: 'Thread deleted.',
+        },
       },
       reply: {
         actions: 'Reply actions',
-        deleteQuestion: 'Delete this reply?',
-        deleteWarning: 'Your reply will be gone for good.',
-        deleted: 'Reply deleted.',
+        deleting: {
+          title: 'Delete this reply?',
+          message: 'Your reply will be gone for good.',
+          done: 'Reply deleted.',
+        },
       },
     },
     sorts: { relevance: 'Best match', newest: 'Newest', active: 'Most active' },
@@ -146,16 +150,19 @@ export const vi = {
     posts: {
       thread: {
         actions: 'Tùy chọn bài viết',
-        deleteQuestion: 'Xóa bài viết này?',
-        deleteWarning:
-          'Bài của bạn sẽ bị xóa vĩnh viễn. Các câu trả lời, nếu có, vẫn được giữ lại.',
-        deleted: 'Đã xóa bài viết.',
+        deleting: {
+          title: 'Xóa bài viết này?',
+          message: 'Bài của bạn sẽ bị xóa vĩnh viễn. Các câu trả lời, nếu có, vẫn được giữ lại.',
+          done: 'Đã xóa bài viết.',
+        },
       },
       reply: {
         actions: 'Tùy chọn câu trả lời',
-        deleteQuestion: 'Xóa câu trả lời này?',
-        deleteWarning: 'Câu trả lời của bạn sẽ bị xóa vĩnh viễn.',
-        deleted: 'Đã xóa câu trả lời.',
+        deleting: {
+          title: 'Xóa câu trả lời này?',
+          message: 'Câu trả lời của bạn sẽ bị xóa vĩnh viễn.',
+          done: 'Đã xóa câu trả lời.',
+        },
       },
     },
     sorts: { relevance: 'Phù hợp nhất', newest: 'Mới nhất', active: 'Sôi nổi nhất' },

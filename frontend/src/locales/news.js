@@ -66,13 +66,13 @@ export const en = {
     },
     deleting: {
       news: {
-        question: 'Delete this article?',
-        warning: 'This cannot be undone.',
+        title: 'Delete this article?',
+        message: 'This cannot be undone.',
         done: 'Article deleted.',
       },
       event: {
-        question: 'Delete this event?',
-        warning: 'If it is still to come, its followers will be told. This cannot be undone.',
+        title: 'Delete this event?',
+        message: 'If it is still to come, its followers will be told. This cannot be undone.',
         done: 'Event deleted.',
       },
     },
@@ -164,10 +164,10 @@ export const vi = {
       declined: 'Đã từ chối sự kiện.',
     },
     deleting: {
-      news: { question: 'Xóa tin này?', warning: 'Không thể hoàn tác.', done: 'Đã xóa tin.' },
+      news: { title: 'Xóa tin này?', message: 'Không thể hoàn tác.', done: 'Đã xóa tin.' },
       event: {
-        question: 'Xóa sự kiện này?',
-        warning: 'Nếu sự kiện chưa diễn ra, người theo dõi sẽ được báo. Không thể hoàn tác.',
+        title: 'Xóa sự kiện này?',
+        message: 'Nếu sự kiện chưa diễn ra, người theo dõi sẽ được báo. Không thể hoàn tác.',
         done: 'Đã xóa sự kiện.',
       },
     },

@@ -1,7 +1,7 @@
 import i18n from '../locales';
 import { countryName } from './names';
 
-export const placeOf = ({ city, country }) =>
+export const locationOf = ({ city, country }) =>
   [city, countryName(country)].filter(Boolean).join(', ');
 
 function shapeOfPay(min, max) {

@@ -31,6 +31,8 @@ export const [languageName, languageOptions] = vocabulary(
   LANGUAGE_CODES,
   USUAL_LANGUAGES,
 );
+export const languageNames = (codes) => codes.map(languageName).join(', ');
+
 export const [countryName, countryOptions] = vocabulary(
   'territories',
   { en: englishCountries, vi: vietnameseCountries },

@@ -4,6 +4,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { vi } from 'date-fns/locale/vi';
 import { parseISO } from 'date-fns/parseISO';
 import i18n from '../locales';
+import { dotted } from './names';
 
 const MINUTE_MS = 60_000;
 const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
@@ -29,3 +30,7 @@ export function timeAgo(iso) {
   if (age > WEEK_MS) return formatDate(iso);
   return formatDistanceToNowStrict(iso, { addSuffix: true, locale: style().locale });
 }
+
+/** "2 hours ago · Edited" */
+export const whenWritten = ({ createdAt, editedAt }) =>
+  dotted(timeAgo(createdAt), editedAt && i18n.t('forum.edited'));

@@ -1,5 +1,5 @@
 import i18n from '../locales';
-import { languageName } from './names';
+import { languageNames } from './names';
 import { formatAs, formatTime } from './time';
 
 /** The offset on that date, which summer time may make different from today's. */
@@ -9,5 +9,5 @@ export const weekdayOf = ({ startsAt }) => formatAs(startsAt, 'EEEE');
 
 export const hoursOf = ({ startsAt, endsAt }) => `${formatTime(startsAt)}–${formatTime(endsAt)}`;
 
-export const audienceOf = ({ languages }) =>
-  languages.map((code) => languageName(code)).join(', ') || i18n.t('workshops.allLanguages');
+export const languagesOf = ({ languages }) =>
+  languageNames(languages) || i18n.t('workshops.allLanguages');

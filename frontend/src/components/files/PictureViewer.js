@@ -8,9 +8,8 @@ import Overlay from '../modals/Overlay';
 import IconButton from '../ui/IconButton';
 import Pinchable from '../ui/Pinchable';
 import Row from '../ui/Row';
+import ZoomButtons, { limitZoom } from '../ui/ZoomButtons';
 import Picture from './Picture';
-
-const MAX_ZOOM = 4;
 
 export default function PictureViewer({ picture, onClose }) {
   const { t } = useTranslation();
@@ -18,7 +17,7 @@ export default function PictureViewer({ picture, onClose }) {
   const insets = useSafeAreaInsets();
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const [zoom, setZoom] = useState(1);
-  const zoomTo = (wanted) => setZoom(Math.min(Math.max(wanted, 1), MAX_ZOOM));
+  const zoomTo = (wanted) => setZoom(limitZoom(wanted));
   const width = Math.min(room.width, (room.height * picture.width) / picture.height) * zoom;
 
   return (
@@ -26,20 +25,7 @@ export default function PictureViewer({ picture, onClose }) {
       <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Row spread style={styles.bar}>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          <Row gap="xs">
-            <IconButton
-              icon="remove-outline"
-              label={t('previews.zoomOut')}
-              disabled={zoom <= 1}
-              onPress={() => zoomTo(zoom - 1)}
-            />
-            <IconButton
-              icon="add-outline"
-              label={t('previews.zoomIn')}
-              disabled={zoom >= MAX_ZOOM}
-              onPress={() => zoomTo(zoom + 1)}
-            />
-          </Row>
+          <ZoomButtons zoom={zoom} step={1} onZoom={zoomTo} />
         </Row>
         <View style={styles.desk} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
           <Pinchable onPinched={(scale) => zoomTo(zoom * scale)}>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import useField from '../../hooks/useField';
-import Pill, { pillStyles } from '../ui/Pill';
-import Touchable from '../ui/Touchable';
+import { pillStyles } from '../ui/Pill';
+import PillButton from '../ui/PillButton';
 import Field from './Field';
 
 /** A short list as pills. Several can be chosen when the field's value is an array. */
@@ -16,15 +16,13 @@ export default function ChoiceField({ form, name, label, hint, options, children
     <Field label={label} hint={hint} error={error}>
       <View role={several ? 'group' : 'radiogroup'} aria-label={label} style={pillStyles.row}>
         {options.map((option) => (
-          <Touchable
+          <PillButton
             key={option.value}
             role={several ? 'checkbox' : 'radio'}
-            aria-checked={isChosen(option)}
+            title={option.label}
+            selected={isChosen(option)}
             onPress={() => onChange(several ? toggled(option) : option.value)}
-            style={pillStyles.item}
-          >
-            <Pill label={option.label} selected={isChosen(option)} />
-          </Touchable>
+          />
         ))}
         {children}
       </View>

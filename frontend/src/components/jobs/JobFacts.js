@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { describePay, placeOf } from '../../utils/jobFacts';
-import { formatDate } from '../../utils/time';
+import { describePay, locationOf } from '../../utils/jobFacts';
 import { audienceOf } from '../../utils/resourceFacts';
+import { formatDate } from '../../utils/time';
 import Badge from '../ui/Badge';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
@@ -30,7 +30,7 @@ export default function JobFacts({ job }) {
             {pay}
           </Fact>
         )}
-        <Fact icon="location-outline">{placeOf(job)}</Fact>
+        <Fact icon="location-outline">{locationOf(job)}</Fact>
         <Fact icon="school-outline">{audienceOf(job)}</Fact>
         <Fact icon="calendar-outline">{t('jobs.applyBy', { date: formatDate(job.deadline) })}</Fact>
       </Column>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { space, TOUCH_SIZE } from '../../styles/tokens';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
+import Heading from '../ui/Heading';
 import Row from '../ui/Row';
-import Text from '../ui/Text';
-import { space, TOUCH_SIZE } from '../../styles/tokens';
 import { idOf } from './PagedList';
 import SteadyCard from './SteadyCard';
 
@@ -13,9 +13,7 @@ export default function CardSection({ title, items, renderItem, onSeeAll }) {
   return (
     <Column gap="xs">
       <Row spread style={{ minHeight: TOUCH_SIZE, paddingStart: space.xs }}>
-        <Text variant="title" role="heading" aria-level={2}>
-          {t(title)}
-        </Text>
+        <Heading>{t(title)}</Heading>
         {onSeeAll && (
           <Button
             variant="plain"

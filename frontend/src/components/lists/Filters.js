@@ -4,21 +4,19 @@ import Column from '../ui/Column';
 import Icon from '../ui/Icon';
 import { iconButtonStyles } from '../ui/IconButton';
 import Pill, { pillStyles } from '../ui/Pill';
+import PillButton from '../ui/PillButton';
 import Row from '../ui/Row';
 import Select from '../ui/Select';
 import Touchable from '../ui/Touchable';
 import MoreFilters from './MoreFilters';
+import SearchFilter from './SearchFilter';
 
 const optionOf = (options, value) => options?.find((option) => option.value === value);
 
 function Filter({ label, icon, options, standard, value, onChange }) {
   const { t } = useTranslation();
   if (!options) {
-    return (
-      <Touchable role="checkbox" aria-checked={Boolean(value)} onPress={() => onChange(!value)}>
-        <Pill label={label} selected={value} />
-      </Touchable>
-    );
+    return <PillButton title={label} selected={value} onPress={() => onChange(!value)} />;
   }
   const chosen = optionOf(options, value ?? standard);
   return (
@@ -55,12 +53,13 @@ function SetFilter({ options, describe = String, value, onChange }) {
 }
 
 /**
- * Pills over a list's query, under its `search` box. A filter is `{ name, label, options?, standard? }`:
- * with no options it is on or off, and `standard` is what the server does when it is not set.
+ * Pills over a list's query, under a search box if it has a `searchLabel`. A filter is
+ * `{ name, label, options?, standard? }`: with no options it is on or off, and `standard` is what
+ * the server does when it is not set.
  * About three pills fit a phone, so the rest make way, and show as pills only while they are set:
  * one with an `icon` stands beside the search box, and one that is `tucked` goes in `MoreFilters`.
  */
-export default function Filters({ search, filters, value, onChange }) {
+export default function Filters({ searchLabel, filters, value, onChange }) {
   const bound = filters.map((filter) => ({
     ...filter,
     value: value[filter.name],
@@ -73,9 +72,11 @@ export default function Filters({ search, filters, value, onChange }) {
 
   return (
     <Column gap="xs">
-      {search && (
+      {searchLabel && (
         <Row gap="xs">
-          <Column grow>{search}</Column>
+          <Column grow>
+            <SearchFilter label={searchLabel} value={value} onChange={onChange} />
+          </Column>
           {draw(Filter, (filter) => filter.icon)}
           {tucked.length > 0 && <MoreFilters filters={tucked} />}
         </Row>

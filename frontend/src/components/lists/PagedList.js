@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { LinkRenewal } from '../../context/LinkRenewalContext';
 import useRefresh from '../../hooks/useRefresh';
 import { readableWidth, space } from '../../styles/tokens';
+import { itemsOf } from '../../utils/pages';
 import Spinner from '../ui/Spinner';
 import { AwaitingData, StaleNotice, usableData } from './queryState';
 import SteadyCard from './SteadyCard';
@@ -39,9 +40,7 @@ export default function PagedList({
   const data = usableData(query);
   const items = useMemo(() => {
     // An item that moved between two pages' fetches comes twice.
-    const byKey = new Map(
-      data?.pages.flatMap((page) => page.items).map((item) => [keyOf(item), item]),
-    );
+    const byKey = new Map(itemsOf(data).map((item) => [keyOf(item), item]));
     return [...byKey.values()];
   }, [data, keyOf]);
 

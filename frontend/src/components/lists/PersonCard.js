@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { languageName, roleAndCountry } from '../../utils/names';
 import PersonLink from '../profile/PersonLink';
-import Badge from '../ui/Badge';
 import Card from '../ui/Card';
 import Row from '../ui/Row';
+import Tags from '../ui/Tags';
 import Text from '../ui/Text';
 
 const MAX_CHIPS = 3;
@@ -20,13 +20,7 @@ export default function PersonCard({ person, note, action, children }) {
         </View>
         {action}
       </Row>
-      {chips.length > 0 && (
-        <Row wrap gap="xs">
-          {chips.map((chip) => (
-            <Badge key={chip} label={chip} />
-          ))}
-        </Row>
-      )}
+      <Tags labels={chips} />
       {Boolean(note) && (
         <Text variant="meta" tone="secondary">
           {note}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { dotted } from '../../utils/names';
 import { formatDate } from '../../utils/time';
-import { audienceOf, hoursOf, weekdayOf, zoneAt } from '../../utils/workshopFacts';
+import { hoursOf, languagesOf, weekdayOf, zoneAt } from '../../utils/workshopFacts';
 import HiddenLabel from '../moderation/HiddenLabel';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';
@@ -31,7 +31,7 @@ export default function WorkshopCard({ workshop }) {
       </Row>
       <Row wrap gap="xs">
         <StandingBadge workshop={workshop} />
-        <Badge label={audienceOf(workshop)} />
+        <Badge label={languagesOf(workshop)} />
       </Row>
       <CardFooter person={host} note={formatDate(startsAt)} />
     </Card>

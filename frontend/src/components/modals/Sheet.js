@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../context/ThemeContext';
 import useWideScreen from '../../hooks/useWideScreen';
 import { radius, space } from '../../styles/tokens';
+import Heading from '../ui/Heading';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
-import Text from '../ui/Text';
 import Overlay from './Overlay';
 
 /** A panel at the foot of a phone, and in the middle of a wide screen. It shows while it is mounted. */
@@ -24,9 +24,7 @@ export default function Sheet({ title, onClose, footer, children }) {
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.panel, isWide && styles.floating, { paddingBottom: insets.bottom }]}>
           <Row spread style={styles.heading}>
-            <Text variant="header" role="heading" aria-level={2}>
-              {title}
-            </Text>
+            <Heading variant="header">{title}</Heading>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>

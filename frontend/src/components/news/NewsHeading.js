@@ -1,6 +1,6 @@
 import { isOver } from '@chalkbridge/rules/timetable';
 import { useTranslation } from 'react-i18next';
-import { dotted, languageName } from '../../utils/names';
+import { dotted, languageNames } from '../../utils/names';
 import Column from '../ui/Column';
 import DateTile from '../ui/DateTile';
 import IconDisc from '../ui/IconDisc';
@@ -22,7 +22,7 @@ export default function NewsHeading({ item, ...props }) {
       <Column grow gap="xs">
         <Text {...props}>{item.title}</Text>
         <Text variant="meta" tone="secondary">
-          {dotted(kind, item.languages.map((code) => languageName(code)).join(', '))}
+          {dotted(kind, languageNames(item.languages))}
         </Text>
       </Column>
     </Row>

@@ -9,6 +9,7 @@ import VerifiedMark from '../moderation/VerifiedMark';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
+import Heading from '../ui/Heading';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
@@ -23,9 +24,7 @@ function Introduction({ profile }) {
   );
   return (
     <Column gap="xs">
-      <Text variant="header" role="heading" aria-level={2}>
-        {displayName}
-      </Text>
+      <Heading variant="header">{displayName}</Heading>
       {!profile.limited && <Text tone="secondary">{roleAndCountry(profile)}</Text>}
       {counts !== '' && (
         <Text variant="meta" tone="secondary">

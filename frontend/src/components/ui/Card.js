@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { radius, shadow, space } from '../../styles/tokens';
-import Text from './Text';
+import Heading from './Heading';
 import Touchable from './Touchable';
 
 /** With `onPress` the whole card is one control, so it must hold no other. */
@@ -10,11 +10,7 @@ export default function Card({ title, onPress, tinted, style, children, ...props
   const Frame = onPress ? Touchable : View;
   return (
     <Frame onPress={onPress} style={[styles.card, tinted && styles.tinted, style]} {...props}>
-      {title && (
-        <Text variant="title" role="heading" aria-level={2}>
-          {title}
-        </Text>
-      )}
+      {title && <Heading>{title}</Heading>}
       {children}
     </Frame>
   );

@@ -1,25 +1,19 @@
 import { View } from 'react-native';
-import Pill, { pillStyles } from './Pill';
-import Touchable from './Touchable';
+import { pillStyles } from './Pill';
+import PillButton from './PillButton';
 
 /** One of a few options, or none: tapping the chosen one lets it go. */
 export default function PillChoices({ label, options, value, onChange }) {
   return (
     <View role="group" aria-label={label} style={pillStyles.row}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="checkbox"
-            aria-checked={chosen}
-            onPress={() => onChange(chosen ? null : option.value)}
-            style={pillStyles.item}
-          >
-            <Pill label={option.label} selected={chosen} />
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <PillButton
+          key={option.value}
+          title={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value === value ? null : option.value)}
+        />
+      ))}
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext';
+import useLeavingQuestion from '../../hooks/useLeavingQuestion';
 import useUpload from '../../hooks/useUpload';
 import useWriteBlock from '../../hooks/useWriteBlock';
-import useLeavingQuestion from './useLeavingQuestion';
 import useMicrophone from './useMicrophone';
 
 /**

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import Card from '../../components/ui/Card';
+import Heading from '../../components/ui/Heading';
 import Icon from '../../components/ui/Icon';
 import IconButton from '../../components/ui/IconButton';
 import Row from '../../components/ui/Row';
@@ -35,9 +36,9 @@ export default function MonthCard({ month, entries, selectedDay, onMonthChange, 
     <Card style={styles.card}>
       <Row spread>
         <IconButton icon="chevron-back" label={t('calendar.previous')} onPress={() => turn(-1)} />
-        <Text variant="header" role="heading" aria-level={2} aria-live="polite">
+        <Heading variant="header" aria-live="polite">
           {formatAs(month, t('calendar.monthPattern'))}
-        </Text>
+        </Heading>
         <IconButton icon="chevron-forward" label={t('calendar.next')} onPress={() => turn(1)} />
       </Row>
       <Row aria-hidden style={styles.weekdays}>

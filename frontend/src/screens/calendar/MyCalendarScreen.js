@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import QueryScreen from '../../components/lists/QueryScreen';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
+import Heading from '../../components/ui/Heading';
 import Row from '../../components/ui/Row';
-import Text from '../../components/ui/Text';
 import { TOUCH_SIZE } from '../../styles/tokens';
 import { toDateValue } from '../../utils/dateValue';
 import { formatAs } from '../../utils/time';
@@ -56,9 +56,9 @@ export default function MyCalendarScreen({ navigation }) {
         onDayPress={(pressed) => show({ month, day: pressed !== day && pressed })}
       />
       <Row spread style={{ minHeight: TOUCH_SIZE }}>
-        <Text variant="title" role="heading" aria-level={2} aria-live="polite">
+        <Heading aria-live="polite">
           {day ? formatAs(day, t('calendar.dayPattern')) : t('calendar.inMonth')}
-        </Text>
+        </Heading>
         {wayBack && <Button variant="plain" size="small" {...wayBack} />}
       </Row>
     </>

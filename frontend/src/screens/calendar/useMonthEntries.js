@@ -6,6 +6,7 @@ import { useCallback, useEffect } from 'react';
 import { useFollowedEventsInfiniteQuery } from '../../api/news';
 import { useWorkshopsInfiniteQuery } from '../../api/workshops';
 import { toDateValue } from '../../utils/dateValue';
+import { itemsOf } from '../../utils/pages';
 import { ENTRY_KINDS } from './entryKinds';
 
 function toEntry(kind, item) {
@@ -25,7 +26,7 @@ function useEveryEntry(kind, { currentData, hasNextPage, isFetching, isError, fe
   useEffect(() => {
     if (hasNextPage && !isFetching && !isError) fetchNextPage();
   }, [hasNextPage, isFetching, isError, fetchNextPage]);
-  return currentData?.pages.flatMap((page) => page.items).map((item) => toEntry(kind, item));
+  return currentData && itemsOf(currentData).map((item) => toEntry(kind, item));
 }
 
 /** My workshops and followed events in the month that starts on `firstDay`, shaped as one query. */

@@ -2,10 +2,10 @@ import { resetConfirmInput } from '@chalkbridge/rules/identity';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useResetPasswordMutation } from '../../api/identity';
-import StepCard from '../../components/account/StepCard';
 import CodeField from '../../components/forms/CodeField';
 import PasswordField from '../../components/forms/PasswordField';
 import SubmitButton from '../../components/forms/SubmitButton';
+import StepCard from '../../components/ui/StepCard';
 import useForm from '../../hooks/useForm';
 import { enterAccount } from '../../store/account';
 

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import NarrowScreen from '../../components/account/NarrowScreen';
-import StepCard from '../../components/account/StepCard';
 import SubmitButton from '../../components/forms/SubmitButton';
 import {
   IntroductionFields,
@@ -11,7 +9,10 @@ import {
 } from '../../components/profile/profileFields';
 import Button from '../../components/ui/Button';
 import Column from '../../components/ui/Column';
+import Heading from '../../components/ui/Heading';
+import NarrowScreen from '../../components/ui/NarrowScreen';
 import Row from '../../components/ui/Row';
+import StepCard from '../../components/ui/StepCard';
 import Text from '../../components/ui/Text';
 import useProfileForm from '../../hooks/useProfileForm';
 import useSignOut from '../../hooks/useSignOut';
@@ -57,9 +58,9 @@ export default function OnboardingScreen({ navigation }) {
       <StepCard>
         <StepProgress step={index + 1} total={steps.length} />
         <Column gap="xs">
-          <Text variant="header" role="heading" aria-level={2}>
+          <Heading variant="header">
             {t(`onboarding.${name}.title`, { context: accountType })}
-          </Text>
+          </Heading>
           <Text tone="secondary">{t(`onboarding.${name}.hint`)}</Text>
         </Column>
         <Fields form={form} />

@@ -2,12 +2,12 @@ import { resetInput } from '@chalkbridge/rules/identity';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAskForResetMutation } from '../../api/identity';
-import NarrowScreen from '../../components/account/NarrowScreen';
 import ResendCodeButton from '../../components/account/ResendCodeButton';
-import StepCard from '../../components/account/StepCard';
 import EmailField from '../../components/forms/EmailField';
 import SubmitButton from '../../components/forms/SubmitButton';
 import Button from '../../components/ui/Button';
+import NarrowScreen from '../../components/ui/NarrowScreen';
+import StepCard from '../../components/ui/StepCard';
 import useForm from '../../hooks/useForm';
 import NewPasswordForm from './NewPasswordForm';
 

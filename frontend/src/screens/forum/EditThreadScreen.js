@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useEditThreadMutation, useThreadQuery } from '../../api/forum';
 import QueryScreen from '../../components/lists/QueryScreen';
-import EmptyState from '../../components/ui/EmptyState';
+import LockedState from '../../components/ui/LockedState';
+import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
 import ThreadForm from './ThreadForm';
 
-export default function EditThreadScreen({ navigation, route }) {
+export default function EditThreadScreen({ route }) {
   const { t } = useTranslation();
+  const exit = useExit();
   const { id } = route.params;
   const member = useMember();
   const query = useThreadQuery(id);
@@ -14,7 +16,7 @@ export default function EditThreadScreen({ navigation, route }) {
 
   async function save(changes) {
     await editThread({ id, ...changes }).unwrap();
-    if (navigation.isFocused()) navigation.popTo('Thread', { id });
+    exit.popTo('Thread', { id });
   }
 
   return (
@@ -30,7 +32,7 @@ export default function EditThreadScreen({ navigation, route }) {
             onSubmit={save}
           />
         ) : (
-          <EmptyState icon="lock-closed-outline" message={t('forum.onlyAuthorEdits')} />
+          <LockedState message={t('forum.onlyAuthorEdits')} />
         )
       }
     </QueryScreen>

@@ -6,12 +6,12 @@ import Filters from '../../components/lists/Filters';
 import NoMatches, { isFiltered } from '../../components/lists/NoMatches';
 import PagedList from '../../components/lists/PagedList';
 import ThreadCard from '../../components/lists/ThreadCard';
+import { languageFilter, levelFilter, sortFilter } from '../../components/lists/usualFilters';
 import Column from '../../components/ui/Column';
 import CreateButton from '../../components/ui/CreateButton';
 import EmptyState from '../../components/ui/EmptyState';
-import SearchBox from '../../components/ui/SearchBox';
 import Segments from '../../components/ui/Segments';
-import { languageOptions, levelOptions, optionsOf } from '../../utils/names';
+import { optionsOf } from '../../utils/names';
 
 export default function ForumScreen({ navigation }) {
   const { t } = useTranslation();
@@ -20,19 +20,12 @@ export default function ForumScreen({ navigation }) {
   const threads = useThreadsInfiniteQuery(show === 'all' ? filters : { ...filters, show });
   const ask = { title: t('forum.newThread'), onPress: () => navigation.navigate('NewThread') };
   const browse = { title: t('forum.seeAll'), variant: 'outline', onPress: () => setShow('all') };
-  const sorts = filters.q ? ['relevance', ...THREAD_SORTS] : THREAD_SORTS;
-  const search = (q) => setFilters({ ...filters, q: q || undefined });
+
   const pills = [
-    { name: 'language', label: t('common.language'), options: languageOptions() },
-    { name: 'level', label: t('common.level'), options: levelOptions() },
+    languageFilter(),
+    levelFilter(),
     { name: 'topic', label: t('forum.topic'), options: optionsOf(TOPICS, 'forum.topics') },
-    {
-      name: 'sort',
-      icon: 'swap-vertical',
-      label: t('forum.sort'),
-      options: optionsOf(sorts, 'forum.sorts'),
-      standard: sorts[0],
-    },
+    sortFilter('forum', THREAD_SORTS, filters.q),
   ];
 
   return (
@@ -48,7 +41,7 @@ export default function ForumScreen({ navigation }) {
               onChange={setShow}
             />
             <Filters
-              search={<SearchBox label={t('forum.search')} value={filters.q} onSearch={search} />}
+              searchLabel={t('forum.search')}
               filters={pills}
               value={filters}
               onChange={setFilters}

@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useStartThreadMutation } from '../../api/forum';
 import Screen from '../../components/ui/Screen';
+import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
 import ThreadForm from './ThreadForm';
 
-export default function NewThreadScreen({ navigation }) {
+export default function NewThreadScreen() {
   const { t } = useTranslation();
+  const exit = useExit();
   const { profile } = useMember();
   const [startThread] = useStartThreadMutation();
 
   async function start(thread) {
     const { id } = await startThread(thread).unwrap();
-    // On a slow link the member may have gone elsewhere by now.
-    if (navigation.isFocused()) navigation.replace('Thread', { id });
+    exit.replace('Thread', { id });
   }
 
   return (

@@ -4,8 +4,10 @@ import { useDeleteThreadMutation } from '../../api/forum';
 import Badge from '../../components/ui/Badge';
 import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
-import Row from '../../components/ui/Row';
+import Heading from '../../components/ui/Heading';
+import Tags from '../../components/ui/Tags';
 import Text from '../../components/ui/Text';
+import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
 import useShareActions from '../../hooks/useShareActions';
 import { dotted, languageName } from '../../utils/names';
@@ -15,15 +17,16 @@ import ThreadActions from './ThreadActions';
 
 export default function OpeningPostCard({ thread, fetchClipLink }) {
   const { t } = useTranslation();
+  const exit = useExit();
   const navigation = useNavigation();
   const [deleteThread] = useDeleteThreadMutation();
   const isMine = useMember().id === thread.authorId;
   const { id, title, language, level, topic, tags } = thread;
-  const sharing = useShareActions({ kind: 'thread', id, title, isShareable: !thread.hidden });
+  const share = useShareActions({ kind: 'thread', id, title, isShareable: !thread.hidden });
 
   async function remove() {
     await deleteThread({ id }).unwrap();
-    if (navigation.isFocused()) navigation.goBack();
+    exit.goBack();
   }
 
   return (
@@ -31,14 +34,14 @@ export default function OpeningPostCard({ thread, fetchClipLink }) {
       <PostHeading
         kind="thread"
         post={thread}
-        sharing={sharing}
+        share={share}
         onEdit={() => navigation.navigate('EditThread', { id })}
         onDelete={remove}
       />
       <Column gap="xs">
-        <Text variant="header" role="heading" aria-level={2} selectable>
+        <Heading variant="header" selectable>
           {title}
-        </Text>
+        </Heading>
         <Text variant="meta" tone="secondary">
           {dotted(
             languageName(language),
@@ -49,13 +52,7 @@ export default function OpeningPostCard({ thread, fetchClipLink }) {
       </Column>
       {thread.solved && <Badge tone="success" icon="checkmark-circle" label={t('forum.solved')} />}
       <PostBody post={thread} fetchClipLink={fetchClipLink} />
-      {tags.length > 0 && (
-        <Row wrap gap="xs">
-          {tags.map((tag) => (
-            <Badge key={tag} label={tag} />
-          ))}
-        </Row>
-      )}
+      <Tags labels={tags} />
       {thread.upvotes > 0 && (
         <Text tone="secondary">{t('forum.upvotes', { count: thread.upvotes })}</Text>
       )}

@@ -4,8 +4,8 @@ import PagedList from '../../components/lists/PagedList';
 import Button from '../../components/ui/Button';
 import Column from '../../components/ui/Column';
 import EmptyState from '../../components/ui/EmptyState';
+import Heading from '../../components/ui/Heading';
 import Notice from '../../components/ui/Notice';
-import Text from '../../components/ui/Text';
 import useMember from '../../hooks/useMember';
 import OpeningPostCard from './OpeningPostCard';
 import ReplyCard from './ReplyCard';
@@ -37,9 +37,7 @@ export default function ReplyList({ thread, query, replyId, fetchClipLink, onEdi
         <OpeningPostCard thread={thread} fetchClipLink={fetchClipLink} />
       )}
       {thread.replyCount > 0 && (
-        <Text variant="title" role="heading" aria-level={2}>
-          {t('forum.replies', { count: thread.replyCount })}
-        </Text>
+        <Heading>{t('forum.replies', { count: thread.replyCount })}</Heading>
       )}
       {query.hasPreviousPage && (
         <Button

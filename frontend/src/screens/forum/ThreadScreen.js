@@ -2,13 +2,11 @@ import { useCallback, useState } from 'react';
 import { useRepliesInfiniteQuery, useThreadQuery } from '../../api/forum';
 import { AwaitingData, usableData } from '../../components/lists/queryState';
 import { SubjectLanguage } from '../../components/ui/HanRuns';
+import { itemsOf } from '../../utils/pages';
 import ReplyBox from './ReplyBox';
 import ReplyList from './ReplyList';
 
-const postsOf = (thread, replies) => [
-  thread,
-  ...(replies?.pages.flatMap(({ items }) => items) ?? []),
-];
+const postsOf = (thread, replies) => [thread, ...itemsOf(replies)];
 
 export default function ThreadScreen({ navigation, route }) {
   const { id, replyId } = route.params;

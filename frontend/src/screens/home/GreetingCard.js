@@ -5,7 +5,7 @@ import Logo from '../../components/ui/Logo';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
 import useMember from '../../hooks/useMember';
-import { languageName } from '../../utils/names';
+import { languageNames } from '../../utils/names';
 
 function partOfDay() {
   const hour = new Date().getHours();
@@ -28,7 +28,7 @@ export default function GreetingCard() {
         <Logo size={48} />
       </Row>
       <Text variant="meta" tone="secondary" numberOfLines={2}>
-        {t('home.yourLanguages', { languages: profile.languages.map(languageName).join(', ') })}
+        {t('home.yourLanguages', { languages: languageNames(profile.languages) })}
       </Text>
     </Card>
   );

@@ -6,6 +6,7 @@ import { useApplicantsInfiniteQuery, useJobQuery } from '../../api/jobs';
 import PagedList from '../../components/lists/PagedList';
 import { usableData } from '../../components/lists/queryState';
 import EmptyState from '../../components/ui/EmptyState';
+import { itemsOf } from '../../utils/pages';
 import ApplicantRow from './ApplicantRow';
 import DeskHeading from './DeskHeading';
 import SelectionBar from './SelectionBar';
@@ -18,8 +19,7 @@ export default function ApplicantList({ jobId, openId, onOpen }) {
   // Large pages, so that "Select all" usually means everyone.
   const query = useApplicantsInfiniteQuery({ jobId, status, limit: MAX_PAGE_SIZE });
 
-  const selectable = (usableData(query)?.pages ?? [])
-    .flatMap((page) => page.items)
+  const selectable = itemsOf(usableData(query))
     .filter((application) => application.status !== 'withdrawn')
     .map(({ id }) => id);
   // Whoever has left the list is no longer selected, so nobody is changed out of sight.

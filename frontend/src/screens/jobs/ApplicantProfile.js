@@ -1,7 +1,7 @@
 import { useProfileQuery } from '../../api/profiles';
 import { AwaitingData, usableData } from '../../components/lists/queryState';
 import ProfileDetails from '../../components/profile/ProfileDetails';
-import { ProfileSections } from '../profile/profileSections';
+import ProfileSections from '../../components/profile/sections/ProfileSections';
 
 export default function ApplicantProfile({ userId }) {
   const query = useProfileQuery(userId);

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import StatusBadge from '../../components/jobs/StatusBadge';
 import Avatar from '../../components/ui/Avatar';
 import Card from '../../components/ui/Card';
+import Checkbox from '../../components/ui/Checkbox';
 import Column from '../../components/ui/Column';
-import IconButton from '../../components/ui/IconButton';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
 import Touchable from '../../components/ui/Touchable';
@@ -17,12 +17,9 @@ function ApplicantRow({ application, isOpen, isSelected, onToggle, onOpen }) {
   const { id, applicant, status, note, createdAt } = application;
   return (
     <Card tinted={isOpen} style={styles.card}>
-      <IconButton
-        role="checkbox"
-        aria-checked={isSelected}
+      <Checkbox
+        checked={isSelected}
         label={t('applications.select', { name: applicant.displayName })}
-        icon={isSelected ? 'checkbox' : 'square-outline'}
-        tone={isSelected ? 'primary' : 'secondary'}
         disabled={status === 'withdrawn'}
         onPress={() => onToggle(id)}
       />

@@ -1,6 +1,5 @@
 import { applicationInput } from '@chalkbridge/rules/applications';
 import { chosenFile } from '@chalkbridge/rules/files';
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApplyMutation, useLastResumeQuery } from '../../api/jobs';
@@ -12,6 +11,7 @@ import Card from '../../components/ui/Card';
 import MenuRow from '../../components/ui/MenuRow';
 import Notice from '../../components/ui/Notice';
 import { useFeedback } from '../../context/FeedbackContext';
+import useExit from '../../hooks/useExit';
 import useForm from '../../hooks/useForm';
 import useUpload from '../../hooks/useUpload';
 import { personName } from '../../utils/names';
@@ -21,7 +21,7 @@ const schema = applicationInput.extend({ resumeKey: chosenFile });
 
 export default function ApplyForm({ job }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const exit = useExit();
   const { toast } = useFeedback();
   const upload = useUpload('resume');
   const lastResume = useLastResumeQuery().data?.resume;
@@ -36,7 +36,7 @@ export default function ApplyForm({ job }) {
       form.setValue('resumeKey', resume);
       const { id } = await apply({ jobId: job.id, coverNote, resumeKey: resume.fileKey }).unwrap();
       toast(t('applications.wasSent'));
-      if (navigation.isFocused()) navigation.replace('Application', { id });
+      exit.replace('Application', { id });
     },
   });
   const chosen = useWatch({ control: form.control, name: 'resumeKey' });

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import SaveAnswerButton from '../../components/files/SaveAnswerButton';
 import Button from '../../components/ui/Button';
 import Column from '../../components/ui/Column';
-import Pill, { pillStyles } from '../../components/ui/Pill';
+import Heading from '../../components/ui/Heading';
+import { pillStyles } from '../../components/ui/Pill';
+import PillButton from '../../components/ui/PillButton';
 import Row from '../../components/ui/Row';
-import Text from '../../components/ui/Text';
-import Touchable from '../../components/ui/Touchable';
 import { countApplicants } from '../../utils/jobFacts';
 import { optionsOf } from '../../utils/names';
 
@@ -26,21 +26,18 @@ export default function DeskHeading({ job, status, onFilter, onSelectAll }) {
 
   return (
     <Column gap="xs">
-      <Text variant="title" role="heading" aria-level={2} numberOfLines={2}>
-        {job.title}
-      </Text>
+      <Heading numberOfLines={2}>{job.title}</Heading>
       {total > 0 && (
         <>
           <View role="radiogroup" aria-label={t('applications.status')} style={pillStyles.row}>
             {choices.map(({ value, label, count }) => (
-              <Touchable
+              <PillButton
                 key={label}
                 role="radio"
-                aria-checked={value === status}
+                title={`${label} ${count}`}
+                selected={value === status}
                 onPress={() => onFilter(value)}
-              >
-                <Pill label={`${label} ${count}`} selected={value === status} />
-              </Touchable>
+              />
             ))}
           </View>
           <Row wrap spread>

@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { useEditJobMutation, useJobQuery } from '../../api/jobs';
 import QueryScreen from '../../components/lists/QueryScreen';
-import EmptyState from '../../components/ui/EmptyState';
+import LockedState from '../../components/ui/LockedState';
+import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
 import JobForm from './JobForm';
 
-export default function EditJobScreen({ navigation, route }) {
+export default function EditJobScreen({ route }) {
   const { t } = useTranslation();
+  const exit = useExit();
   const { id } = route.params;
   const member = useMember();
   const [editJob] = useEditJobMutation();
 
   async function save(changes) {
     await editJob({ id, ...changes }).unwrap();
-    if (navigation.isFocused()) navigation.popTo('Job', { id });
+    exit.popTo('Job', { id });
   }
 
   return (
@@ -28,7 +30,7 @@ export default function EditJobScreen({ navigation, route }) {
             onSubmit={save}
           />
         ) : (
-          <EmptyState icon="lock-closed-outline" message={t('errors.forbidden')} />
+          <LockedState message={t('errors.forbidden')} />
         )
       }
     </QueryScreen>

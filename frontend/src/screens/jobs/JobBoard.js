@@ -8,7 +8,6 @@ import NoMatches, { isFiltered } from '../../components/lists/NoMatches';
 import PagedList from '../../components/lists/PagedList';
 import Column from '../../components/ui/Column';
 import EmptyState from '../../components/ui/EmptyState';
-import SearchBox from '../../components/ui/SearchBox';
 import useMember from '../../hooks/useMember';
 import { boardFilters } from './boardFilters';
 import SaveAlertButton from './SaveAlertButton';
@@ -28,13 +27,7 @@ export default function JobBoard({ switcher }) {
         <Column>
           {switcher}
           <Filters
-            search={
-              <SearchBox
-                label={t('jobs.search')}
-                value={filters.q}
-                onSearch={(q) => setFilters({ ...filters, q: q || undefined })}
-              />
-            }
+            searchLabel={t('jobs.search')}
             filters={boardFilters(t)}
             value={filters}
             onChange={setFilters}

@@ -4,9 +4,9 @@ import JobFacts from '../../components/jobs/JobFacts';
 import QueryScreen from '../../components/lists/QueryScreen';
 import HiddenLabel from '../../components/moderation/HiddenLabel';
 import VerifiedMark from '../../components/moderation/VerifiedMark';
-import PersonLink from '../../components/profile/PersonLink';
+import Byline from '../../components/profile/Byline';
 import Card from '../../components/ui/Card';
-import Row from '../../components/ui/Row';
+import Heading from '../../components/ui/Heading';
 import Text from '../../components/ui/Text';
 import useMember from '../../hooks/useMember';
 import { timeAgo } from '../../utils/time';
@@ -24,13 +24,10 @@ export default function JobScreen({ route }) {
         <>
           {job.hidden && <HiddenLabel explained />}
           <Card>
-            <Text variant="header" role="heading" aria-level={2}>
-              {job.title}
-            </Text>
-            <Row>
-              <PersonLink person={job.organisation} detail={timeAgo(job.createdAt)} />
+            <Heading variant="header">{job.title}</Heading>
+            <Byline person={job.organisation} detail={timeAgo(job.createdAt)}>
               <JobMenu job={job} isOwn={job.orgId === member.id} />
-            </Row>
+            </Byline>
             {job.verified && <VerifiedMark labelled />}
             <JobFacts job={job} />
             <DeadlineZoneNote job={job} />

@@ -1,24 +1,25 @@
 import { isOrganisation } from '@chalkbridge/rules/permissions';
 import { useTranslation } from 'react-i18next';
 import { usePostJobMutation } from '../../api/jobs';
-import EmptyState from '../../components/ui/EmptyState';
+import LockedState from '../../components/ui/LockedState';
 import Screen from '../../components/ui/Screen';
+import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
 import { deviceTimeZone } from '../../utils/deviceTimeZone';
 import JobForm from './JobForm';
 
-export default function NewJobScreen({ navigation }) {
+export default function NewJobScreen() {
   const { t } = useTranslation();
+  const exit = useExit();
   const member = useMember();
   const [postJob] = usePostJobMutation();
 
   async function publish(job) {
     const { id } = await postJob({ ...job, timeZone: deviceTimeZone() }).unwrap();
-    if (navigation.isFocused()) navigation.replace('Job', { id });
+    exit.replace('Job', { id });
   }
 
-  if (!isOrganisation(member))
-    return <EmptyState icon="lock-closed-outline" message={t('errors.organisations_only')} />;
+  if (!isOrganisation(member)) return <LockedState message={t('errors.organisations_only')} />;
   const { languages, levels, country } = member.profile;
   return (
     <Screen>

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMarkViewedMutation } from '../../api/jobs';
 import StatusBadge from '../../components/jobs/StatusBadge';
-import PersonLink from '../../components/profile/PersonLink';
+import Byline from '../../components/profile/Byline';
 import Card from '../../components/ui/Card';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
@@ -32,10 +32,9 @@ export default function ReceivedApplication({ application }) {
   return (
     <>
       <Card>
-        <Row>
-          <PersonLink person={applicant} size={50} detail={roleAndCountry(applicant)} />
+        <Byline person={applicant} size={50} detail={roleAndCountry(applicant)}>
           <ApplicationMenu application={application} />
-        </Row>
+        </Byline>
         <Text tone="secondary">
           {dotted(jobTitle, t('applications.appliedOn', { date: formatDate(createdAt) }))}
         </Text>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import StatusBadge from '../../components/jobs/StatusBadge';
-import PersonLink from '../../components/profile/PersonLink';
+import Byline from '../../components/profile/Byline';
 import Card from '../../components/ui/Card';
-import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
 import { formatDate } from '../../utils/time';
 import ApplicationMenu from './ApplicationMenu';
@@ -17,13 +16,12 @@ export default function SentApplication({ application }) {
   return (
     <>
       <Card title={jobTitle ?? t('jobs.unavailable')}>
-        <Row>
-          <PersonLink
-            person={organisation}
-            detail={t('applications.appliedOn', { date: formatDate(createdAt) })}
-          />
+        <Byline
+          person={organisation}
+          detail={t('applications.appliedOn', { date: formatDate(createdAt) })}
+        >
           <ApplicationMenu isMine application={application} />
-        </Row>
+        </Byline>
         <StatusBadge isMine status={status} />
         <Text tone="secondary">
           {organisation ? t(`applications.meanings.${status}`) : t('applications.employerLeft')}

@@ -1,9 +1,10 @@
-import { countryOptions, dotted, languageOptions, levelOptions } from '../../utils/names';
+import { countryFilter, languageFilter, levelFilter } from '../../components/lists/usualFilters';
+import { dotted } from '../../utils/names';
 
 export const boardFilters = (t) => [
-  { name: 'language', label: t('common.language'), options: languageOptions() },
-  { name: 'level', label: t('common.level'), options: levelOptions() },
-  { name: 'country', label: t('common.country'), options: countryOptions() },
+  languageFilter(),
+  levelFilter(),
+  countryFilter(),
   { name: 'remote', label: t('jobs.remote') },
   { name: 'openToNewTeachers', label: t('jobs.openToNewTeachers') },
 ];

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import FootBar from '../../components/ui/FootBar';
 import Icon from '../../components/ui/Icon';
 import Notice from '../../components/ui/Notice';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
 import { themedStyles } from '../../context/ThemeContext';
 import useMember from '../../hooks/useMember';
-import { readableWidth, space } from '../../styles/tokens';
+import { space } from '../../styles/tokens';
 import { ResolvedCards } from './cards/ResolvedCards';
 import Composer from './Composer';
 import MessageList from './MessageList';
@@ -56,15 +56,13 @@ export default function ConversationPane({ id }) {
       </ResolvedCards>
       <TypingLine conversationId={id} partner={conversation?.partner} />
       {history.error?.status !== 404 && (
-        <View style={styles.foot}>
-          <View style={styles.footContent}>
-            {reason ? (
-              <ReadOnlyNotice conversationId={id} reason={reason} />
-            ) : (
-              <Composer conversationId={id} />
-            )}
-          </View>
-        </View>
+        <FootBar style={styles.foot}>
+          {reason ? (
+            <ReadOnlyNotice conversationId={id} reason={reason} />
+          ) : (
+            <Composer conversationId={id} />
+          )}
+        </FootBar>
       )}
     </>
   );
@@ -72,6 +70,5 @@ export default function ConversationPane({ id }) {
 
 const useStyles = themedStyles((colors) => ({
   job: { paddingHorizontal: space.l, paddingVertical: space.s, backgroundColor: colors.tint },
-  foot: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.card },
-  footContent: { ...readableWidth, gap: space.s, padding: space.s },
+  foot: { padding: space.s },
 }));

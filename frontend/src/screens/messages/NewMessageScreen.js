@@ -12,14 +12,16 @@ import Row from '../../components/ui/Row';
 import SearchBox from '../../components/ui/SearchBox';
 import Text from '../../components/ui/Text';
 import { useFeedback } from '../../context/FeedbackContext';
+import useExit from '../../hooks/useExit';
 import { describeError } from '../../utils/describeError';
 import NoColleagues from './NoColleagues';
 import { changeMessageDraft } from './useMessageDraft';
 
 /** Chooses whom to write to. With a card's `kind` and `id`, the card goes into that draft. */
-export default function NewMessageScreen({ navigation, route }) {
+export default function NewMessageScreen({ route }) {
   const store = useStore();
   const { t } = useTranslation();
+  const exit = useExit();
   const { toast } = useFeedback();
   const [q, setQ] = useState('');
   const connections = useConnectionsInfiniteQuery({ status: 'accepted', q });
@@ -31,7 +33,7 @@ export default function NewMessageScreen({ navigation, route }) {
     if (!data) return toast(describeError(error));
     const { data: card } = cardReference.safeParse(route.params);
     if (card) store.dispatch(changeMessageDraft(data.id, { card }));
-    navigation.replace('Conversation', { id: data.id });
+    exit.replace('Conversation', { id: data.id });
   }
 
   return (

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import PersonLink from '../../components/profile/PersonLink';
 import EmptyState from '../../components/ui/EmptyState';
 import Row from '../../components/ui/Row';
-import { mayDropRecordings } from '../../components/voice/useLeavingQuestion';
 import { themedStyles } from '../../context/ThemeContext';
+import { mayLeave } from '../../hooks/useLeavingQuestion';
 import { space } from '../../styles/tokens';
 import ConversationList from './ConversationList';
 import ConversationMenu from './ConversationMenu';
@@ -21,7 +21,7 @@ export default function SideBySide() {
   const conversation = useConversation(openId);
 
   async function open(id) {
-    if (id !== openId && (await mayDropRecordings(navigation))) navigation.setParams({ id });
+    if (id !== openId && (await mayLeave(navigation))) navigation.setParams({ id });
   }
 
   return (

@@ -5,10 +5,12 @@ import { useModerationListInfiniteQuery } from '../../api/moderation';
 import PagedList from '../../components/lists/PagedList';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
+import LockedState from '../../components/ui/LockedState';
 import Row from '../../components/ui/Row';
 import Segments from '../../components/ui/Segments';
 import useMember from '../../hooks/useMember';
 import { optionsOf } from '../../utils/names';
+import { itemsOf } from '../../utils/pages';
 import HiddenCard from './HiddenCard';
 import LogEntryCard from './LogEntryCard';
 import ReportCard from './ReportCard';
@@ -34,13 +36,12 @@ export default function ModerationScreen({ navigation }) {
   const { Item, icon } = LISTS[list];
 
   async function fetchLink({ id }) {
-    const { pages } = await query.refetch().unwrap();
-    const file = pages.flatMap(({ items }) => items).find((item) => item.id === id)?.content.file;
+    const renewed = itemsOf(await query.refetch().unwrap());
+    const file = renewed.find((item) => item.id === id)?.content.file;
     return file?.url ?? Promise.reject({ code: 'not_found' });
   }
 
-  if (!isAllowed)
-    return <EmptyState icon="lock-closed-outline" message={t('moderation.moderatorsOnly')} />;
+  if (!isAllowed) return <LockedState message={t('moderation.moderatorsOnly')} />;
   return (
     <PagedList
       query={query}

@@ -1,21 +1,23 @@
 import { reportInput } from '@chalkbridge/rules/moderation';
 import { useTranslation } from 'react-i18next';
 import { useSendReportMutation } from '../../api/moderation';
-import NarrowScreen from '../../components/account/NarrowScreen';
-import StepCard from '../../components/account/StepCard';
 import ChoiceField from '../../components/forms/ChoiceField';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
+import NarrowScreen from '../../components/ui/NarrowScreen';
 import Notice from '../../components/ui/Notice';
+import StepCard from '../../components/ui/StepCard';
 import { useFeedback } from '../../context/FeedbackContext';
+import useExit from '../../hooks/useExit';
 import useForm from '../../hooks/useForm';
 import { optionsOf } from '../../utils/names';
 
 const USUAL_REASONS = ['spam', 'abuse', 'scam', 'copyright', 'learners', 'impersonation'];
 
-export default function ReportScreen({ navigation, route }) {
+export default function ReportScreen({ route }) {
   const { targetType, id: targetId } = route.params;
   const { t } = useTranslation();
+  const exit = useExit();
   const { toast } = useFeedback();
   const [sendReport] = useSendReportMutation();
   const form = useForm({
@@ -30,7 +32,7 @@ export default function ReportScreen({ navigation, route }) {
     async onSubmit(report) {
       await sendReport(report).unwrap();
       toast(t('report.sent'));
-      navigation.goBack();
+      exit.goBack();
     },
   });
   return (

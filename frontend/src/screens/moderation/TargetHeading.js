@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import PersonLink from '../../components/profile/PersonLink';
+import Byline from '../../components/profile/Byline';
 import IconButton from '../../components/ui/IconButton';
-import Row from '../../components/ui/Row';
-import { space } from '../../styles/tokens';
 import { placeOf } from '../../utils/placeOf';
 
 /** Whose content it is and of what kind, with the way to where it was posted. */
@@ -14,8 +11,7 @@ export default function TargetHeading({ person, target, parentId, isGone }) {
   const { targetType } = target;
   const place = !isGone && placeOf({ ...target, parentId });
   return (
-    <Row style={styles.heading}>
-      <PersonLink person={person} detail={targetType && t(`moderation.kinds.${targetType}`)} />
+    <Byline person={person} detail={targetType && t(`moderation.kinds.${targetType}`)}>
       {place && (
         <IconButton
           icon="open-outline"
@@ -25,8 +21,6 @@ export default function TargetHeading({ person, target, parentId, isGone }) {
           onPress={() => navigation.navigate(...place)}
         />
       )}
-    </Row>
+    </Byline>
   );
 }
-
-const styles = StyleSheet.create({ heading: { marginEnd: -space.s } });

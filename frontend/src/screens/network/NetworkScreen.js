@@ -4,12 +4,11 @@ import { usePeopleInfiniteQuery, useSuggestionsInfiniteQuery } from '../../api/n
 import Filters from '../../components/lists/Filters';
 import NoMatches, { isFiltered } from '../../components/lists/NoMatches';
 import PagedList from '../../components/lists/PagedList';
+import { countryFilter, languageFilter, levelFilter } from '../../components/lists/usualFilters';
 import FoundPersonCard from '../../components/network/FoundPersonCard';
 import EmptyState from '../../components/ui/EmptyState';
-import SearchBox from '../../components/ui/SearchBox';
-import Text from '../../components/ui/Text';
+import Heading from '../../components/ui/Heading';
 import { space } from '../../styles/tokens';
-import { countryOptions, languageOptions, levelOptions } from '../../utils/names';
 import CircleCard from './CircleCard';
 
 export default function NetworkScreen({ navigation }) {
@@ -18,12 +17,7 @@ export default function NetworkScreen({ navigation }) {
   const isSearching = isFiltered(filters);
   const matches = usePeopleInfiniteQuery(filters, { skip: !isSearching });
   const suggestions = useSuggestionsInfiniteQuery(undefined, { skip: isSearching });
-  const search = (q) => setFilters({ ...filters, q: q || undefined });
-  const pills = [
-    { name: 'language', label: t('common.language'), options: languageOptions() },
-    { name: 'level', label: t('common.level'), options: levelOptions() },
-    { name: 'country', label: t('common.country'), options: countryOptions() },
-  ];
+  const pills = [languageFilter(), levelFilter(), countryFilter()];
   const showCode = { title: t('profile.qr.title'), onPress: () => navigation.navigate('MyQrCode') };
 
   return (
@@ -31,19 +25,18 @@ export default function NetworkScreen({ navigation }) {
       query={isSearching ? matches : suggestions}
       header={
         <>
-          <SearchBox label={t('network.search')} value={filters.q} onSearch={search} />
-          <Filters filters={pills} value={filters} onChange={setFilters} />
+          <Filters
+            searchLabel={t('network.search')}
+            filters={pills}
+            value={filters}
+            onChange={setFilters}
+          />
           {!isSearching && (
             <>
               <CircleCard />
-              <Text
-                variant="title"
-                role="heading"
-                aria-level={2}
-                style={{ marginTop: space.s, marginStart: space.xs }}
-              >
+              <Heading style={{ marginTop: space.s, marginStart: space.xs }}>
                 {t('network.suggested')}
-              </Text>
+              </Heading>
             </>
           )}
         </>

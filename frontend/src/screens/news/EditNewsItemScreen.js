@@ -2,24 +2,25 @@ import { canChangeNewsItem, canReword } from '@chalkbridge/rules/news';
 import { useTranslation } from 'react-i18next';
 import { useEditNewsItemMutation, useNewsItemQuery } from '../../api/news';
 import QueryScreen from '../../components/lists/QueryScreen';
-import EmptyState from '../../components/ui/EmptyState';
+import LockedState from '../../components/ui/LockedState';
+import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
 import NewsForm from './NewsForm';
 
-export default function EditNewsItemScreen({ navigation, route }) {
+export default function EditNewsItemScreen({ route }) {
   const { t } = useTranslation();
+  const exit = useExit();
   const { id } = route.params;
   const member = useMember();
   const [editItem] = useEditNewsItemMutation();
 
   async function save(changes) {
     await editItem({ id, ...changes }).unwrap();
-    if (navigation.isFocused()) navigation.popTo('NewsItem', { id });
+    exit.popTo('NewsItem', { id });
   }
 
   function renderForm(item) {
-    if (!canChangeNewsItem(member, item))
-      return <EmptyState icon="lock-closed-outline" message={t('news.whoWrites')} />;
+    if (!canChangeNewsItem(member, item)) return <LockedState message={t('news.whoWrites')} />;
     // Words drafted before publication must not ride along with a change of time.
     const draft = `${canReword(member, item) ? 'editNewsItem' : 'moveEvent'}:${id}`;
     return (

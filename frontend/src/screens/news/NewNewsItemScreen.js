@@ -3,13 +3,15 @@ import { isModerator } from '@chalkbridge/rules/permissions';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateNewsItemMutation } from '../../api/news';
-import EmptyState from '../../components/ui/EmptyState';
+import LockedState from '../../components/ui/LockedState';
 import Screen from '../../components/ui/Screen';
+import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
 import NewsForm from './NewsForm';
 
 export default function NewNewsItemScreen({ navigation }) {
   const { t } = useTranslation();
+  const exit = useExit();
   const member = useMember();
   const publishes = isModerator(member);
   const [createItem] = useCreateNewsItemMutation();
@@ -20,11 +22,10 @@ export default function NewNewsItemScreen({ navigation }) {
 
   async function create(item) {
     const { id } = await createItem(item).unwrap();
-    if (navigation.isFocused()) navigation.replace('NewsItem', { id });
+    exit.replace('NewsItem', { id });
   }
 
-  if (!canWriteNews(member))
-    return <EmptyState icon="lock-closed-outline" message={t('news.whoWrites')} />;
+  if (!canWriteNews(member)) return <LockedState message={t('news.whoWrites')} />;
   return (
     <Screen>
       <NewsForm

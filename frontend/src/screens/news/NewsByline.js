@@ -1,5 +1,4 @@
 import { canChangeNewsItem } from '@chalkbridge/rules/news';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDeleteNewsItemMutation } from '../../api/news';
 import ActionMenu from '../../components/modals/ActionMenu';
@@ -8,8 +7,9 @@ import Column from '../../components/ui/Column';
 import Logo from '../../components/ui/Logo';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
-import { useFeedback } from '../../context/FeedbackContext';
+import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
+import useOwnerActions from '../../hooks/useOwnerActions';
 import useShareActions from '../../hooks/useShareActions';
 import { space } from '../../styles/tokens';
 import { dotted } from '../../utils/names';
@@ -17,35 +17,25 @@ import { timeAgo } from '../../utils/time';
 
 export default function NewsByline({ item, onEdit }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { confirm, toast } = useFeedback();
+  const exit = useExit();
   const canChange = canChangeNewsItem(useMember(), item);
   const [deleteItem] = useDeleteNewsItemMutation();
   const shownSince = item.publishedAt ?? item.createdAt;
   const detail = dotted(timeAgo(shownSince), item.editedAt > shownSince && t('news.updated'));
 
-  async function remove() {
-    const question = {
-      title: t(`news.deleting.${item.kind}.question`),
-      message: t(`news.deleting.${item.kind}.warning`),
-    };
-    if (!(await confirm({ ...question, confirmLabel: t('common.delete'), destructive: true })))
-      return;
-    await deleteItem(item.id).unwrap();
-    toast(t(`news.deleting.${item.kind}.done`));
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
-  const actions = [
-    ...useShareActions({ kind: 'news', id: item.id, isShareable: Boolean(item.publishedAt) }),
-    canChange && { title: t('common.edit'), icon: 'create-outline', onPress: onEdit },
-    canChange && {
-      title: t('common.delete'),
-      icon: 'trash-outline',
-      destructive: true,
-      onPress: remove,
-    },
-  ];
+  const own = useOwnerActions({
+    deleting: `news.deleting.${item.kind}`,
+    onEdit,
+    onDelete: () =>
+      deleteItem(item.id)
+        .unwrap()
+        .then(() => exit.goBack()),
+  });
+  const share = useShareActions({
+    kind: 'news',
+    id: item.id,
+    isShareable: Boolean(item.publishedAt),
+  });
 
   return (
     <Row style={{ marginEnd: -space.s }}>
@@ -62,7 +52,7 @@ export default function NewsByline({ item, onEdit }) {
           </Column>
         </Row>
       )}
-      <ActionMenu actions={actions} />
+      <ActionMenu actions={canChange ? [...share, ...own] : share} />
     </Row>
   );
 }

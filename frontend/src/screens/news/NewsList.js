@@ -6,10 +6,11 @@ import Filters from '../../components/lists/Filters';
 import NewsCard from '../../components/lists/NewsCard';
 import NoMatches, { isFiltered } from '../../components/lists/NoMatches';
 import PagedList from '../../components/lists/PagedList';
+import SearchFilter from '../../components/lists/SearchFilter';
+import { languageFilter } from '../../components/lists/usualFilters';
 import EmptyState from '../../components/ui/EmptyState';
 import Row from '../../components/ui/Row';
-import SearchBox from '../../components/ui/SearchBox';
-import { languageOptions, optionsOf } from '../../utils/names';
+import { optionsOf } from '../../utils/names';
 
 /** One view of the News screen. Each view keeps its own filters, and `children` stand beside them. */
 export default function NewsList({ view, onBrowse, tabs, children }) {
@@ -31,7 +32,7 @@ export default function NewsList({ view, onBrowse, tabs, children }) {
       options: optionsOf(EVENT_PERIODS, 'news.periods'),
       standard: 'upcoming',
     },
-    !isMine && { name: 'language', label: t('common.language'), options: languageOptions() },
+    !isMine && languageFilter(),
   ];
 
   return (
@@ -41,11 +42,11 @@ export default function NewsList({ view, onBrowse, tabs, children }) {
         <>
           {tabs}
           {!isMine && (
-            <SearchBox
+            <SearchFilter
               key={view}
               label={t('news.search')}
-              value={filters.q}
-              onSearch={(q) => setFilters({ ...filters, q: q || undefined })}
+              value={filters}
+              onChange={setFilters}
             />
           )}
           <Row wrap spread style={{ gap: 0 }}>

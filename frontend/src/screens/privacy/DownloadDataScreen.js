@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useArchiveQuery } from '../../api/privacy';
-import StepCard from '../../components/account/StepCard';
 import DownloadButton from '../../components/files/DownloadButton';
 import QueryScreen from '../../components/lists/QueryScreen';
+import StepCard from '../../components/ui/StepCard';
 import { formatSize } from '../../utils/fileFacts';
 import Points from './Points';
 

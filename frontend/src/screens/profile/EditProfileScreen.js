@@ -1,9 +1,8 @@
 import { canChangeAccountType, isOrganisation } from '@chalkbridge/rules/permissions';
 import { ACCOUNT_TYPES, profileChanges } from '@chalkbridge/rules/profiles';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
-import StepCard from '../../components/account/StepCard';
 import ChoiceField from '../../components/forms/ChoiceField';
+import DiscardDraftButton from '../../components/forms/DiscardDraftButton';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TagsField from '../../components/forms/TagsField';
 import TextField from '../../components/forms/TextField';
@@ -12,13 +11,13 @@ import {
   TeachingFields,
   VisibilityField,
 } from '../../components/profile/profileFields';
-import Button from '../../components/ui/Button';
 import Notice from '../../components/ui/Notice';
 import Screen from '../../components/ui/Screen';
+import StepCard from '../../components/ui/StepCard';
 import { useFeedback } from '../../context/FeedbackContext';
+import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
 import useProfileForm from '../../hooks/useProfileForm';
-import { draftDropped } from '../../store/drafts';
 import { optionsOf } from '../../utils/names';
 import PhotoCard from './PhotoCard';
 
@@ -31,24 +30,18 @@ const editablePartOf = (profile) => Object.fromEntries(FIELDS.map((name) => [nam
 
 export default function EditProfileScreen({ navigation }) {
   const { t } = useTranslation();
+  const exit = useExit();
   const { toast } = useFeedback();
-  const dispatch = useDispatch();
   const { profile } = useMember();
-  const hasChanges = useSelector((state) => DRAFT in state.drafts);
   const types = ACCOUNT_TYPES.filter((type) => canChangeAccountType(profile.accountType, type));
   const form = useProfileForm({
     defaults: editablePartOf(profile),
     draft: DRAFT,
     onSaved() {
       toast(t('profile.saved'));
-      navigation.goBack();
+      exit.goBack();
     },
   });
-
-  function discard() {
-    dispatch(draftDropped(DRAFT));
-    navigation.goBack();
-  }
 
   return (
     <Screen>
@@ -88,7 +81,11 @@ export default function EditProfileScreen({ navigation }) {
         </StepCard>
       )}
       <SubmitButton form={form} title={t('common.save')} />
-      {hasChanges && <Button variant="plain" title={t('profile.discard')} onPress={discard} />}
+      <DiscardDraftButton
+        draft={DRAFT}
+        title={t('profile.discard')}
+        onDiscarded={navigation.goBack}
+      />
     </Screen>
   );
 }

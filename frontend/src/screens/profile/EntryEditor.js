@@ -3,19 +3,21 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useProfileQuery, useRemoveEntryMutation, useSaveEntryMutation } from '../../api/profiles';
-import StepCard from '../../components/account/StepCard';
 import DiscardDraftButton from '../../components/forms/DiscardDraftButton';
 import SubmitButton from '../../components/forms/SubmitButton';
 import WriteButton from '../../components/forms/WriteButton';
 import QueryScreen from '../../components/lists/QueryScreen';
 import ErrorState from '../../components/ui/ErrorState';
+import StepCard from '../../components/ui/StepCard';
 import { useFeedback } from '../../context/FeedbackContext';
+import useExit from '../../hooks/useExit';
 import useForm from '../../hooks/useForm';
 import useMember from '../../hooks/useMember';
 import { draftDropped } from '../../store/drafts';
 
 function EntryForm({ list, entry: { id, userId, ...defaults }, children }) {
   const { t } = useTranslation();
+  const exit = useExit();
   const { confirm, toast } = useFeedback();
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -25,7 +27,7 @@ function EntryForm({ list, entry: { id, userId, ...defaults }, children }) {
 
   function leave() {
     toast(t('profile.saved'));
-    navigation.goBack();
+    exit.goBack();
   }
 
   const form = useForm({

@@ -5,13 +5,13 @@ import QueryScreen from '../../components/lists/QueryScreen';
 import ProfileDetails from '../../components/profile/ProfileDetails';
 import { VISIBILITY_ICONS } from '../../components/profile/profileFields';
 import ProfileHeader from '../../components/profile/ProfileHeader';
+import ProfileSections from '../../components/profile/sections/ProfileSections';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import MenuRow from '../../components/ui/MenuRow';
 import Row from '../../components/ui/Row';
 import useMember from '../../hooks/useMember';
 import ImpactSection from './impact/ImpactSection';
-import { ProfileSections } from './profileSections';
 
 export default function MyProfileScreen({ navigation }) {
   const { t } = useTranslation();

@@ -3,12 +3,12 @@ import { useProfileQuery } from '../../api/profiles';
 import QueryScreen from '../../components/lists/QueryScreen';
 import ProfileDetails from '../../components/profile/ProfileDetails';
 import ProfileHeader from '../../components/profile/ProfileHeader';
+import ProfileSections from '../../components/profile/sections/ProfileSections';
 import Notice from '../../components/ui/Notice';
 import useMember from '../../hooks/useMember';
 import MyProfileScreen from './MyProfileScreen';
 import ProfileActions from './ProfileActions';
 import ProfileMenu from './ProfileMenu';
-import { ProfileSections } from './profileSections';
 
 function OthersProfile({ userId }) {
   const { t } = useTranslation();

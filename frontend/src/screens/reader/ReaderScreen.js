@@ -4,6 +4,7 @@ import NoPreview from '../../components/previews/NoPreview';
 import PreviewPage from '../../components/previews/PreviewPage';
 import usePreview from '../../components/previews/usePreview';
 import Card from '../../components/ui/Card';
+import Heading from '../../components/ui/Heading';
 import Notice from '../../components/ui/Notice';
 import Text from '../../components/ui/Text';
 import { useTheme } from '../../context/ThemeContext';
@@ -15,9 +16,9 @@ function Slide({ page, total }) {
   const { t } = useTranslation();
   return (
     <Card>
-      <Text variant="metaStrong" tone="secondary" role="heading" aria-level={2}>
+      <Heading variant="metaStrong" tone="secondary">
         {t('previews.slideOf', { number: page.number, total })}
-      </Text>
+      </Heading>
       <PreviewPage page={page} />
     </Card>
   );

@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
-
-export const MAX_ZOOM = 4;
+import { limitZoom } from '../../components/ui/ZoomButtons';
 
 /** Gives the props of the scrollers `across` and `down`, which keep the reader's place in a zoom. */
 export default function useZoom() {
@@ -9,7 +8,7 @@ export default function useZoom() {
   const { current: place } = useRef({ x: 0, y: 0, kept: {} });
 
   function zoomTo(wanted) {
-    const next = Math.min(Math.max(wanted, 1), MAX_ZOOM);
+    const next = limitZoom(wanted);
     if (next !== zoom) place.kept = { x: (place.x * next) / zoom, share: place.y / place.height };
     setZoom(next);
   }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import Badge from '../../components/ui/Badge';
 import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
 import Icon from '../../components/ui/Icon';
 import Row from '../../components/ui/Row';
+import Tags from '../../components/ui/Tags';
 import Text from '../../components/ui/Text';
 import { placeInBook } from '../../utils/resourceFacts';
 
@@ -50,13 +50,7 @@ export default function AboutResourceCard({ resource }) {
         value={t(`catalogue.licences.${licence}`)}
         note={t(`catalogue.licenceTerms.${licence}`)}
       />
-      {tags.length > 0 && (
-        <Row wrap gap="xs">
-          {tags.map((tag) => (
-            <Badge key={tag} label={tag} />
-          ))}
-        </Row>
-      )}
+      <Tags labels={tags} />
     </Card>
   );
 }

@@ -8,8 +8,9 @@ import ResourceFields from '../../components/forms/ResourceFields';
 import SubmitButton from '../../components/forms/SubmitButton';
 import QueryScreen from '../../components/lists/QueryScreen';
 import Card from '../../components/ui/Card';
-import EmptyState from '../../components/ui/EmptyState';
+import LockedState from '../../components/ui/LockedState';
 import { useFeedback } from '../../context/FeedbackContext';
+import useExit from '../../hooks/useExit';
 import useForm from '../../hooks/useForm';
 import useMember from '../../hooks/useMember';
 
@@ -18,6 +19,7 @@ const editableFieldsOf = (resource) =>
 
 function EditResourceForm({ resource }) {
   const { t } = useTranslation();
+  const exit = useExit();
   const navigation = useNavigation();
   const { toast } = useFeedback();
   const [editResource] = useEditResourceMutation();
@@ -29,7 +31,7 @@ function EditResourceForm({ resource }) {
     async onSubmit(changes) {
       await editResource({ id: resource.id, ...changes }).unwrap();
       toast(t('library.edited'));
-      if (navigation.isFocused()) navigation.goBack();
+      exit.goBack();
     },
   });
   return (
@@ -56,7 +58,7 @@ export default function EditResourceScreen({ route }) {
           // The saved copy shows first, and may be older than an edit made on another device.
           <EditResourceForm key={resource.editedAt} resource={resource} />
         ) : (
-          <EmptyState icon="lock-closed-outline" message={t('library.onlyOwnerEdits')} />
+          <LockedState message={t('library.onlyOwnerEdits')} />
         )
       }
     </QueryScreen>

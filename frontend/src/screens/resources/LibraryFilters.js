@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import TextbookInput from '../../components/forms/TextbookInput';
 import Filters from '../../components/lists/Filters';
+import { languageFilter, levelFilter, sortFilter } from '../../components/lists/usualFilters';
 import Input from '../../components/ui/Input';
-import SearchBox from '../../components/ui/SearchBox';
 import useMember from '../../hooks/useMember';
-import { languageOptions, levelOptions, optionsOf } from '../../utils/names';
+import { optionsOf } from '../../utils/names';
 import { proficiencyOptions, unitName } from '../../utils/resourceFacts';
 
 /** Half a name would match no resource, so typing only narrows the books to choose from. */
@@ -50,7 +50,6 @@ export default function LibraryFilters({ value, onChange }) {
   const { t } = useTranslation();
   const { q, language } = value;
   const ownLanguages = useMember().profile.languages;
-  const sorts = q ? ['relevance', ...RESOURCE_SORTS] : RESOURCE_SORTS;
 
   const catalogue = [
     {
@@ -64,27 +63,15 @@ export default function LibraryFilters({ value, onChange }) {
   ];
   const filters = [
     { name: 'type', label: t('library.type'), options: optionsOf(RESOURCE_TYPES, 'library.types') },
-    { name: 'language', label: t('common.language'), options: languageOptions() },
-    { name: 'level', label: t('common.level'), options: levelOptions() },
+    languageFilter(),
+    levelFilter(),
     ...catalogue.map((one) => ({ ...one, label: t(`catalogue.${one.name}`), tucked: true })),
-    {
-      name: 'sort',
-      icon: 'swap-vertical',
-      label: t('library.sort'),
-      options: optionsOf(sorts, 'library.sorts'),
-      standard: sorts[0],
-    },
+    sortFilter('library', RESOURCE_SORTS, q),
   ];
 
   return (
     <Filters
-      search={
-        <SearchBox
-          label={t('library.search')}
-          value={q}
-          onSearch={(words) => onChange({ ...value, q: words || undefined })}
-        />
-      }
+      searchLabel={t('library.search')}
       filters={filters}
       value={value}
       onChange={(next) => onChange(onOneScale(next))}

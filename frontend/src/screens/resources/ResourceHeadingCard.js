@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ResourceStats from '../../components/lists/ResourceStats';
-import HiddenLabel from '../../components/moderation/HiddenLabel';
-import PersonLink from '../../components/profile/PersonLink';
+import Byline from '../../components/profile/Byline';
 import Badge from '../../components/ui/Badge';
 import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
+import Heading from '../../components/ui/Heading';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
+import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
 import { space } from '../../styles/tokens';
 import { describeFile } from '../../utils/fileFacts';
@@ -20,18 +20,16 @@ import ResourceMenu from './ResourceMenu';
 
 export default function ResourceHeadingCard({ resource, fetchLink }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const exit = useExit();
   const isOwn = useMember().id === resource.ownerId;
   return (
     <Card>
-      <Row>
-        <PersonLink person={resource.owner} detail={timeAgo(resource.createdAt)} />
-        <ResourceMenu resource={resource} onDeleted={() => navigation.goBack()} />
-      </Row>
-      {resource.hidden && <HiddenLabel explained />}
-      <Text variant="header" role="heading" aria-level={2} selectable>
+      <Byline person={resource.owner} detail={timeAgo(resource.createdAt)} hidden={resource.hidden}>
+        <ResourceMenu resource={resource} onDeleted={() => exit.goBack()} />
+      </Byline>
+      <Heading variant="header" selectable>
         {resource.title}
-      </Text>
+      </Heading>
       <Text tone="secondary">{audienceOf(resource)}</Text>
       <Row wrap>
         <Badge {...TYPE_LOOKS[resource.type]} label={t(`library.types.${resource.type}`)} />

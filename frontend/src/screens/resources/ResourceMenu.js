@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeleteResourceMutation } from '../../api/library';
+import ContentMenu from '../../components/modals/ContentMenu';
 import useShareActions from '../../hooks/useShareActions';
-import ContentMenu from './ContentMenu';
 
 export default function ResourceMenu({ resource, label, onDeleted }) {
   const { id, title, ownerId, status } = resource;
@@ -15,6 +15,7 @@ export default function ResourceMenu({ resource, label, onDeleted }) {
       authorId={ownerId}
       label={label}
       share={share}
+      deleting="library.deleting.resource"
       onEdit={() => navigation.navigate('EditResource', { id })}
       onDelete={() => deleteResource(id).unwrap().then(onDeleted)}
     />

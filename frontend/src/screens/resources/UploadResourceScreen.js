@@ -1,27 +1,27 @@
 import { chosenFile } from '@chalkbridge/rules/files';
 import { resourceInput } from '@chalkbridge/rules/library';
-import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import TransferProgress from '../../components/files/TransferProgress';
 import CatalogueFields, { UNCATALOGUED } from '../../components/forms/CatalogueFields';
 import FileField from '../../components/forms/FileField';
 import ResourceFields from '../../components/forms/ResourceFields';
 import SubmitButton from '../../components/forms/SubmitButton';
 import Card from '../../components/ui/Card';
-import Column from '../../components/ui/Column';
+import FootBar from '../../components/ui/FootBar';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import { useFeedback } from '../../context/FeedbackContext';
-import { themedStyles } from '../../context/ThemeContext';
+import useExit from '../../hooks/useExit';
 import useForm from '../../hooks/useForm';
+import useLeavingQuestion from '../../hooks/useLeavingQuestion';
 import useMember from '../../hooks/useMember';
 import useUpload from '../../hooks/useUpload';
-import { readableWidth, space } from '../../styles/tokens';
 import { suggestionsFor } from './suggestions';
 
-export default function UploadResourceScreen({ navigation }) {
+export default function UploadResourceScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const exit = useExit();
   const { confirm, toast } = useFeedback();
   const { languages, levels } = useMember().profile;
   const upload = useUpload('resource');
@@ -40,14 +40,14 @@ export default function UploadResourceScreen({ navigation }) {
     async onSubmit({ file, ...fields }) {
       const { id } = await upload.send(file, fields);
       toast(t('library.shared'));
-      navigation.replace('Resource', { id });
+      exit.replace('Resource', { id });
     },
   });
 
-  usePreventRemove(upload.isActive, async ({ data: { action } }) => {
-    const hasFinished = action.type === 'REPLACE';
-    const question = { ...t('library.leaveUpload', { returnObjects: true }), destructive: true };
-    if (hasFinished || (await confirm(question))) navigation.dispatch(action);
+  useLeavingQuestion(upload.isActive, (action) => {
+    const hasFinished = action?.type === 'REPLACE';
+    const question = t('library.leaveUpload', { returnObjects: true });
+    return hasFinished || confirm({ ...question, destructive: true });
   });
 
   // A suggestion replaces an earlier suggestion, never what the member entered.
@@ -82,20 +82,14 @@ export default function UploadResourceScreen({ navigation }) {
           {t('library.sharingRule')}
         </Text>
       </Screen>
-      <Column style={styles.bar}>
-        <Column style={styles.action}>
-          <TransferProgress transfer={upload} />
-          {!upload.isActive && (
-            <SubmitButton form={form} icon="cloud-upload-outline" title={t('library.upload')} />
-          )}
-        </Column>
-      </Column>
+      <FootBar>
+        <TransferProgress transfer={upload} />
+        {!upload.isActive && (
+          <SubmitButton form={form} icon="cloud-upload-outline" title={t('library.upload')} />
+        )}
+      </FootBar>
     </>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  sent: { opacity: 0.45, pointerEvents: 'none' },
-  bar: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.card },
-  action: { ...readableWidth, padding: space.m },
-}));
+const styles = StyleSheet.create({ sent: { opacity: 0.45, pointerEvents: 'none' } });

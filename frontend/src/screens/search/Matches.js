@@ -1,3 +1,4 @@
+import { SEARCH_KINDS } from '@chalkbridge/rules/search';
 import { useTranslation } from 'react-i18next';
 import { useBestMatchesQuery, useMatchesInfiniteQuery } from '../../api/search';
 import CardSection from '../../components/lists/CardSection';
@@ -11,9 +12,9 @@ function NothingFound({ q, action }) {
   return <EmptyState icon="search-outline" message={t('search.nothing', { q })} action={action} />;
 }
 
-export function BestMatches({ q, kinds, onShowKind }) {
+export function BestMatches({ q, onShowKind }) {
   function renderLists(lists) {
-    const matched = kinds.filter((kind) => lists[kind]?.items.length > 0);
+    const matched = SEARCH_KINDS.filter((kind) => lists[kind]?.items.length > 0);
     if (matched.length === 0) return <NothingFound q={q} />;
     return matched.map((kind) => (
       <CardSection

@@ -2,16 +2,12 @@ import { SEARCH_KINDS } from '@chalkbridge/rules/search';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/ui/EmptyState';
-import Pill from '../../components/ui/Pill';
+import PillButton from '../../components/ui/PillButton';
 import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
 import SearchBox from '../../components/ui/SearchBox';
-import Touchable from '../../components/ui/Touchable';
 import { readableWidth, space } from '../../styles/tokens';
 import { BestMatches, MatchesOfKind } from './Matches';
-import { searchKinds } from './searchKinds';
-
-const KINDS = SEARCH_KINDS.filter((kind) => searchKinds[kind]);
 
 function KindTabs({ value, onChange }) {
   const { t } = useTranslation();
@@ -22,15 +18,14 @@ function KindTabs({ value, onChange }) {
       keyboardShouldPersistTaps="handled"
     >
       <Row role="tablist" aria-label={t('search.kind')}>
-        {[undefined, ...KINDS].map((kind) => (
-          <Touchable
+        {[undefined, ...SEARCH_KINDS].map((kind) => (
+          <PillButton
             key={kind ?? 'all'}
             role="tab"
-            aria-selected={kind === value}
+            title={t(`search.kinds.${kind ?? 'all'}`)}
+            selected={kind === value}
             onPress={() => onChange(kind)}
-          >
-            <Pill label={t(`search.kinds.${kind ?? 'all'}`)} selected={kind === value} />
-          </Touchable>
+          />
         ))}
       </Row>
     </ScrollView>
@@ -40,7 +35,7 @@ function KindTabs({ value, onChange }) {
 export default function SearchScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const q = params.q?.trim();
-  const kind = KINDS.find((known) => known === params.kind);
+  const kind = SEARCH_KINDS.find((known) => known === params.kind);
   const showKind = (next) => navigation.setParams({ kind: next });
 
   return (
@@ -60,7 +55,7 @@ export default function SearchScreen({ navigation, route: { params = {} } }) {
         </Screen>
       )}
       {Boolean(q) && kind && <MatchesOfKind key={kind} q={q} kind={kind} onShowKind={showKind} />}
-      {Boolean(q) && !kind && <BestMatches q={q} kinds={KINDS} onShowKind={showKind} />}
+      {Boolean(q) && !kind && <BestMatches q={q} onShowKind={showKind} />}
     </>
   );
 }

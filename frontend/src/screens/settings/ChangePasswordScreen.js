@@ -1,15 +1,17 @@
 import { passwordChangeInput } from '@chalkbridge/rules/identity';
 import { useTranslation } from 'react-i18next';
 import { useChangePasswordMutation } from '../../api/identity';
-import NarrowScreen from '../../components/account/NarrowScreen';
-import StepCard from '../../components/account/StepCard';
 import PasswordField from '../../components/forms/PasswordField';
 import SubmitButton from '../../components/forms/SubmitButton';
+import NarrowScreen from '../../components/ui/NarrowScreen';
+import StepCard from '../../components/ui/StepCard';
 import { useFeedback } from '../../context/FeedbackContext';
+import useExit from '../../hooks/useExit';
 import useForm from '../../hooks/useForm';
 
-export default function ChangePasswordScreen({ navigation }) {
+export default function ChangePasswordScreen() {
   const { t } = useTranslation();
+  const exit = useExit();
   const { toast } = useFeedback();
   const [changePassword] = useChangePasswordMutation();
   const form = useForm({
@@ -18,7 +20,7 @@ export default function ChangePasswordScreen({ navigation }) {
     async onSubmit(passwords) {
       await changePassword(passwords).unwrap();
       toast(t('settings.passwordChanged'));
-      navigation.goBack();
+      exit.goBack();
     },
   });
   return (

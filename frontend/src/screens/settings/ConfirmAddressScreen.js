@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useAskToConfirmAddressMutation, useConfirmAddressMutation } from '../../api/identity';
-import NarrowScreen from '../../components/account/NarrowScreen';
 import ResendCodeButton from '../../components/account/ResendCodeButton';
 import Button from '../../components/ui/Button';
+import NarrowScreen from '../../components/ui/NarrowScreen';
 import Notice from '../../components/ui/Notice';
 import useMember from '../../hooks/useMember';
 import AddressCodeForm from './AddressCodeForm';

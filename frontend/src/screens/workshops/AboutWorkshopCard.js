@@ -3,13 +3,14 @@ import HiddenLabel from '../../components/moderation/HiddenLabel';
 import PersonLink from '../../components/profile/PersonLink';
 import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
+import Heading from '../../components/ui/Heading';
 import IconDisc from '../../components/ui/IconDisc';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
 import StandingBadge from '../../components/workshops/StandingBadge';
 import { dotted } from '../../utils/names';
 import { formatDate } from '../../utils/time';
-import { audienceOf, hoursOf, weekdayOf, zoneAt } from '../../utils/workshopFacts';
+import { hoursOf, languagesOf, weekdayOf, zoneAt } from '../../utils/workshopFacts';
 import WorkshopMenu from './WorkshopMenu';
 
 function Fact({ icon, text, detail }) {
@@ -35,9 +36,9 @@ export default function AboutWorkshopCard({ workshop }) {
       <Row top>
         <Column grow>
           <StandingBadge workshop={workshop} />
-          <Text variant="header" role="heading" aria-level={2} selectable>
+          <Heading variant="header" selectable>
             {workshop.title}
-          </Text>
+          </Heading>
         </Column>
         <WorkshopMenu workshop={workshop} />
       </Row>
@@ -55,7 +56,7 @@ export default function AboutWorkshopCard({ workshop }) {
           icon="people-outline"
           text={t('workshops.seatsTaken', { registeredCount, capacity })}
           detail={dotted(
-            audienceOf(workshop),
+            languagesOf(workshop),
             waitingCount > 0 && t('workshops.waiting', { count: waitingCount }),
           )}
         />

@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { useEditWorkshopMutation, useWorkshopQuery } from '../../api/workshops';
 import QueryScreen from '../../components/lists/QueryScreen';
-import EmptyState from '../../components/ui/EmptyState';
+import LockedState from '../../components/ui/LockedState';
+import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
 import WorkshopForm from './WorkshopForm';
 
-export default function EditWorkshopScreen({ navigation, route }) {
+export default function EditWorkshopScreen({ route }) {
   const { t } = useTranslation();
+  const exit = useExit();
   const { id } = route.params;
   const member = useMember();
   const [editWorkshop] = useEditWorkshopMutation();
 
   async function save(changes) {
     await editWorkshop({ id, ...changes }).unwrap();
-    if (navigation.isFocused()) navigation.popTo('Workshop', { id });
+    exit.popTo('Workshop', { id });
   }
 
   return (
@@ -28,7 +30,7 @@ export default function EditWorkshopScreen({ navigation, route }) {
             onSubmit={save}
           />
         ) : (
-          <EmptyState icon="lock-closed-outline" message={t('workshops.onlyHost')} />
+          <LockedState message={t('workshops.onlyHost')} />
         )
       }
     </QueryScreen>

@@ -5,6 +5,7 @@ import { WebView } from 'react-native-webview';
 import { useWorkshopQuery } from '../../api/workshops';
 import { AwaitingData, usableData } from '../../components/lists/queryState';
 import EmptyState from '../../components/ui/EmptyState';
+import LockedState from '../../components/ui/LockedState';
 import Screen from '../../components/ui/Screen';
 import Spinner from '../../components/ui/Spinner';
 import { useTheme } from '../../context/ThemeContext';
@@ -25,8 +26,7 @@ export default function MeetingScreen({ route }) {
   const workshop = usableData(query);
 
   if (!workshop) return <AwaitingData query={query} />;
-  if (!workshop.joinUrl)
-    return <EmptyState icon="lock-closed-outline" message={t('workshops.noLink')} />;
+  if (!workshop.joinUrl) return <LockedState message={t('workshops.noLink')} />;
   if (!mayRecord) {
     return (
       <Screen>

@@ -2,8 +2,9 @@ import { canHostWorkshops } from '@chalkbridge/rules/permissions';
 import { useTranslation } from 'react-i18next';
 import { useHostWorkshopMutation, useWorkshopQuery } from '../../api/workshops';
 import QueryScreen from '../../components/lists/QueryScreen';
-import EmptyState from '../../components/ui/EmptyState';
+import LockedState from '../../components/ui/LockedState';
 import Screen from '../../components/ui/Screen';
+import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
 import WorkshopForm from './WorkshopForm';
 
@@ -18,19 +19,19 @@ function RepeatForm({ id, ...props }) {
 }
 
 /** With a `likeId` the form starts as a copy of that workshop. */
-export default function NewWorkshopScreen({ navigation, route }) {
+export default function NewWorkshopScreen({ route }) {
   const { t } = useTranslation();
+  const exit = useExit();
   const member = useMember();
   const [hostWorkshop] = useHostWorkshopMutation();
 
   async function publish(workshop) {
     const { id } = await hostWorkshop(workshop).unwrap();
-    if (navigation.isFocused()) navigation.replace('Workshop', { id });
+    exit.replace('Workshop', { id });
   }
 
   const form = { submitTitle: t('workshops.form.publish'), onSubmit: publish };
-  if (!canHostWorkshops(member))
-    return <EmptyState icon="lock-closed-outline" message={t('errors.cannot_host')} />;
+  if (!canHostWorkshops(member)) return <LockedState message={t('errors.cannot_host')} />;
   if (route.params?.likeId) return <RepeatForm id={route.params.likeId} {...form} />;
   return (
     <Screen>

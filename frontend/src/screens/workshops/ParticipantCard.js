@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import PersonLink from '../../components/profile/PersonLink';
 import Card from '../../components/ui/Card';
-import IconButton from '../../components/ui/IconButton';
+import Checkbox from '../../components/ui/Checkbox';
 import Row from '../../components/ui/Row';
 import { space } from '../../styles/tokens';
 import { personName } from '../../utils/names';
@@ -19,12 +19,9 @@ export default function ParticipantCard({ registration, attendance }) {
       <Row>
         <PersonLink person={person} detail={detail} />
         {attendance && (
-          <IconButton
-            role="checkbox"
-            aria-checked={isTicked}
+          <Checkbox
+            checked={isTicked}
             label={t('workshops.attendees.attended', { name: personName(person) })}
-            icon={isTicked ? 'checkbox' : 'square-outline'}
-            tone={isTicked ? 'primary' : 'secondary'}
             size={28}
             onPress={() => attendance.toggle(registration)}
           />

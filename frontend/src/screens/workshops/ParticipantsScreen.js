@@ -1,6 +1,5 @@
 import { statusNow } from '@chalkbridge/rules/workshops';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   useMarkAttendanceMutation,
   useRegistrationsInfiniteQuery,
@@ -11,10 +10,11 @@ import PagedList from '../../components/lists/PagedList';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import EmptyState from '../../components/ui/EmptyState';
+import FootBar from '../../components/ui/FootBar';
 import Text from '../../components/ui/Text';
 import { useFeedback } from '../../context/FeedbackContext';
+import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
-import { readableWidth, space } from '../../styles/tokens';
 import ParticipantCard from './ParticipantCard';
 import useAttendanceForm from './useAttendanceForm';
 import useRedrawAt from './useRedrawAt';
@@ -39,8 +39,9 @@ function Heading({ workshop: { title, registeredCount, capacity }, attendance })
   );
 }
 
-export default function ParticipantsScreen({ navigation, route }) {
+export default function ParticipantsScreen({ route }) {
   const { t } = useTranslation();
+  const exit = useExit();
   const { id } = route.params;
   const { toast } = useFeedback();
   const workshop = useWorkshopQuery(id).currentData;
@@ -51,7 +52,7 @@ export default function ParticipantsScreen({ navigation, route }) {
   const sheet = useAttendanceForm(id, async (marks) => {
     await markAttendance({ id, ...marks }).unwrap();
     toast(t('workshops.attendees.saved'));
-    if (navigation.isFocused()) navigation.popTo('Workshop', { id });
+    exit.popTo('Workshop', { id });
   });
   const isHost = useMember().id === workshop?.hostId;
   const attendance = workshop && isHost && statusNow(workshop) === 'finished' ? sheet : undefined;
@@ -67,16 +68,14 @@ export default function ParticipantsScreen({ navigation, route }) {
         empty={<EmptyState icon="people-outline" message={t('workshops.attendees.none')} />}
       />
       {attendance && (
-        <View style={styles.saving}>
+        <FootBar>
           <SubmitButton
             form={attendance.form}
             disabled={!attendance.isChanged}
             title={t('workshops.attendees.save')}
           />
-        </View>
+        </FootBar>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ saving: { ...readableWidth, padding: space.m } });

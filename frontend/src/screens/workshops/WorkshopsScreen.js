@@ -6,13 +6,13 @@ import { useWorkshopsInfiniteQuery } from '../../api/workshops';
 import Filters from '../../components/lists/Filters';
 import NoMatches, { isFiltered } from '../../components/lists/NoMatches';
 import PagedList from '../../components/lists/PagedList';
+import { languageFilter } from '../../components/lists/usualFilters';
 import WorkshopCard from '../../components/lists/WorkshopCard';
 import CreateButton from '../../components/ui/CreateButton';
 import EmptyState from '../../components/ui/EmptyState';
-import SearchBox from '../../components/ui/SearchBox';
 import Segments from '../../components/ui/Segments';
 import useMember from '../../hooks/useMember';
-import { languageOptions, optionsOf } from '../../utils/names';
+import { optionsOf } from '../../utils/names';
 
 /** With a `hostId` it lists one host's workshops. */
 export default function WorkshopsScreen({ navigation, route: { params = {} } }) {
@@ -40,15 +40,9 @@ export default function WorkshopsScreen({ navigation, route: { params = {} } }) 
               value={when}
               onChange={show}
             />
-            <SearchBox
-              label={t('workshops.search')}
-              value={filters.q}
-              onSearch={(q) => setFilters({ ...filters, q: q || undefined })}
-            />
             <Filters
-              filters={[
-                { name: 'language', label: t('common.language'), options: languageOptions() },
-              ]}
+              searchLabel={t('workshops.search')}
+              filters={[languageFilter()]}
               value={filters}
               onChange={setFilters}
             />

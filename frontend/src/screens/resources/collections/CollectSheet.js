@@ -12,6 +12,7 @@ import Text from '../../../components/ui/Text';
 import { useFeedback } from '../../../context/FeedbackContext';
 import useMember from '../../../hooks/useMember';
 import { describeError } from '../../../utils/describeError';
+import { itemsOf } from '../../../utils/pages';
 import CollectionSheet from './CollectionSheet';
 
 function CollectionChoice({ collection, resourceId }) {
@@ -45,7 +46,7 @@ export default function CollectSheet({ resourceId, onClose }) {
   const { toast } = useFeedback();
   const [creating, setCreating] = useState(false);
   const query = useCollectionsInfiniteQuery({ ownerId: useMember().id, resourceId });
-  const collections = query.currentData?.pages.flatMap((page) => page.items);
+  const collections = query.currentData && itemsOf(query.currentData);
 
   if (creating) {
     return (

@@ -1,21 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteCollectionMutation } from '../../../api/collections';
 import { describeCollection } from '../../../components/lists/CollectionCard';
-import HiddenLabel from '../../../components/moderation/HiddenLabel';
-import PersonLink from '../../../components/profile/PersonLink';
+import ContentMenu from '../../../components/modals/ContentMenu';
+import Byline from '../../../components/profile/Byline';
 import Card from '../../../components/ui/Card';
-import Row from '../../../components/ui/Row';
+import Heading from '../../../components/ui/Heading';
 import Text from '../../../components/ui/Text';
+import useExit from '../../../hooks/useExit';
 import useShareActions from '../../../hooks/useShareActions';
 import { timeAgo } from '../../../utils/time';
-import ContentMenu from '../ContentMenu';
 import CollectionSheet from './CollectionSheet';
 
 export default function CollectionHeadingCard({ collection, children }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const exit = useExit();
   const [editing, setEditing] = useState(false);
   const { id, shared, description, resources } = collection;
   const isShareable = shared && !collection.hidden;
@@ -24,26 +23,29 @@ export default function CollectionHeadingCard({ collection, children }) {
 
   async function erase() {
     await deleteCollection(id).unwrap();
-    navigation.goBack();
+    exit.goBack();
   }
 
   return (
     <Card>
-      <Row>
-        <PersonLink person={collection.owner} detail={timeAgo(collection.createdAt)} />
+      <Byline
+        person={collection.owner}
+        detail={timeAgo(collection.createdAt)}
+        hidden={collection.hidden}
+      >
         <ContentMenu
           kind="collection"
           id={id}
           authorId={collection.ownerId}
           share={share}
+          deleting="library.deleting.collection"
           onEdit={() => setEditing(true)}
           onDelete={erase}
         />
-      </Row>
-      {collection.hidden && <HiddenLabel explained />}
-      <Text variant="header" role="heading" aria-level={2} selectable>
+      </Byline>
+      <Heading variant="header" selectable>
         {collection.title}
-      </Text>
+      </Heading>
       <Text tone="secondary">
         {describeCollection({ shared, resourceCount: resources.length }, t)}
       </Text>

@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteCommentMutation } from '../../../api/library';
-import HiddenLabel from '../../../components/moderation/HiddenLabel';
-import PersonLink from '../../../components/profile/PersonLink';
+import ContentMenu from '../../../components/modals/ContentMenu';
+import Byline from '../../../components/profile/Byline';
 import Badge from '../../../components/ui/Badge';
 import Card from '../../../components/ui/Card';
-import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
-import { dotted } from '../../../utils/names';
-import { timeAgo } from '../../../utils/time';
-import ContentMenu from '../ContentMenu';
+import { whenWritten } from '../../../utils/time';
 import CommentSheet from './CommentSheet';
 
 export default function CommentCard({ comment }) {
@@ -18,21 +15,17 @@ export default function CommentCard({ comment }) {
   const [deleteComment] = useDeleteCommentMutation();
   return (
     <Card>
-      <Row>
-        <PersonLink
-          person={comment.author}
-          detail={dotted(timeAgo(comment.createdAt), comment.editedAt && t('forum.edited'))}
-        />
+      <Byline person={comment.author} detail={whenWritten(comment)} hidden={comment.hidden}>
         <ContentMenu
           kind="comment"
           id={comment.id}
           authorId={comment.authorId}
           label={t('comments.actions')}
+          deleting="library.deleting.comment"
           onEdit={() => setEditing(true)}
           onDelete={() => deleteComment(comment).unwrap()}
         />
-      </Row>
-      {comment.hidden && <HiddenLabel explained />}
+      </Byline>
       {comment.taught && <Badge tone="success" icon="checkmark" label={t('comments.taught')} />}
       <Text variant="reading" selectable>
         {comment.text}

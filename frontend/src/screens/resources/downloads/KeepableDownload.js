@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -10,6 +9,7 @@ import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
 import { useFeedback } from '../../../context/FeedbackContext';
 import useKeptFiles from '../../../hooks/useKeptFiles';
+import useLeavingQuestion from '../../../hooks/useLeavingQuestion';
 
 const LESSER = { variant: 'tinted', size: 'small' };
 
@@ -17,7 +17,6 @@ const LESSER = { variant: 'tinted', size: 'small' };
 export default function KeepableDownload({ download, counted }) {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
-  const navigation = useNavigation();
   const { files, keep, open, share } = useKeptFiles();
   const [isKeeping, setKeeping] = useState(false);
   const kept = files.find(({ fileKey }) => fileKey === download.file.fileKey);
@@ -27,10 +26,9 @@ export default function KeepableDownload({ download, counted }) {
     title: t('downloads.share'),
   };
 
-  usePreventRemove(isKeeping, async ({ data: { action } }) => {
-    const question = t('downloads.leaveQuestion', { returnObjects: true });
-    if (await confirm({ ...question, destructive: true })) navigation.dispatch(action);
-  });
+  useLeavingQuestion(isKeeping, () =>
+    confirm({ ...t('downloads.leaveQuestion', { returnObjects: true }), destructive: true }),
+  );
 
   function keepWhileHere(file, controls) {
     setKeeping(true);

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/ui/Button';
-import Card from '../../components/ui/Card';
-import Column from '../../components/ui/Column';
-import IconDisc from '../../components/ui/IconDisc';
-import Row from '../../components/ui/Row';
-import Text from '../../components/ui/Text';
+import Button from '../../ui/Button';
+import Card from '../../ui/Card';
+import Column from '../../ui/Column';
+import IconDisc from '../../ui/IconDisc';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
 
 export default function TrainingSection({ profile: { trainingHours }, isMine }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import { useThreadsInfiniteQuery } from '../../api/forum';
-import ThreadCard from '../../components/lists/ThreadCard';
+import { useThreadsInfiniteQuery } from '../../../api/forum';
+import ThreadCard from '../../lists/ThreadCard';
 import PortfolioSection, { PORTFOLIO_SIZE } from './PortfolioSection';
 
 export default function ThreadsSection({ profile }) {

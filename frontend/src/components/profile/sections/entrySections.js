@@ -2,14 +2,14 @@ import { hasEntryList, MAX_ENTRIES } from '@chalkbridge/rules/profileEntries';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../components/ui/Button';
-import Card from '../../components/ui/Card';
-import IconButton from '../../components/ui/IconButton';
-import IconDisc from '../../components/ui/IconDisc';
-import Row from '../../components/ui/Row';
-import Text from '../../components/ui/Text';
-import { space } from '../../styles/tokens';
-import { formatMonth } from '../../utils/time';
+import { space } from '../../../styles/tokens';
+import { formatMonth } from '../../../utils/time';
+import Button from '../../ui/Button';
+import Card from '../../ui/Card';
+import IconButton from '../../ui/IconButton';
+import IconDisc from '../../ui/IconDisc';
+import Row from '../../ui/Row';
+import Text from '../../ui/Text';
 
 /** `describe(entry)` gives its `title`, `place` and `time`. `screen` adds or edits one. */
 function EntryListCard({ profile, isMine, list, icon, screen, describe }) {

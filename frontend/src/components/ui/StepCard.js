@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../styles/tokens';
-import Card from '../ui/Card';
-import IconDisc from '../ui/IconDisc';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
+import Card from './Card';
+import IconDisc from './IconDisc';
+import Row from './Row';
+import Text from './Text';
 
 /** A card of fields, under an `icon` and a `lead` sentence where they need explaining. */
 export default function StepCard({ icon, lead, children }) {

@@ -1,7 +1,7 @@
 import { isOrganisation } from '@chalkbridge/rules/permissions';
-import { useJobsInfiniteQuery } from '../../api/jobs';
-import JobCard from '../../components/lists/JobCard';
-import PortfolioSection, { PORTFOLIO_SIZE } from '../profile/PortfolioSection';
+import { useJobsInfiniteQuery } from '../../../api/jobs';
+import JobCard from '../../lists/JobCard';
+import PortfolioSection, { PORTFOLIO_SIZE } from './PortfolioSection';
 
 export default function OpenJobsSection({ profile }) {
   const jobs = useJobsInfiniteQuery(

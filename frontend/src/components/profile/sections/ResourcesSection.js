@@ -1,6 +1,6 @@
-import { useResourcesInfiniteQuery } from '../../api/library';
-import ResourceCard from '../../components/lists/ResourceCard';
-import PortfolioSection, { PORTFOLIO_SIZE } from '../profile/PortfolioSection';
+import { useResourcesInfiniteQuery } from '../../../api/library';
+import ResourceCard from '../../lists/ResourceCard';
+import PortfolioSection, { PORTFOLIO_SIZE } from './PortfolioSection';
 
 export default function ResourcesSection({ profile }) {
   return (

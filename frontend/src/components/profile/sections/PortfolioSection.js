@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import CardSection from '../../components/lists/CardSection';
-import { StaleNotice } from '../../components/lists/queryState';
+import CardSection from '../../lists/CardSection';
+import { StaleNotice } from '../../lists/queryState';
 
 export const PORTFOLIO_SIZE = 3;
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import Screen from '../ui/Screen';
+import Screen from './Screen';
 
 /** For a short form, whose fields would look lost at reading width. */
 export default function NarrowScreen({ style, ...props }) {

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 
 const questions = new Set();
 
-/** For a screen that is about to take a recorder away without navigating. */
-export async function mayDropRecordings(navigation) {
+/** For a screen that is about to change what it shows without navigating. */
+export async function mayLeave(navigation) {
   const question = [...questions].find((one) => one.navigation === navigation);
   return !question || question.agrees();
 }
@@ -14,7 +14,7 @@ export default function useLeavingQuestion(isAtStake, agrees) {
   const navigation = useNavigation();
 
   usePreventRemove(isAtStake, async ({ data }) => {
-    if (await agrees()) navigation.dispatch(data.action);
+    if (await agrees(data.action)) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

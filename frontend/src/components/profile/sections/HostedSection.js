@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWorkshopsInfiniteQuery } from '../../api/workshops';
-import WorkshopCard from '../../components/lists/WorkshopCard';
-import PortfolioSection, { PORTFOLIO_SIZE } from '../profile/PortfolioSection';
+import { useWorkshopsInfiniteQuery } from '../../../api/workshops';
+import WorkshopCard from '../../lists/WorkshopCard';
+import PortfolioSection, { PORTFOLIO_SIZE } from './PortfolioSection';
 
 /** A host's next workshops, or their latest when none is planned. */
 export default function HostedSection({ profile }) {

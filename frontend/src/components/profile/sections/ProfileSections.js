@@ -1,9 +1,9 @@
-import OpenJobsSection from '../jobs/OpenJobsSection';
-import ResourcesSection from '../resources/ResourcesSection';
-import HostedSection from '../workshops/HostedSection';
-import TrainingSection from '../workshops/TrainingSection';
 import { CertificationsSection, ExperienceSection } from './entrySections';
+import HostedSection from './HostedSection';
+import OpenJobsSection from './OpenJobsSection';
+import ResourcesSection from './ResourcesSection';
 import ThreadsSection from './ThreadsSection';
+import TrainingSection from './TrainingSection';
 
 /** What stands under a full profile's details, in order. Each is given `{ profile, isMine }`. */
 const SECTIONS = [
@@ -16,5 +16,6 @@ const SECTIONS = [
   ThreadsSection,
 ];
 
-export const ProfileSections = (props) =>
-  SECTIONS.map((Section, index) => <Section key={index} {...props} />);
+export default function ProfileSections(props) {
+  return SECTIONS.map((Section, index) => <Section key={index} {...props} />);
+}
