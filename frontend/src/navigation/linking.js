@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { stackScreensAt, tabScreens } from './screens';
 
@@ -18,9 +18,15 @@ const tableAt = (stage) => ({
   },
 });
 
+// Without its slash, Home's address would lie outside the installed web app.
+const withSlash = (path) => path?.replace(/^\/app(?=$|\?)/, '/app/');
+
 function stateAt(stage, path) {
   try {
-    return getStateFromPath(path, tableAt(stage));
+    const state = getStateFromPath(path, tableAt(stage));
+    const route = state && findFocusedRoute(state);
+    if (route) route.path = withSlash(route.path);
+    return state;
   } catch {
     // A link that was cut short in the middle of a % escape.
     return undefined;
@@ -34,8 +40,7 @@ const stagesWith = (path) =>
 export const linkingAt = (stage, serverUrl) => ({
   prefixes: prefixesOf(serverUrl),
   config: tableAt(stage),
-  // Without its slash, Home's address would lie outside the installed web app.
-  getPathFromState: (...place) => getPathFromState(...place).replace(/^\/app$/, '/app/'),
+  getPathFromState: (...place) => withSlash(getPathFromState(...place)),
   // The address of another stage's screen is not unknown, so it opens this stage's first screen.
   getStateFromPath(path) {
     const stages = stagesWith(path);
