@@ -58,7 +58,7 @@ export const COMMUNITY_RULES = {
       },
       {
         heading: 'Đăng tin đúng sự thật',
-        text: 'Tin tuyển dụng và hội thảo phải có thật và được mô tả chính xác. Tuyệt đối không thu tiền của ứng viên. Không gửi tin rác hay nội dung trái pháp luật.',
+        text: 'Tin tuyển dụng và buổi tập huấn phải có thật và được mô tả chính xác. Tuyệt đối không thu tiền của ứng viên. Không gửi tin rác hay nội dung trái pháp luật.',
       },
       {
         heading: 'Tài liệu của bạn vẫn thuộc về bạn',

@@ -50,15 +50,15 @@ export const PRIVACY_NOTICE = {
     sections: [
       {
         heading: 'Những gì được lưu',
-        text: 'Địa chỉ email, bản băm của mật khẩu, ngôn ngữ ứng dụng, múi giờ và lựa chọn thông báo; hồ sơ của bạn; nội dung bạn đăng, tải lên và gửi đi; cùng các lượt bình chọn, đánh giá, mục đã lưu, lượt tải về, mục đang theo dõi, kết nối, danh sách chặn, đăng ký hội thảo, đơn ứng tuyển, đăng ký nhận tin việc làm và báo cáo. Quyết định của kiểm duyệt viên đối với tài khoản hoặc nội dung của bạn cũng được lưu. Nếu điện thoại cấp mã nhận thông báo, mã đó được lưu đến khi bạn đăng xuất.',
+        text: 'Địa chỉ email, bản băm của mật khẩu, ngôn ngữ ứng dụng, múi giờ và lựa chọn thông báo; hồ sơ của bạn; nội dung bạn đăng, tải lên và gửi đi; cùng các lượt bình chọn, đánh giá, mục đã lưu, lượt tải về, mục đang theo dõi, kết nối, danh sách chặn, đăng ký tập huấn, đơn ứng tuyển, đăng ký nhận tin việc làm và báo cáo. Quyết định của kiểm duyệt viên đối với tài khoản hoặc nội dung của bạn cũng được lưu. Nếu điện thoại cấp mã nhận thông báo, mã đó được lưu đến khi bạn đăng xuất.',
       },
       {
         heading: 'Ai xem được hồ sơ và bài đăng',
-        text: 'Chỉ thành viên đã đăng nhập, nhưng ai cũng có thể đăng ký. Họ không bao giờ thấy địa chỉ email của bạn. Nếu bạn chỉ mở hồ sơ cho người đã kết nối, người khác sẽ thấy tên, ảnh, ngôn ngữ và những gì bạn đăng hoặc chia sẻ. Nếu hồ sơ bị báo cáo, kiểm duyệt viên sẽ thấy phần chữ và ảnh trong đó. Ai có đường dẫn tới một tệp đều mở được tệp đó trong tối đa một giờ. Trang xác thực chứng nhận hiển thị tên bạn và tên hội thảo cho bất kỳ ai có đường dẫn.',
+        text: 'Chỉ thành viên đã đăng nhập, nhưng ai cũng có thể đăng ký. Họ không bao giờ thấy địa chỉ email của bạn. Nếu bạn chỉ mở hồ sơ cho người đã kết nối, người khác sẽ thấy tên, ảnh, ngôn ngữ và những gì bạn đăng hoặc chia sẻ. Nếu hồ sơ bị báo cáo, kiểm duyệt viên sẽ thấy phần chữ và ảnh trong đó. Ai có liên kết tới một tệp đều mở được tệp đó trong tối đa một giờ. Trang xác thực chứng nhận hiển thị tên bạn và tên buổi tập huấn cho bất kỳ ai có liên kết.',
       },
       {
-        heading: 'Tin nhắn, ứng tuyển và hội thảo',
-        text: 'Cuộc trò chuyện chỉ dành cho hai thành viên; cả hai biết khi tin nhắn đã đến và đã được đọc. Nếu một người báo cáo tin nhắn, kiểm duyệt viên chỉ thấy đúng tin nhắn đó. Khi bạn ứng tuyển, tổ chức đó xem được toàn bộ hồ sơ, thư giới thiệu và CV của bạn, đồng thời có thể lưu ghi chú nội bộ về bạn. Người tổ chức hội thảo biết ai đã đăng ký. Tin nhắn không được mã hóa đầu cuối: người quản trị máy chủ có thể đọc cơ sở dữ liệu.',
+        heading: 'Tin nhắn, ứng tuyển và tập huấn',
+        text: 'Cuộc trò chuyện chỉ dành cho hai thành viên; cả hai biết khi tin nhắn đã đến và đã được đọc. Nếu một người báo cáo tin nhắn, kiểm duyệt viên chỉ thấy đúng tin nhắn đó. Khi bạn ứng tuyển, tổ chức đó xem được toàn bộ hồ sơ, thư ứng tuyển và CV của bạn, đồng thời có thể lưu ghi chú nội bộ về bạn. Bên tổ chức buổi tập huấn biết ai đã đăng ký. Tin nhắn không được mã hóa đầu cuối: người quản trị máy chủ có thể đọc cơ sở dữ liệu.',
       },
       {
         heading: 'Ảnh và tệp',
@@ -70,7 +70,7 @@ export const PRIVACY_NOTICE = {
       },
       {
         heading: 'Dịch vụ khác',
-        text: 'Email gửi cho bạn đi qua nhà cung cấp thư của đơn vị vận hành. Trang hội thảo hoặc đường dẫn trong bài đăng thuộc về trang web khác, có quy định riêng, và chỉ mở khi bạn bấm vào.',
+        text: 'Email gửi cho bạn đi qua nhà cung cấp thư của đơn vị vận hành. Phòng học trực tuyến hoặc liên kết trong bài đăng thuộc về trang web khác, có quy định riêng, và chỉ mở khi bạn bấm vào.',
       },
       {
         heading: 'Nhật ký kỹ thuật',
@@ -78,7 +78,7 @@ export const PRIVACY_NOTICE = {
       },
       {
         heading: 'Tải dữ liệu và rời đi',
-        text: 'Trong Cài đặt, bạn có thể tải dữ liệu về hoặc xóa tài khoản, kể cả khi đang bị tạm khóa. Khi xóa tài khoản, hồ sơ, tài liệu, nhận xét, bộ tài liệu, tệp, tin nhắn đã gửi, đơn ứng tuyển, chứng nhận, đánh giá và bình chọn của bạn đều bị xóa. Bài trên diễn đàn vẫn còn dưới tên “Thành viên đã xóa” nhưng không còn ảnh và bản ghi âm, trừ khi bạn chọn xóa luôn. Hội thảo và tin tuyển dụng đã có người tham gia vẫn nằm trong lịch sử của họ, nhưng không còn tên bạn. Người khác vẫn giữ tin nhắn họ đã viết cho bạn và những gì họ đã tải về. Nếu nội dung của bạn đang bị báo cáo, kiểm duyệt viên giữ bản sao phần chữ đến khi xử lý xong.',
+        text: 'Trong Cài đặt, bạn có thể tải dữ liệu về hoặc xóa tài khoản, kể cả khi đang bị tạm khóa. Khi xóa tài khoản, hồ sơ, tài liệu, nhận xét, bộ tài liệu, tệp, tin nhắn đã gửi, đơn ứng tuyển, chứng nhận, đánh giá và bình chọn của bạn đều bị xóa. Bài trên diễn đàn vẫn còn dưới tên “Thành viên đã xóa” nhưng không còn ảnh và bản ghi âm, trừ khi bạn chọn xóa luôn. Buổi tập huấn và tin tuyển dụng đã có người tham gia vẫn nằm trong lịch sử của họ, nhưng không còn tên bạn. Người khác vẫn giữ tin nhắn họ đã viết cho bạn và những gì họ đã tải về. Nếu nội dung của bạn đang bị báo cáo, kiểm duyệt viên giữ bản sao phần chữ đến khi xử lý xong.',
       },
     ],
     contact: {

@@ -3,7 +3,7 @@ import { profileInput } from '@chalkbridge/rules/profiles';
 import { sql } from '../../backend/platform/database/sql.js';
 import { PEOPLE } from './content/people.js';
 
-const FICTIONAL = { en: 'Fictional demo member.', vi: 'Thành viên hư cấu, dùng để minh hoạ.' };
+const FICTIONAL = { en: 'Fictional demo member.', vi: 'Thành viên hư cấu, dùng để minh họa.' };
 
 export const loginOf = (name) => ({ email: `${name}@example.com`, password: 'staff-room-demo' });
 

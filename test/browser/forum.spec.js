@@ -121,7 +121,7 @@ test('an upvote shows at once, and a reply outlives a restart and its thread', a
 
   await choose(page, 'Reply actions', 'Delete');
   await confirm(page, 'Delete this reply?', 'Delete');
-  await expect(shown(page, 'This is not here.')).toBeVisible();
+  await expect(shown(page, 'We could not find this.')).toBeVisible();
 });
 
 test('in a thread of 200 replies, a link lands on its reply and a new reply is seen', async ({

@@ -110,7 +110,7 @@ test('a follower and a mentioned member each hear of a reply', async ({ server, 
   await button(lan, 'Reply').click();
 
   await button(minh, 'Notifications, 1 unread').click();
-  await minh.getByRole('button', { name: /replied to a thread that you follow/ }).click();
+  await minh.getByRole('button', { name: /replied to a thread you follow/ }).click();
   await minh.getByRole('link', { name: '@Vũ Anh Đức' }).click();
   await expect(minh.getByRole('heading', { name: 'Vũ Anh Đức' })).toBeVisible();
   expect((await mentioned.get('/notifications')).items).toMatchObject([{ type: 'mention' }]);

@@ -32,7 +32,7 @@ test('acceptance 11: a reported thread is hidden from others, and labelled for i
   await expect(shown(desk, 'No reports are waiting')).toBeVisible();
 
   await reader.reload();
-  await expect(shown(reader, 'This is not here')).toBeVisible();
+  await expect(shown(reader, 'We could not find this')).toBeVisible();
   const author = await open('notifications', minh);
   await shown(author, 'A moderator hid something of yours').click();
   await expect(author.getByRole('article')).toContainText(/Hidden.*Cheap certificates/);

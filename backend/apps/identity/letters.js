@@ -1,13 +1,13 @@
 import { CODE_MINUTES } from '@chalkbridge/rules/identity';
 
 const CODE_ADVICE = {
-  en: `The code works once, for ${CODE_MINUTES} minutes. Do not share it. If you did not ask for it, you can ignore this mail.`,
+  en: `The code works once, for ${CODE_MINUTES} minutes. Do not share it. If you did not ask for it, you can ignore this e-mail.`,
   vi: `Mã chỉ dùng được một lần, trong ${CODE_MINUTES} phút. Đừng chia sẻ mã với ai. Nếu bạn không yêu cầu mã, hãy bỏ qua thư này.`,
 };
 
 const IF_NOT_YOU = {
   en: 'If that was not you, choose “Forgot your password?” on the sign-in screen now, or write to',
-  vi: 'Nếu không phải bạn, hãy chọn ngay “Quên mật khẩu?” ở màn hình đăng nhập, hoặc viết thư tới',
+  vi: 'Nếu không phải bạn, hãy chọn ngay “Quên mật khẩu?” ở trang đăng nhập, hoặc gửi email đến',
 };
 
 const inEachLocale = (wording, write) =>

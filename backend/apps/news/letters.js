@@ -15,12 +15,12 @@ export const published = {
 };
 
 export const changed = {
-  en: withTimeAndPlace('Changed', 'An event that you follow has a new time or place.'),
+  en: withTimeAndPlace('Changed', 'An event you follow has a new time or place.'),
   vi: withTimeAndPlace('Có thay đổi', 'Sự kiện bạn theo dõi đã đổi thời gian hoặc địa điểm.'),
 };
 
 export const reminder = {
-  en: withTimeAndPlace('Coming up', 'An event that you follow starts within a day.'),
+  en: withTimeAndPlace('Coming up', 'An event you follow starts within a day.'),
   vi: withTimeAndPlace('Sắp diễn ra', 'Sự kiện bạn theo dõi sẽ bắt đầu trong vòng một ngày tới.'),
 };
 
@@ -52,7 +52,7 @@ const withWhatIsLeft =
 
 export const removed = {
   en: withWhatIsLeft(
-    'An event that you follow was taken down',
+    'An event you follow was taken down',
     'This event is no longer listed, and may have been cancelled:',
   ),
   vi: withWhatIsLeft(

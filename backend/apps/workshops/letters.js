@@ -24,7 +24,7 @@ export const LETTERS = {
     en: [
       'New time',
       'The host has changed the time of this workshop.',
-      'Update your calendar, or give up your place, here:',
+      'Update your calendar, or give up your seat, here:',
     ],
     vi: [
       'Đổi lịch',

@@ -5,7 +5,7 @@ export const NEWS_ITEMS = [
     by: 'moderator',
     title: 'Ba việc nên làm trước khi chia sẻ giáo án',
     bodyHtml:
-      '<p>Một giáo án dễ tìm và dùng được ngay sẽ giúp đồng nghiệp tiết kiệm cả buổi tối soạn bài.</p><ol><li><p><strong>Ghi rõ lớp và thời lượng</strong> ngay trong tiêu đề.</p></li><li><p><strong>Xoá tên và ảnh học sinh</strong> khỏi tệp.</p></li><li><p><strong>Chỉ đăng phần mình tự soạn</strong>, không đăng bản chụp sách giáo khoa.</p></li></ol>',
+      '<p>Một giáo án dễ tìm và dùng được ngay sẽ giúp đồng nghiệp tiết kiệm cả buổi tối soạn bài.</p><ol><li><p><strong>Ghi rõ lớp và thời lượng</strong> ngay trong tiêu đề.</p></li><li><p><strong>Xóa tên và ảnh học sinh</strong> khỏi tệp.</p></li><li><p><strong>Chỉ đăng phần mình tự soạn</strong>, không đăng bản chụp sách giáo khoa.</p></li></ol>',
   },
   {
     daysAgo: 12,
@@ -29,7 +29,7 @@ export const NEWS_ITEMS = [
   {
     daysAgo: 5,
     by: 'moderator',
-    title: 'Toạ đàm trực tuyến: dạy chữ Hán qua âm Hán Việt',
+    title: 'Tọa đàm trực tuyến: dạy chữ Hán qua âm Hán Việt',
     languages: ['ja', 'zh', 'ko'],
     event: { inDays: 6, hours: [19, 21], location: 'Trực tuyến' },
     followers: ['yuki', 'thao', 'wei'],

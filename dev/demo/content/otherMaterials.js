@@ -157,7 +157,7 @@ export const OTHER_MATERIALS = {
     daysAgo: 3.2,
     fileName: 'Einen Termin vereinbaren.pdf',
     title: 'Giáo án tiếng Đức B1: Einen Termin vereinbaren',
-    description: 'Buổi 60 phút luyện đặt, dời và huỷ lịch hẹn. Mạo từ được học theo cả cụm.',
+    description: 'Buổi 60 phút luyện đặt, dời và hủy lịch hẹn. Mạo từ được học theo cả cụm.',
     type: 'lessonPlan',
     language: 'de',
     levels: ['adult', 'centre'],
@@ -170,7 +170,7 @@ export const OTHER_MATERIALS = {
         lines: [
           'Ich möchte einen Termin vereinbaren. (Tôi muốn đặt lịch hẹn.)',
           'Könnten wir den Termin verschieben? (Chúng ta dời lịch được không?)',
-          'Ich muss den Termin leider absagen. (Rất tiếc, tôi phải huỷ hẹn.)',
+          'Ich muss den Termin leider absagen. (Rất tiếc, tôi phải hủy hẹn.)',
         ],
       },
       {
@@ -178,7 +178,7 @@ export const OTHER_MATERIALS = {
         table: [
           ['Bước', 'Hoạt động'],
           ['Einstieg (10 phút)', 'Nghe cuộc gọi mẫu, ghi lại ngày và giờ'],
-          ['Übung (15 phút)', 'Đọc cả cụm, xoá dần từng từ trên bảng'],
+          ['Übung (15 phút)', 'Đọc cả cụm, xóa dần từng từ trên bảng'],
           ['Rollenspiel (25 phút)', 'Mỗi người một lịch tuần, tìm giờ rảnh chung'],
           ['Abschluss (10 phút)', 'Viết tin nhắn xác nhận lịch hẹn'],
         ],

@@ -31,7 +31,7 @@ export const THREADS_IN_VIETNAMESE = {
     level: 'primary',
     topic: 'classroom',
     tags: ['trò chơi', 'từ vựng', 'lớp 3'],
-    bodyHtml: `<p>Điểm trường lẻ của em chỉ có bảng và phấn. Ba trò các con đòi chơi mãi:</p><ul><li><strong>What’s missing?</strong> Cả lớp nhắm mắt, cô xoá một hình.</li><li><strong>Đọc khẩu hình:</strong> cô nói không thành tiếng, các con đoán từ.</li><li><strong>Vẽ thật chậm:</strong> sau mỗi nét, mỗi tổ được đoán một lần.</li></ul><p>Thầy cô còn trò nào chuẩn bị dưới hai phút không ạ?</p>`,
+    bodyHtml: `<p>Điểm trường lẻ của em chỉ có bảng và phấn. Ba trò các con đòi chơi mãi:</p><ul><li><strong>What’s missing?</strong> Cả lớp nhắm mắt, cô xóa một hình.</li><li><strong>Đọc khẩu hình:</strong> cô nói không thành tiếng, các con đoán từ.</li><li><strong>Vẽ thật chậm:</strong> sau mỗi nét, mỗi tổ được đoán một lần.</li></ul><p>Thầy cô còn trò nào chuẩn bị dưới hai phút không ạ?</p>`,
     upvotes: ['linh', 'lan', 'thao', 'moderator'],
     replies: [
       [
@@ -141,11 +141,11 @@ export const THREADS_IN_VIETNAMESE = {
   tet: {
     by: 'centre',
     daysAgo: 0.17,
-    title: 'Tìm ý tưởng cho buổi giao lưu văn hoá: Tết và Seollal',
+    title: 'Tìm ý tưởng cho buổi giao lưu văn hóa: Tết và Seollal',
     language: 'ko',
     level: 'centre',
     topic: 'materials',
-    tags: ['văn hoá', 'ngoại khoá'],
+    tags: ['văn hóa', 'ngoại khóa'],
     bodyHtml: `<p>Trung tâm định tổ chức một buổi 90 phút cho 30 học viên sơ cấp, so sánh Tết Việt Nam với 설날. Năm ngoái mọi người chơi 윷놀이 rất vui nhưng hầu như không nói câu tiếng Hàn nào. Thầy cô có hoạt động nào mà phải dùng tiếng mới chơi được không ạ?</p>`,
   },
 };

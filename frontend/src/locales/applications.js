@@ -128,7 +128,7 @@ export const vi = {
       viewed: 'Nhà tuyển dụng đã xem đơn của bạn.',
       shortlisted: 'Bạn đã vào vòng trong. Hãy để ý tin nhắn để biết bước tiếp theo.',
       hired: 'Chúc mừng bạn! Hãy trao đổi chi tiết qua tin nhắn.',
-      rejected: 'Lần này nhà tuyển dụng chưa chọn hồ sơ của bạn.',
+      rejected: 'Lần này đơn của bạn chưa được chọn.',
       withdrawn: 'Nhà tuyển dụng không còn mở được CV của bạn.',
     },
     employerLeft: 'Tổ chức này đã xóa tài khoản.',

@@ -25,7 +25,7 @@ export const en = {
     textbook: 'Textbook',
     textbookPrompt: 'Type the book’s name',
     suggestedTextbooks: 'Books that colleagues use',
-    noTextbook: 'No resource names such a book yet.',
+    noTextbook: 'No resource uses that textbook yet.',
     unit: 'Unit',
     unitPrompt: 'For example 3, or Review 1',
     numberedUnit: 'Unit\u00a0{{unit}}',

@@ -98,11 +98,11 @@ export const vi = {
     discardQuestion: 'Xóa tin nhắn chưa gửi này?',
     discardWarning: 'Tin nhắn chỉ có trên thiết bị này và không thể khôi phục.',
     readOnly: {
-      connection: 'Hai bạn không còn kết nối nên chỉ có thể xem lại tin nhắn.',
+      connection: 'Hai bên không còn kết nối nên chỉ có thể xem lại tin nhắn.',
       job: 'Cuộc trò chuyện về đơn ứng tuyển này đã đóng. Bạn vẫn có thể xem lại.',
       deleted: 'Thành viên này đã xóa tài khoản. Bạn vẫn xem lại được tin nhắn của mình.',
     },
-    unsentAtSignOut: 'Còn {{count}} tin nhắn chưa gửi và sẽ bị mất.',
+    unsentAtSignOut: '{{count}} tin nhắn chưa gửi sẽ bị mất.',
   },
   notifications: { kinds: { message: '{{name}} đã nhắn tin cho bạn' } },
   errors: {

@@ -4,7 +4,7 @@ export const en = {
     collection: 'Collection',
     views: { mine: 'Mine', everyone: 'Shared by members' },
     none: {
-      mine: 'Keep a lesson’s plan, slides, test and key together, in the order you teach them.',
+      mine: 'Keep a lesson’s plan, slides, test and answer key together, in the order you teach them.',
       everyone: 'Nobody has shared a collection yet. Yours could be the first.',
     },
     size_one: '{{count}} resource',

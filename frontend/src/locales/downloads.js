@@ -18,7 +18,7 @@ export const en = {
     notOpened: 'The file could not be opened. Remove it from Downloads and download it again.',
     removeQuestion: {
       title: 'Remove this download?',
-      message: 'You will need a connection to open it again.',
+      message: 'You will need to be online to open it again.',
       confirmLabel: 'Remove',
     },
     leaveQuestion: {
@@ -51,8 +51,8 @@ export const vi = {
       confirmLabel: 'Xóa',
     },
     leaveQuestion: {
-      title: 'Dừng tải xuống?',
-      message: 'Rời màn hình này sẽ dừng việc tải xuống.',
+      title: 'Dừng tải về?',
+      message: 'Nếu bạn rời trang này, tệp sẽ ngừng tải về.',
       confirmLabel: 'Dừng và rời đi',
       cancelLabel: 'Tiếp tục tải',
     },

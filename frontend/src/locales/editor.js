@@ -48,8 +48,8 @@ export const en = {
   },
   errors: {
     bad_link_address: 'Enter an address such as example.com/page or lan@example.com.',
-    too_many_pictures: 'A post can hold {{limit, number}} pictures at most.',
-    too_many_mentions: 'A post can hold {{limit, number}} mentions at most.',
+    too_many_pictures: 'A post can have {{limit, number}} pictures at most.',
+    too_many_mentions: 'A post can have {{limit, number}} mentions at most.',
     description_too_long: 'A picture’s description can have {{limit, number}} characters at most.',
   },
 };
@@ -64,7 +64,7 @@ export const vi = {
     typeName: 'Hãy gõ tên đồng nghiệp.',
     reading: {
       base: 'Chữ',
-      reading: 'Cách đọc',
+      reading: 'Phiên âm',
       hint: 'Furigana, pinyin hoặc IPA. Gõ dấu cách để mỗi âm tiết nằm trên một chữ.',
     },
     picture: {
@@ -78,7 +78,7 @@ export const vi = {
       reading: 'Phiên âm trên chữ',
       removeReading: 'Bỏ phiên âm',
       picture: 'Ảnh',
-      removePicture: 'Gỡ ảnh',
+      removePicture: 'Bỏ ảnh',
       mention: 'Nhắc tên thành viên',
       more: 'Thêm định dạng',
       bold: 'In đậm',
@@ -87,7 +87,7 @@ export const vi = {
       orderedList: 'Đánh số thứ tự',
       blockquote: 'Trích dẫn',
       link: 'Liên kết',
-      unlink: 'Gỡ liên kết',
+      unlink: 'Bỏ liên kết',
       table: 'Bảng',
       addRow: 'Thêm hàng',
       addColumn: 'Thêm cột',

@@ -13,7 +13,7 @@ export const en = {
       photo: 'JPEG, PNG or WebP up to 25 MB.',
       picture: 'JPEG, PNG or WebP up to 25 MB.',
       voice: 'M4A, WebM or MP3 up to 25 MB.',
-      attachment: 'A document, picture or recording up to 25 MB, or a video up to 200 MB.',
+      attachment: 'A document, picture or voice clip up to 25 MB, or a video up to 200 MB.',
     },
   },
   errors: {
@@ -50,8 +50,8 @@ export const vi = {
     change: 'Đổi tệp',
     changeFile: 'Đổi tệp {{name}}',
     uploading: 'Đang tải lên',
-    download: 'Tải xuống',
-    downloading: 'Đang tải xuống',
+    download: 'Tải về',
+    downloading: 'Đang tải về',
     openSettings: 'Mở Cài đặt',
     accepts: {
       resource: 'PDF, DOCX hoặc PPTX tối đa 25 MB. MP4 hoặc MOV tối đa 200 MB.',
@@ -71,9 +71,9 @@ export const vi = {
     upload_already_sent: 'Việc tải lên bị gián đoạn. Hãy thử lại.',
     upload_cancelled: 'Đã hủy tải lên. Tệp chưa được chia sẻ.',
     file_too_large: 'Tệp quá lớn. Dung lượng tối đa là 25 MB, riêng video là 200 MB.',
-    storage_full: 'Tệp này vượt quá 5 GB dung lượng của bạn. Hãy xóa bớt tệp cũ.',
+    storage_full: '5 GB lưu trữ của bạn không còn đủ chỗ cho tệp này. Hãy xóa bớt tệp cũ.',
     storage_needs_confirmation:
-      'Khi chưa xác nhận e-mail, bạn chỉ lưu được 500 MB. Hãy xác nhận trong Cài đặt để có 5 GB.',
+      'Khi chưa xác nhận email, bạn chỉ lưu được 500 MB. Hãy xác nhận trong Cài đặt để có 5 GB.',
     file_type_not_allowed: 'Không dùng được loại tệp này ở đây.',
     legacy_office_file:
       'Đây là tệp Office đời cũ hoặc có mật khẩu. Hãy lưu thành .docx hoặc PDF (bài trình chiếu thì .pptx) và bỏ mật khẩu.',
@@ -86,6 +86,6 @@ export const vi = {
     file_access_denied:
       'Chalkbridge chưa có quyền truy cập tệp. Hãy cấp quyền trong Cài đặt để chọn tệp.',
     file_not_opened: 'Không mở được tệp. Hãy lưu tệp về máy rồi chọn lại.',
-    download_failed: 'Không tải xuống được. Hãy kiểm tra mạng và dung lượng trống rồi thử lại.',
+    download_failed: 'Không tải về được. Hãy kiểm tra mạng và dung lượng trống rồi thử lại.',
   },
 };

@@ -8,8 +8,8 @@ export const en = {
     selections: { all: 'All', unanswered: 'Unanswered', following: 'Following', mine: 'Mine' },
     empty: {
       all: 'No threads yet. Ask the first question.',
-      unanswered: 'No question is waiting for a reply.',
-      following: 'Follow a thread to keep it here and hear of new replies.',
+      unanswered: 'No questions are waiting for a reply.',
+      following: 'Follow a thread to keep it here and be notified of new replies.',
       mine: 'You have not started a thread yet.',
     },
     seeAll: 'See all threads',
@@ -81,7 +81,7 @@ export const en = {
   },
   notifications: {
     kinds: {
-      followedReply: '{{name}} replied to a thread that you follow',
+      followedReply: '{{name}} replied to a thread you follow',
       mention: '{{name}} mentioned you in a reply',
       threadMention: '{{name}} mentioned you in a thread',
       bestAnswer: '{{name}} chose your reply as the best answer',
@@ -109,7 +109,7 @@ export const vi = {
     empty: {
       all: 'Chưa có bài nào. Hãy đặt câu hỏi đầu tiên.',
       unanswered: 'Không còn câu hỏi nào đang chờ trả lời.',
-      following: 'Theo dõi một bài để lưu ở đây và được báo khi có trả lời mới.',
+      following: 'Theo dõi một bài để lưu ở đây và được báo khi có câu trả lời mới.',
       mine: 'Bạn chưa đăng bài nào.',
     },
     seeAll: 'Xem tất cả bài viết',
@@ -121,7 +121,7 @@ export const vi = {
     upvoteReply: 'Bình chọn câu trả lời này',
     follow: 'Theo dõi',
     following: 'Đang theo dõi',
-    nothingLeft: 'Ảnh hoặc đoạn ghi âm đã bị xóa cùng tài khoản của tác giả.',
+    nothingLeft: 'Ảnh hoặc bản ghi âm đã bị xóa cùng tài khoản của tác giả.',
     replies_other: '{{count}} trả lời',
     search: 'Tìm trong diễn đàn',
     thread: 'Bài viết',
@@ -140,7 +140,7 @@ export const vi = {
     upvoted: 'Đã bình chọn',
     upvotes_other: '{{count}} lượt bình chọn',
     noReplies: 'Chưa có câu trả lời nào.',
-    earlierReplies: 'Xem các trả lời trước',
+    earlierReplies: 'Xem các câu trả lời trước',
     writeReply: 'Viết câu trả lời…',
     continueReply: 'Viết tiếp câu trả lời…',
     yourReply: 'Câu trả lời của bạn',
@@ -149,7 +149,7 @@ export const vi = {
     reply: 'Trả lời',
     posts: {
       thread: {
-        actions: 'Tùy chọn bài viết',
+        actions: 'Thao tác với bài viết',
         deleting: {
           title: 'Xóa bài viết này?',
           message: 'Bài của bạn sẽ bị xóa vĩnh viễn. Các câu trả lời, nếu có, vẫn được giữ lại.',
@@ -157,7 +157,7 @@ export const vi = {
         },
       },
       reply: {
-        actions: 'Tùy chọn câu trả lời',
+        actions: 'Thao tác với câu trả lời',
         deleting: {
           title: 'Xóa câu trả lời này?',
           message: 'Câu trả lời của bạn sẽ bị xóa vĩnh viễn.',

@@ -71,7 +71,7 @@ export const en = {
       saved: 'Alert saved. You will be notified of new matches.',
       everything: 'Every new job',
       remove: 'Remove',
-      empty: 'Search or filter the jobs, then save that as an alert to hear of new matches.',
+      empty: 'Search or filter the jobs, then save that as an alert to be notified of new matches.',
     },
   },
   notifications: {
@@ -132,7 +132,7 @@ export const vi = {
     titlePrompt: 'Giáo viên IELTS, lớp buổi tối',
     description: 'Mô tả công việc',
     descriptionHint: 'Lớp dạy, giờ dạy, yêu cầu và quyền lợi.',
-    language: 'Ngôn ngữ giảng dạy',
+    language: 'Ngoại ngữ cần dạy',
     newTeachersHint: 'Sinh viên và giáo viên chưa có kinh nghiệm đều có thể ứng tuyển.',
     deadline: 'Hạn nộp đơn',
     newDeadline: 'Hạn nộp mới',

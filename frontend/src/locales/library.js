@@ -9,7 +9,7 @@ export const en = {
     resourceTitle: 'Title',
     description: 'Description',
     descriptionHint: 'Optional. What it covers, how long it takes and how you use it.',
-    languageHint: 'The language that it teaches.',
+    languageHint: 'The language it teaches.',
     type: 'Type',
     types: {
       lessonPlan: 'Lesson plan',
@@ -83,7 +83,7 @@ export const vi = {
     resourceTitle: 'Tiêu đề',
     description: 'Mô tả',
     descriptionHint: 'Không bắt buộc. Nội dung, thời lượng và cách bạn dùng trên lớp.',
-    languageHint: 'Tài liệu này dùng để dạy tiếng gì.',
+    languageHint: 'Ngoại ngữ được dạy trong tài liệu.',
     type: 'Loại',
     types: { lessonPlan: 'Giáo án', lecture: 'Bài giảng', video: 'Video', reference: 'Tham khảo' },
     sharingRule: 'Mọi thành viên đều tải được. Chỉ đăng tài liệu mà bạn có quyền chia sẻ.',
@@ -91,7 +91,7 @@ export const vi = {
     ready: 'Sẵn sàng',
     leaveUpload: {
       title: 'Dừng tải lên?',
-      message: 'Rời màn hình này sẽ dừng việc tải lên. Nội dung đã nhập vẫn được giữ lại.',
+      message: 'Nếu bạn rời trang này, tệp sẽ ngừng tải lên. Nội dung đã nhập vẫn được giữ lại.',
       confirmLabel: 'Dừng và rời đi',
       cancelLabel: 'Tiếp tục tải lên',
     },

@@ -18,7 +18,7 @@ export const en = {
     directions: { incoming: 'Received', outgoing: 'Sent' },
     noRequests: {
       incoming: 'No requests are waiting for you.',
-      outgoing: 'None of your requests is waiting for an answer.',
+      outgoing: 'You have no requests waiting for an answer.',
     },
     connect: 'Connect',
     connected: 'Connected',
@@ -129,7 +129,7 @@ export const vi = {
     not_another_member: 'Đây là hồ sơ của chính bạn.',
     cannot_connect: 'Bạn không thể gửi lời mời cho thành viên này.',
     own_profile_hidden: 'Bạn không thể gửi lời mời khi hồ sơ đang bị ẩn.',
-    already_connected: 'Hai bạn đã kết nối rồi.',
+    already_connected: 'Hai bên đã kết nối rồi.',
     request_pending: 'Lời mời của bạn đang chờ trả lời.',
     request_answered: 'Lời mời này đã được trả lời.',
     declined_recently: 'Lời mời trước đã bị từ chối. Bạn có thể gửi lại sau 30 ngày kể từ lúc đó.',

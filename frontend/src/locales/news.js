@@ -33,7 +33,7 @@ export const en = {
     reviewedFirst:
       'A moderator reads each event before it is published. We will tell you the result.',
     onlyTimes:
-      'This event is published, so you can change only its times. Its followers will be told.',
+      'This event is published, so you can change only its times. Its followers will be notified.',
     otherChanges: 'For other changes, write to {{contactEmail}}',
     awaitingReview: 'Awaiting review. Only the organiser and moderators can see this event.',
     declinedBecause: 'Not published. The moderator wrote: {{reason}}',
@@ -72,7 +72,7 @@ export const en = {
       },
       event: {
         title: 'Delete this event?',
-        message: 'If it is still to come, its followers will be told. This cannot be undone.',
+        message: 'If it is still to come, its followers will be notified. This cannot be undone.',
         done: 'Event deleted.',
       },
     },
@@ -82,9 +82,9 @@ export const en = {
       eventSubmitted: '{{name}} submitted an event for review',
       eventPublished: 'Your event has been published',
       eventDeclined: 'Your event was declined',
-      eventChanged: 'An event that you follow has a new time or place',
-      eventReminder: 'An event that you follow is coming up',
-      eventRemoved: 'An event that you follow was taken down',
+      eventChanged: 'An event you follow has a new time or place',
+      eventReminder: 'An event you follow is coming up',
+      eventRemoved: 'An event you follow was taken down',
     },
   },
   errors: {
@@ -114,7 +114,7 @@ export const vi = {
       events: 'Chưa có sự kiện nào sắp diễn ra.',
       mine: 'Theo dõi một sự kiện để lưu vào đây và được nhắc trước một ngày.',
       queue: 'Không có sự kiện nào đang chờ duyệt.',
-      own: 'Đơn vị bạn sắp tổ chức hội thảo hay tọa đàm? Hãy báo cho các thầy cô biết.',
+      own: 'Bạn sắp tổ chức hội thảo hay tọa đàm? Hãy báo cho các giáo viên biết.',
     },
     browseEvents: 'Xem các sự kiện',
     updated: 'đã cập nhật',
@@ -133,8 +133,8 @@ export const vi = {
     reviewedFirst:
       'Kiểm duyệt viên sẽ xem sự kiện trước khi đăng. Chúng tôi sẽ báo kết quả cho bạn.',
     onlyTimes: 'Sự kiện đã đăng nên bạn chỉ đổi được thời gian. Người theo dõi sẽ được báo.',
-    otherChanges: 'Nếu cần sửa nội dung khác, hãy gửi thư đến {{contactEmail}}',
-    awaitingReview: 'Đang chờ duyệt. Chỉ đơn vị tổ chức và kiểm duyệt viên xem được sự kiện này.',
+    otherChanges: 'Nếu cần sửa nội dung khác, hãy gửi email đến {{contactEmail}}',
+    awaitingReview: 'Đang chờ duyệt. Chỉ bên tổ chức và kiểm duyệt viên xem được sự kiện này.',
     declinedBecause: 'Chưa được duyệt. Kiểm duyệt viên cho biết: {{reason}}',
     editAndResubmit: 'Sửa và gửi lại',
     fields: {
@@ -159,7 +159,7 @@ export const vi = {
       title: 'Quyết định của bạn',
       decline: 'Từ chối',
       reason: 'Lý do',
-      reasonHint: 'Đơn vị tổ chức sẽ đọc lý do này, rồi có thể sửa và gửi lại.',
+      reasonHint: 'Bên tổ chức sẽ đọc lý do này, rồi có thể sửa và gửi lại.',
       published: 'Đã đăng sự kiện.',
       declined: 'Đã từ chối sự kiện.',
     },

@@ -16,7 +16,7 @@ export const en = {
     loadAgain: 'Load again',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
-    simplified: 'Text, tables and pictures only. Download the file for its layout and numbering.',
+    simplified: 'Text, tables and pictures only. Download the file to see its layout.',
     endsHere: 'The preview ends here. Download the file to read the rest.',
     play: 'Play video',
     none: {
@@ -33,7 +33,7 @@ export const en = {
   },
   errors: {
     cannot_play: 'This device cannot play this file. Download it and open it in another app.',
-    playback_stopped: 'Playing has stopped. Check your connection and try again.',
+    playback_stopped: 'Playback stopped. Check your connection and try again.',
   },
 };
 
@@ -48,12 +48,12 @@ export const vi = {
     page: 'Trang {{number}}',
     pageOf: 'Trang {{number}}/{{total}}',
     slideOf: 'Slide {{number}}/{{total}}',
-    blankSlide: 'Slide này không có chữ hay hình ảnh để hiển thị.',
-    picture: 'Hình ảnh',
+    blankSlide: 'Slide này không có chữ hay ảnh để hiển thị.',
+    picture: 'Ảnh',
     loadAgain: 'Tải lại',
     zoomIn: 'Phóng to',
     zoomOut: 'Thu nhỏ',
-    simplified: 'Chỉ gồm chữ, bảng và hình ảnh. Hãy tải tệp về để xem đúng bố cục và cách đánh số.',
+    simplified: 'Chỉ gồm chữ, bảng và ảnh. Hãy tải tệp về để xem đúng bố cục.',
     endsHere: 'Bản xem trước dừng ở đây. Hãy tải tệp về để đọc tiếp.',
     play: 'Phát video',
     none: {
@@ -64,7 +64,7 @@ export const vi = {
       unreadable:
         'Không có bản xem trước vì không đọc được tệp này, có thể tệp đã bị hỏng. Bạn vẫn có thể tải về.',
       empty:
-        'Không có bản xem trước vì không tìm thấy chữ hay hình ảnh trong tệp này. Bạn vẫn có thể tải về.',
+        'Không có bản xem trước vì không tìm thấy chữ hay ảnh trong tệp này. Bạn vẫn có thể tải về.',
     },
   },
   errors: {

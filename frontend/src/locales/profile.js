@@ -3,7 +3,7 @@ export const en = {
     title: 'Profile',
     mine: 'My profile',
     edit: 'Edit profile',
-    saved: 'Your profile is saved.',
+    saved: 'Profile saved.',
     discard: 'Discard changes',
     accountType: 'Account type',
     organisationNote:
@@ -21,7 +21,7 @@ export const en = {
     levels: 'Levels',
     levelsHint: 'Optional.',
     expertise: 'Expertise',
-    expertiseHint: 'Separate them with commas: IELTS, pronunciation, young learners.',
+    expertiseHint: 'Separate with commas: IELTS, pronunciation, young learners.',
     visibility: 'Who sees your profile',
     visibilities: {
       public: {
@@ -44,8 +44,8 @@ export const en = {
       remove: 'Remove photo',
       remove_organisation: 'Remove logo',
       removeWarning: 'Your initials will show instead.',
-      saved: 'Your photo is saved.',
-      saved_organisation: 'Your logo is saved.',
+      saved: 'Photo saved.',
+      saved_organisation: 'Logo saved.',
       hint: 'Every member can see it. We remove any record of where it was taken.',
     },
     experiences: {

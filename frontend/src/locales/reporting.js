@@ -61,7 +61,7 @@ export const vi = {
     until: 'Bạn vẫn đọc được nhưng không thể đăng cho đến {{end}}.',
     noEnd: 'Bạn vẫn đọc được nhưng không thể đăng cho đến khi được mở khóa.',
     reason: 'Lý do: {{reason}}',
-    contact: 'Để hỏi hoặc khiếu nại, hãy gửi thư đến {{contactEmail}}',
+    contact: 'Để hỏi hoặc khiếu nại, hãy gửi email đến {{contactEmail}}',
   },
   notifications: {
     kinds: {

@@ -2,7 +2,7 @@ export const en = {
   search: {
     title: 'Search',
     everything: 'Search Chalkbridge',
-    hint: 'Find discussions, people, jobs and the words inside shared files, in any language. Accents are optional.',
+    hint: 'Find threads, people, jobs and the words inside shared files, in any language. Accents are optional.',
     nothing: 'Nothing matches “{{q}}”. Try fewer or other words.',
     widen: 'Search everything',
     kind: 'What to search',
@@ -22,14 +22,14 @@ export const vi = {
   search: {
     title: 'Tìm kiếm',
     everything: 'Tìm trên Chalkbridge',
-    hint: 'Tìm thảo luận, đồng nghiệp, việc làm và cả nội dung bên trong tài liệu, bằng bất kỳ ngôn ngữ nào. Gõ không dấu cũng được.',
+    hint: 'Tìm bài viết, đồng nghiệp, việc làm và cả nội dung bên trong tài liệu, bằng bất kỳ ngôn ngữ nào. Gõ không dấu cũng được.',
     nothing: 'Không có kết quả cho “{{q}}”. Hãy thử bớt từ hoặc dùng từ khác.',
     widen: 'Tìm trong tất cả',
     kind: 'Phạm vi tìm kiếm',
     kinds: {
       all: 'Tất cả',
       resources: 'Tài liệu',
-      threads: 'Thảo luận',
+      threads: 'Bài viết',
       people: 'Thành viên',
       jobs: 'Việc làm',
       workshops: 'Tập huấn',

@@ -26,13 +26,13 @@ export const vi = {
       resource: 'Tài liệu',
       thread: 'Bài viết',
       job: 'Tin tuyển dụng',
-      workshop: 'Hội thảo',
+      workshop: 'Buổi tập huấn',
     },
     gone: {
       resource: 'Tài liệu này không còn nữa.',
       thread: 'Bài viết này không còn nữa.',
       job: 'Tin tuyển dụng này không còn nữa.',
-      workshop: 'Hội thảo này không còn nữa.',
+      workshop: 'Buổi tập huấn này không còn nữa.',
     },
   },
 };

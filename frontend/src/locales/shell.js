@@ -41,7 +41,7 @@ export const vi = {
       evening: 'Chào buổi tối,',
     },
     yourLanguages: 'Ngôn ngữ của bạn: {{languages}}',
-    threads: 'Thảo luận mới',
+    threads: 'Bài viết mới',
     resources: 'Tài liệu mới',
     empty:
       'Chưa có nội dung nào cho ngôn ngữ của bạn. Hãy thêm các ngôn ngữ khác bạn đang dạy hoặc học.',

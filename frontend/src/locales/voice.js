@@ -43,15 +43,14 @@ export const vi = {
     discardQuestion: 'Xóa bản ghi âm này?',
     discardWarning: 'Nội dung bạn đã ghi sẽ bị mất.',
     confirmDiscard: 'Xóa',
-    waiting: 'Bản ghi âm sẽ được tải lên khi có mạng. Hãy ở lại màn hình này để không bị mất.',
+    waiting: 'Bản ghi âm sẽ được tải lên khi có mạng. Hãy ở lại trang này để không bị mất.',
     play: 'Nghe bản ghi âm',
     pause: 'Tạm dừng bản ghi âm',
     position: 'Vị trí trong bản ghi âm',
     reached: '{{reached}} trên {{whole}}',
     slow: '0,75×',
     playSlowly: 'Nghe chậm 0,75×',
-    cannotPlay:
-      'Thiết bị này không phát được bản ghi âm. Hãy tải xuống để nghe bằng ứng dụng khác.',
+    cannotPlay: 'Thiết bị này không phát được bản ghi âm. Hãy tải về để nghe bằng ứng dụng khác.',
   },
   errors: {
     microphone_denied:

@@ -16,7 +16,7 @@ export const WORDING = {
     deletedMember: 'Deleted member',
     genuine: 'This certificate is genuine',
     compare:
-      'The host confirmed this attendance on Chalkbridge. The certificate that you hold should match the details below.',
+      'The host confirmed this attendance on Chalkbridge. The certificate you hold should match the details below.',
     unknown: 'No such certificate',
     unknownMeaning: 'The address may be mistyped, or the certificate may have been withdrawn.',
   },
@@ -28,7 +28,7 @@ export const WORDING = {
     attended: 'đã tham dự buổi tập huấn trực tuyến',
     holder: 'Người được chứng nhận',
     workshop: 'Buổi tập huấn',
-    host: 'Tổ chức bởi',
+    host: 'Bên tổ chức',
     date: 'Ngày tổ chức',
     duration: 'Thời lượng',
     hours: (amount) => `${amount} giờ`,
