@@ -71,8 +71,13 @@ export async function openStore({ serverUrl, pushChannel }) {
   const store = configureStore({
     reducer,
     preloadedState: { preferences: await loadPreferences() },
+    // These two checks walk every cached list at each action, which stalls a development build.
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: services } }).concat(api.middleware),
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
   });
   await store.dispatch(restoreAccount());
 

@@ -12,28 +12,24 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-audio', () => require('./standIns/audio'));
+jest.mock('expo-notifications', () => require('./standIns/notifications'));
+jest.mock('expo-secure-store', () => require('./standIns/secureStore'));
+jest.mock('expo-video', () => require('./standIns/video'));
+jest.mock('react-native-webview', () => require('./standIns/webView'));
 
-// jest-expo lacks this package's Android modules. This phone's owner has declined notifications.
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
-  setNotificationChannelAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
-  getDevicePushTokenAsync: jest.fn(),
-  addNotificationReceivedListener: jest.fn(() => ({ remove() {} })),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-}));
-
+jest.mock('@react-native-vector-icons/ionicons', () => ({ Ionicons: 'Icon' }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    keychain,
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
-    deleteItemAsync: async (key) => void keychain.delete(key),
-  };
-});
+// The member accepts whatever Android's dialog opens on.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: ({ value, onValueChange }) => onValueChange({}, value) },
+}));
