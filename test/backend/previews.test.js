@@ -95,6 +95,35 @@ test('a Word file keeps its tables, pictures, underlining and split words, but n
   for (const q of ['pronunciation 敬語', 'khoi dong']) assert.deepEqual(await idsFoundBy(q), [id]);
 });
 
+test('a multiple-choice test from Word keeps its question numbers and its letters', async () => {
+  const set = (values) =>
+    Object.entries(values)
+      .map(([name, value]) => `<w:${name} w:val="${value}"/>`)
+      .join('');
+  const design = (id, start, numFmt, lvlText) =>
+    `<w:abstractNum w:abstractNumId="${id}"><w:lvl w:ilvl="0">${set({ start, numFmt, lvlText })}</w:lvl></w:abstractNum>`;
+  const list = (id, abstractNumId, override = '') =>
+    `<w:num w:numId="${id}">${set({ abstractNumId })}${override}</w:num>`;
+  const numbering = [
+    design(1, 7, 'decimal', 'Câu %1:'),
+    design(2, 1, 'upperLetter', '%1.'),
+    design(3, 1, 'bullet', '•'),
+    ...[1, 2, 3].map((id) => list(id, id)),
+    list(4, 2, `<w:lvlOverride w:ilvl="0">${set({ startOverride: 1 })}</w:lvlOverride>`),
+  ].join('');
+  const body = Object.entries({ She: 1, go: 2, goes: 2, They: 1, is: 4, are: 4, Check: 3 })
+    .map(
+      ([text, numId]) =>
+        `<w:p><w:pPr><w:numPr>${set({ ilvl: 0, numId })}</w:numPr></w:pPr>${run(text)}</w:p>`,
+    )
+    .join('');
+  const { items } = await share('a.docx', makeDocxFromXml(body, '', numbering));
+  assert.equal(
+    items[0].html,
+    '<p>Câu 7: She</p><p>A. go</p><p>B. goes</p><p>Câu 8: They</p><p>A. is</p><p>B. are</p><ul><li>Check</li></ul>',
+  );
+});
+
 test('a lesson plan that is one long table arrives in stretches, with every row', async () => {
   const steps = Array.from({ length: 400 }, (_, n) => `Step ${n}`);
   const { items } = await share(

@@ -35,10 +35,11 @@ function officePackage(mainPart, type, parts) {
 
 const PICTURE_PART = 'media/picture.png';
 
-/** `body` is Word's own XML, in which `r0` names the `picture`. */
-export const makeDocxFromXml = (body, picture = '') =>
+/** `body` and `numbering` are Word's own XML, in which `r0` names the `picture`. */
+export const makeDocxFromXml = (body, picture = '', numbering = '') =>
   officePackage('word/document.xml', 'wordprocessingml.document', {
     'word/document.xml': `<w:document xmlns:w="${SCHEMAS}/wordprocessingml/2006/main" xmlns:r="${RELATIONS}" xmlns:v="urn:schemas-microsoft-com:vml"><w:body>${body}</w:body></w:document>`,
+    'word/numbering.xml': `<w:numbering xmlns:w="${SCHEMAS}/wordprocessingml/2006/main">${numbering}</w:numbering>`,
     'word/_rels/document.xml.rels': relationships('image', [PICTURE_PART]),
     [`word/${PICTURE_PART}`]: picture,
   });

@@ -3,15 +3,21 @@ import { DomUtils, parseDocument } from 'htmlparser2';
 import mammoth from 'mammoth';
 import { cleanDocument, readingOf } from './html.js';
 import { addPicture } from './pictures.js';
+import { withLabelsWrittenOut } from './wordNumbering.js';
 
 const STRETCH_LENGTH = 4000;
+const PART_WITH_TEXT = /^word\/(document|footnotes|endnotes)\d*\.xml$/;
+// Mammoth would drop every word that has furigana or pinyin over it.
 const ROUND_A_RUBY_BASE = /<w:ruby>.*?<w:rubyBase>|<\/w:rubyBase>\s*<\/w:ruby>/gs;
 
-/** Mammoth would drop every word that has furigana or pinyin over it. */
-function withoutReadingAids(bytes) {
+function preparedForMammoth(bytes) {
   const entries = unzipSync(bytes);
-  for (const name of Object.keys(entries).filter((path) => /^word\/[^/]+\.xml$/.test(path)))
-    entries[name] = strToU8(strFromU8(entries[name]).replace(ROUND_A_RUBY_BASE, ''));
+  const xmlAt = (path) => (entries[path] ? strFromU8(entries[path]) : '');
+  const [numbering, styles] = ['word/numbering.xml', 'word/styles.xml'].map(xmlAt);
+  for (const path of Object.keys(entries).filter((name) => PART_WITH_TEXT.test(name))) {
+    const document = xmlAt(path).replace(ROUND_A_RUBY_BASE, '');
+    entries[path] = strToU8(withLabelsWrittenOut({ document, numbering, styles }));
+  }
   return Buffer.from(zipSync(entries, { level: 0 }).buffer);
 }
 
@@ -48,7 +54,7 @@ const piecesOf = (block) =>
 export async function read(bytes) {
   const pictures = {};
   const { value } = await mammoth.convertToHtml(
-    { buffer: withoutReadingAids(bytes) },
+    { buffer: preparedForMammoth(bytes) },
     {
       styleMap: ['u => u', "p[style-name='Title'] => h1:fresh"],
       includeEmbeddedStyleMap: false,

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { createCanvas } from '@napi-rs/canvas';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { familiesFor } from '../../../platform/typefaces.js';
 import { MAX_BODY_LENGTH } from '../../search/index.js';
 import { pagePart, THUMBNAIL, zoomPart } from '../parts.js';
 import { hasRoom } from './limits.js';
@@ -28,6 +29,18 @@ async function textOf(page) {
     .join('')
     .replace(RADICAL, (radical) => radical.normalize('NFKC'))
     .replace(BREAK_IN_A_RUN, '');
+}
+
+/** A PDF may name a Japanese or Chinese font without holding it, and a server may have none. */
+function canvasWithOwnTypefaces() {
+  const canvas = createCanvas(1, 1);
+  const context = canvas.getContext('2d');
+  const fillText = context.fillText.bind(context);
+  context.fillText = (text, ...place) => {
+    context.font = context.font.replace(/(?<=px ).*/, familiesFor(text));
+    fillText(text, ...place);
+  };
+  return canvas;
 }
 
 async function draw(page, canvas) {
@@ -66,7 +79,7 @@ export async function read(bytes) {
   const wantsText = () => contents.length < MAX_BODY_LENGTH && hasRoom(SHARE_OF_TIME_FOR_TEXT);
   for await (const page of pagesOf(pdf, wantsText)) contents += `${await textOf(page)}\n`;
 
-  const [pages, pictures, canvas] = [[], {}, createCanvas(1, 1)];
+  const [pages, pictures, canvas] = [[], {}, canvasWithOwnTypefaces()];
   for await (const page of pagesOf(pdf, () => pages.length < MAX_DRAWN_PAGES && hasRoom())) {
     const drawn = await draw(page, canvas);
     Object.assign(pictures, drawn.pictures);

@@ -1,4 +1,4 @@
-import { familiesFor } from './typefaces.js';
+import { familiesFor } from '../../../platform/typefaces.js';
 
 // Leaves room for Vietnamese's stacked marks.
 const LINE_HEIGHT = 1.4;

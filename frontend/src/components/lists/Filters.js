@@ -58,8 +58,9 @@ function SetFilter({ options, describe = String, value, onChange }) {
  * the server does when it is not set.
  * About three pills fit a phone, so the rest make way, and show as pills only while they are set:
  * one with an `icon` stands beside the search box, and one that is `tucked` goes in `MoreFilters`.
+ * `children` follow the pills.
  */
-export default function Filters({ searchLabel, filters, value, onChange }) {
+export default function Filters({ searchLabel, filters, value, onChange, children }) {
   const bound = filters.map((filter) => ({
     ...filter,
     value: value[filter.name],
@@ -84,6 +85,7 @@ export default function Filters({ searchLabel, filters, value, onChange }) {
       <View style={pillStyles.row}>
         {draw(Filter, isPill)}
         {draw(SetFilter, (filter) => !isPill(filter) && filter.value)}
+        {children}
       </View>
     </Column>
   );

@@ -22,7 +22,6 @@ export default function MessageList({ conversationId, history }) {
   const { messenger } = useStore().services;
   const rows = useTimeline(conversationId, history);
   const earlier = useEarlierMessages(conversationId, history);
-  const [chosenId, setChosenId] = useState();
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const catchingUp = { error: history.error, refetch: () => messenger.catchUp(conversationId) };
 
@@ -56,9 +55,7 @@ export default function MessageList({ conversationId, history }) {
         aria-label={t('chat.conversation')}
         data={rows}
         keyExtractor={({ message }) => message.id}
-        renderItem={({ item }) => (
-          <MessageRow {...item} isChosen={item.message.id === chosenId} onChoose={setChosenId} />
-        )}
+        renderItem={({ item }) => <MessageRow {...item} />}
         ListFooterComponent={
           <View>
             {earlier.isFetching && <Spinner size="small" />}

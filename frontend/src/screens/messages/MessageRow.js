@@ -9,10 +9,9 @@ import MessageMenu from './MessageMenu';
 import { dayName } from './moments';
 import RefusedActions from './RefusedActions';
 
-/** A bubble and what stands around it. Its menu shows once it is touched, pointed at or focused. */
-export default memo(function MessageRow({ message, mark, refused, startsDay, isChosen, onChoose }) {
+/** A bubble and what stands around it. */
+export default memo(function MessageRow({ message, mark, refused, startsDay }) {
   useTranslation();
-  const choose = () => onChoose(message.id);
   return (
     <View style={[styles.row, mark && styles.mine]}>
       {startsDay && (
@@ -20,16 +19,9 @@ export default memo(function MessageRow({ message, mark, refused, startsDay, isC
           {dayName(message.sentAt)}
         </Text>
       )}
-      <View
-        style={[styles.line, mark && styles.myLine]}
-        onTouchEnd={choose}
-        onMouseEnter={choose}
-        onFocus={choose}
-      >
+      <View style={[styles.line, mark && styles.myLine]}>
         <Bubble message={message} mark={refused ? 'failed' : mark} />
-        <View style={!isChosen && styles.tucked}>
-          <MessageMenu message={message} isMine={Boolean(mark)} />
-        </View>
+        <MessageMenu message={message} isMine={Boolean(mark)} />
       </View>
       {message.hidden && <HiddenLabel />}
       {refused && <RefusedActions entry={refused} />}
@@ -43,5 +35,4 @@ const styles = StyleSheet.create({
   day: { alignSelf: 'center', paddingVertical: space.s },
   line: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
   myLine: { flexDirection: 'row-reverse' },
-  tucked: { opacity: 0 },
 });

@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { onLive } from '../../api/live';
 import Text from '../../components/ui/Text';
+import { selectOnline } from '../../store/connection';
 import { readableWidth, space } from '../../styles/tokens';
 import { personName } from '../../utils/names';
 
@@ -13,9 +15,11 @@ const SHOWN_FOR_MS = TYPING_EVERY_MS + 2000;
 export default function TypingLine({ conversationId, partner }) {
   const { t } = useTranslation();
   const [isTyping, setIsTyping] = useState(false);
+  const online = useSelector(selectOnline);
   const partnerId = partner?.userId;
 
   useEffect(() => {
+    if (!online || !partnerId) return undefined;
     let timer;
     const stop = onLive(['typing', 'message:new'], (event) => {
       if (event.conversationId !== conversationId) return;
@@ -30,7 +34,7 @@ export default function TypingLine({ conversationId, partner }) {
       clearTimeout(timer);
       setIsTyping(false);
     };
-  }, [conversationId, partnerId]);
+  }, [conversationId, partnerId, online]);
 
   return (
     <View style={styles.line}>

@@ -6,10 +6,8 @@ import Filters from '../../components/lists/Filters';
 import NewsCard from '../../components/lists/NewsCard';
 import NoMatches, { isFiltered } from '../../components/lists/NoMatches';
 import PagedList from '../../components/lists/PagedList';
-import SearchFilter from '../../components/lists/SearchFilter';
 import { languageFilter } from '../../components/lists/usualFilters';
 import EmptyState from '../../components/ui/EmptyState';
-import Row from '../../components/ui/Row';
 import { optionsOf } from '../../utils/names';
 
 /** One view of the News screen. Each view keeps its own filters, and `children` stand beside them. */
@@ -41,20 +39,15 @@ export default function NewsList({ view, onBrowse, tabs, children }) {
       header={
         <>
           {tabs}
-          {!isMine && (
-            <SearchFilter
-              key={view}
-              label={t('news.search')}
-              value={filters}
-              onChange={setFilters}
-            />
-          )}
-          <Row wrap spread style={{ gap: 0 }}>
-            <Filters filters={pills.filter(Boolean)} value={filters} onChange={setFilters} />
-            <Row wrap style={{ gap: 0, maxWidth: '100%' }}>
-              {children}
-            </Row>
-          </Row>
+          <Filters
+            key={view}
+            searchLabel={!isMine && t('news.search')}
+            filters={pills.filter(Boolean)}
+            value={filters}
+            onChange={setFilters}
+          >
+            {children}
+          </Filters>
         </>
       }
       renderItem={(item) => <NewsCard item={item} />}

@@ -1,7 +1,7 @@
 import { canWriteNews } from '@chalkbridge/rules/news';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/ui/Button';
+import Shortcut from '../../components/lists/Shortcut';
 import CreateButton from '../../components/ui/CreateButton';
 import Segments from '../../components/ui/Segments';
 import useMember from '../../hooks/useMember';
@@ -11,21 +11,11 @@ import useWriteAction from './useWriteAction';
 
 const VIEWS = ['latest', 'events', 'mine'];
 
-export default function NewsScreen({ navigation }) {
+export default function NewsScreen() {
   const { t } = useTranslation();
   const canWrite = canWriteNews(useMember());
   const write = useWriteAction();
   const [view, setView] = useState(VIEWS[0]);
-
-  const shortcut = (screen, icon, title) => (
-    <Button
-      variant="plain"
-      size="small"
-      icon={icon}
-      title={title}
-      onPress={() => navigation.navigate(screen)}
-    />
-  );
 
   return (
     <>
@@ -41,8 +31,14 @@ export default function NewsScreen({ navigation }) {
           />
         }
       >
-        {shortcut('MyCalendar', 'calendar-outline', t('calendar.title'))}
-        {canWrite && shortcut('EventSubmissions', 'file-tray-outline', t('news.submissions'))}
+        <Shortcut screen="MyCalendar" icon="calendar-outline" title={t('calendar.title')} />
+        {canWrite && (
+          <Shortcut
+            screen="EventSubmissions"
+            icon="file-tray-outline"
+            title={t('news.submissions')}
+          />
+        )}
       </NewsList>
       {canWrite && <CreateButton label={write.title} onPress={write.onPress} />}
     </>

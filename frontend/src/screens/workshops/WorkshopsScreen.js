@@ -6,6 +6,7 @@ import { useWorkshopsInfiniteQuery } from '../../api/workshops';
 import Filters from '../../components/lists/Filters';
 import NoMatches, { isFiltered } from '../../components/lists/NoMatches';
 import PagedList from '../../components/lists/PagedList';
+import Shortcut from '../../components/lists/Shortcut';
 import { languageFilter } from '../../components/lists/usualFilters';
 import WorkshopCard from '../../components/lists/WorkshopCard';
 import CreateButton from '../../components/ui/CreateButton';
@@ -45,7 +46,9 @@ export default function WorkshopsScreen({ navigation, route: { params = {} } }) 
               filters={[languageFilter()]}
               value={filters}
               onChange={setFilters}
-            />
+            >
+              <Shortcut screen="MyCalendar" icon="calendar-outline" title={t('calendar.title')} />
+            </Filters>
           </>
         }
         renderItem={(workshop) => <WorkshopCard workshop={workshop} />}
