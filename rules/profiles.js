@@ -36,6 +36,7 @@ export const personView = z.object({
   userId: z.string(),
   displayName: z.string(),
   photoUrl: z.string().nullable(),
+  nameHidden: z.boolean().optional(),
 });
 
 export const profileView = personView.extend({

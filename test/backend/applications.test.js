@@ -270,3 +270,27 @@ test('deleting an account removes its applications, or closes its jobs and tells
     ['employerLeft'],
   );
 });
+
+test('an alert, an applicant and the latest decision are mailed if unread after 15 minutes', async (t) => {
+  const agency = await addOrganisation(server, { locale: 'vi' });
+  const watcher = await server.addMember();
+  await watcher.post('/job-alerts', {});
+  const { teacher, job, application } = await newApplication(agency);
+  const [viewed, unread] = [await server.addMember(), await server.addMember()];
+  await agency.post(`${at(await applyFor(viewed, job))}/view`);
+  const waiting = await applyFor(unread, job);
+  for (const status of ['rejected', 'shortlisted']) await agency.patch(at(application), { status });
+  await server.finishTasks();
+
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 15 * 60_000 });
+  await server.finishTasks();
+  const mails = [watcher, agency, teacher, viewed].map(({ email }) =>
+    server.inbox.to(email).filter(({ subject }) => subject.endsWith(job.title)),
+  );
+  assert.deepEqual(
+    mails.map(({ length }) => length),
+    [1, 1, 1, 0],
+  );
+  assert.ok(mails[1][0].text.includes(`/app${at(waiting)}`));
+  assert.match(mails[2][0].text, /You are on the shortlist/);
+});

@@ -119,6 +119,18 @@ test('an alert tells its member once of each new match, until it is removed', as
   assert.equal((await duc.get('/job-alerts')).items.length, 10);
 });
 
+test('a reopened job alerts only those who have not heard of it', async () => {
+  const [early, late] = await Promise.all([server.addMember(), server.addMember()]);
+  await early.post('/job-alerts', { language: 'th' });
+  const { id } = await postJob(centre, { language: 'th' });
+  await server.finishTasks();
+  await centre.post(`/jobs/${id}/close`);
+  await late.post('/job-alerts', { language: 'th' });
+  await centre.post(`/jobs/${id}/reopen`);
+  await server.finishTasks();
+  for (const member of [early, late]) assert.deepEqual(await toldOf(member, 'jobAlert'), [id]);
+});
+
 test('a deadline day ends in the zone of the job', async () => {
   for (const [timeZone, deadline, closesAt] of [
     ['Pacific/Kiritimati', '2099-03-15', '2099-03-15T10:00:00.000Z'],

@@ -82,7 +82,7 @@ test('three hundred members are notified, and their mail queued, in two statemen
     sql`insert into users (locale) select 'en' from generate_series(1, 300) returning id`,
   );
   const statements = await server.db.transaction(async () => {
-    const spies = ['row', 'rows', 'run'].map((name) => t.mock.method(server.db, name));
+    const spies = ['row', 'rows', 'run', 'send'].map((name) => t.mock.method(server.db, name));
     await server.services.notifications.notify(
       members.map(({ id }) => id),
       CHANGE,

@@ -191,11 +191,16 @@ test('a connections-only profile leaks nothing but name, photo and languages', a
   });
 });
 
-test('a hidden profile and its photo are for its owner and moderators, also after an edit', async () => {
+test('a hidden profile, its name and its photo are for its owner and moderators, also after an edit', async () => {
   const moderator = await server.addMember({ role: 'moderator' });
   const spammer = await server.addMember({ displayName: 'Wombat' });
   const { photoUrl } = await setPhoto(spammer);
   await ask(spammer, visitor);
+  const post = { title: 'Cheap certificates', bodyHtml: '<p>Hello</p>', language: 'en' };
+  const thread = await spammer.post('/threads', post);
+  const replies = `/threads/${thread.id}/replies`;
+  await visitor.post(replies, { bodyHtml: `<p><span data-mention="${spammer.id}"></span> no</p>` });
+  await spammer.post(replies, post);
   const report = await visitor.post('/reports', {
     targetType: 'profile',
     targetId: spammer.id,
@@ -208,8 +213,23 @@ test('a hidden profile and its photo are for its owner and moderators, also afte
   assert.deepEqual([own.hidden, await statusOf(own.photoUrl)], [true, 200]);
   assert.equal((await moderator.get(`/profiles/${spammer.id}`)).hidden, true);
   assert.equal(await visitor.refusal('GET', `/profiles/${spammer.id}`), '404 not_found');
-  for (const path of ['/profiles?q=wombat', '/connections', '/notifications'])
+  for (const path of [
+    '/profiles?q=wombat',
+    '/connections',
+    '/notifications',
+    '/threads',
+    '/feed',
+    replies,
+  ])
     assert.doesNotMatch(JSON.stringify(await visitor.get(path)), /Wombat/, path);
+  assert.deepEqual((await visitor.get(`/threads/${thread.id}`)).author, {
+    userId: spammer.id,
+    displayName: `#${spammer.id}`,
+    photoUrl: null,
+    nameHidden: true,
+  });
+  for (const path of ['/hidden', '/moderation-log'])
+    assert.match(JSON.stringify(await moderator.get(path)), /Wombat/, path);
   assert.equal((await visitor.get('/connections/summary')).incomingCount, 0);
 });
 

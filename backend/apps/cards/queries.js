@@ -1,4 +1,5 @@
 import { join, sql } from '../../platform/database/sql.js';
+import { shownName } from '../profiles/index.js';
 
 export function findCards(db, kinds, viewer, references) {
   const selects = Object.entries(kinds).map(([kind, select]) => {
@@ -6,7 +7,7 @@ export function findCards(db, kinds, viewer, references) {
     // The subselect hides the number of ids, so PostgreSQL keeps one plan.
     return sql`
       select ${kind}::text as kind, id, title, hidden, facts,
-        (select display_name from profiles where user_id = card.author_id) as author_name
+        (select ${shownName('author')} from profiles author where author.user_id = card.author_id) as author_name
       from (${select(viewer, sql`array(select unnest(${ids}::bigint[]))`)}) card`;
   });
   return db.rows(join(selects, ' union all '));

@@ -3,10 +3,11 @@ import { DomUtils } from 'htmlparser2';
 import { sql } from '../../platform/database/sql.js';
 import { STORED_MENTION, STORED_PICTURE } from '../../platform/embeds.js';
 import { nameMarks } from '../../platform/mentionMarks.js';
+import { shownName } from '../profiles/index.js';
 
 /** A column with today's names of these members. Most posts mention nobody, and then it reads nothing. */
 export const mentioned = (ids, viewer) => sql`case when cardinality(${ids}) > 0 then (
-  select json_build_object('names', json_object_agg(named.user_id, named.display_name),
+  select json_build_object('names', json_object_agg(named.user_id, ${shownName('named')}),
     'locale', (select locale from users where users.id = ${viewer?.id ?? null}))
   from profiles named where named.user_id = any(${ids})) end`;
 

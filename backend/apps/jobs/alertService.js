@@ -28,7 +28,7 @@ export function createAlertService({ db, search, notifications }) {
   const isFoundBy = async (job, q) =>
     (await search.page({ q, limit: 1 }, queries.oneJobSource(job))).items.length > 0;
 
-  /** Tells each member once, however many of their alerts match. */
+  /** Tells each member once, however many of their alerts match and however often the job reopens. */
   const announce = ({ jobId }) =>
     db.transaction(async (tx) => {
       const job = await markAnnounced(tx, jobId);
@@ -36,11 +36,10 @@ export function createAlertService({ db, search, notifications }) {
       const groups = [];
       for (const { q, userIds } of await queries.findWatchers(tx, job))
         if (!q || (await isFoundBy(job, q))) groups.push(userIds);
-      await notifications.notify([...new Set(groups.flat())], {
-        type: 'jobAlert',
-        refId: jobId,
-        actorId: job.orgId,
-      });
+      const alert = { type: 'jobAlert', refId: jobId };
+      const told = new Set(await notifications.recipientsOf(alert));
+      const untold = groups.flat().filter((userId) => !told.has(userId));
+      await notifications.notify(untold, { ...alert, actorId: job.orgId });
     });
 
   return { list, save, remove, announce };

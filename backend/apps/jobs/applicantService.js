@@ -44,6 +44,7 @@ export function createApplicantService({ db, files, chat, notifications }) {
     const [moved] = await queries.moveApplications(db, move);
     if (!moved) return;
     await chat.lockForApplication(id);
+    await notifications.settle({ type: ['application', 'applicationStatus'], refId: id });
     await notifications.notify([orgId], {
       type: 'applicationWithdrawn',
       refId: id,

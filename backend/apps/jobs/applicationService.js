@@ -70,7 +70,7 @@ export function createApplicationService(context, { presentApplication }) {
   const changeSeveral = (member, jobId, input) =>
     db.transaction(async (tx) => {
       found(await findOwnJob(tx, member, jobId));
-      return { changedIds: await review.move({ ...input, jobId, orgId: member.id }) };
+      return { changedIds: await review.move({ ...input, jobId }) };
     });
 
   return {

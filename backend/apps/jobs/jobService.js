@@ -28,6 +28,8 @@ export function createJobService({ db, search, scheduler, notifications, chat },
   const planClosing = ({ id, closesAt }) =>
     scheduler.enqueue('closeJob', { jobId: id }, { runAt: closesAt, key: `closeJob:${id}` });
 
+  const planAlerts = ({ id }) => scheduler.enqueue('announceJob', { jobId: id });
+
   const retitleConversations = async ({ id, title, hidden }) =>
     chat.retitleForApplications(await applicationIdsOf(db, id), hidden ? null : title);
 
@@ -48,7 +50,7 @@ export function createJobService({ db, search, scheduler, notifications, chat },
       const job = await queries.insertJob(tx, { ...input, timeZone, closesAt, orgId: member.id });
       await index(job);
       await planClosing(job);
-      await scheduler.enqueue('announceJob', { jobId: job.id });
+      await planAlerts(job);
       return read(member, job.id);
     });
   }
@@ -61,6 +63,7 @@ export function createJobService({ db, search, scheduler, notifications, chat },
       await index(job);
       if (job.closesAt !== before.closesAt) await planClosing(job);
       if (job.title !== before.title) await retitleConversations(job);
+      if (!job.announced) await planAlerts(job);
       return read(member, id);
     });
 
@@ -86,6 +89,7 @@ export function createJobService({ db, search, scheduler, notifications, chat },
       ...changes,
       closesAt: closingTime({ ...job, ...changes }),
       status: 'open',
+      announced: false,
     }));
 
   const closeAtDeadline = ({ jobId }) =>

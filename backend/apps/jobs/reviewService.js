@@ -6,8 +6,12 @@ const STANDING = ['submitted', ...REVIEW_STATUSES];
 
 /** The organisation's side. Each runs in a transaction that has checked whose job it is. */
 export function createReviewService({ db, notifications }) {
-  async function move({ orgId, from = STANDING, ...wanted }) {
+  async function move({ from = STANDING, ...wanted }) {
     const moved = await queries.moveApplications(db, { ...wanted, from });
+    const ids = moved.map(({ id }) => id);
+    if (ids.length === 0) return ids;
+    // Earlier news of these is out of date, and must not be mailed.
+    await notifications.settle({ type: ['application', 'applicationStatus'], refId: ids });
     await notifications.notifyEach(
       'applicationStatus',
       moved.map(({ id, applicantId }) => ({
@@ -16,21 +20,18 @@ export function createReviewService({ db, notifications }) {
         detail: wanted.status,
       })),
     );
-    const ids = moved.map(({ id }) => id);
-    if (ids.length > 0)
-      await notifications.settle({ type: 'application', refId: ids, userIds: [orgId] });
     return ids;
   }
 
-  async function change({ id, jobId, orgId, status: before }, { status, note, resumeKey }) {
+  async function change({ id, jobId, status: before }, { status, note, resumeKey }) {
     if (resumeKey || status === 'withdrawn') throw new Refusal('forbidden');
     if (status && before === 'withdrawn') throw new Refusal('application_withdrawn');
     if (note !== undefined) await queries.updateApplication(db, id, { note });
-    if (status) await move({ jobId, orgId, ids: [id], status });
+    if (status) await move({ jobId, ids: [id], status });
   }
 
-  const markViewed = ({ id, jobId, orgId }) =>
-    move({ jobId, orgId, ids: [id], from: ['submitted'], status: 'viewed' });
+  const markViewed = ({ id, jobId }) =>
+    move({ jobId, ids: [id], from: ['submitted'], status: 'viewed' });
 
   return { move, change, markViewed };
 }

@@ -1,6 +1,6 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { columnValues, matching, sql } from '../../platform/database/sql.js';
-import { person } from '../profiles/index.js';
+import { personForModerators as person } from '../profiles/index.js';
 import { contentNamedBy, withFile } from './contentQueries.js';
 
 const LATEST = ordering('desc', ['entry.id', 'id', 'bigint']);

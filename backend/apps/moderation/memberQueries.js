@@ -1,6 +1,6 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { sql } from '../../platform/database/sql.js';
-import { person } from '../profiles/index.js';
+import { personForModerators as person } from '../profiles/index.js';
 import { isSuspendedNow } from '../visibility/index.js';
 
 const NEWEST_MEMBERS = ordering('desc', ['u.id', 'userId', 'bigint']);

@@ -1,6 +1,6 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { columnValues, matching, sql } from '../../platform/database/sql.js';
-import { person } from '../profiles/index.js';
+import { personForModerators as person } from '../profiles/index.js';
 import { isSuspendedNow } from '../visibility/index.js';
 import { contentNamedBy, copyOf, withFile } from './contentQueries.js';
 

@@ -9,6 +9,11 @@ const withTimeAndPlace =
     ],
   });
 
+export const submitted = {
+  en: withTimeAndPlace('To review', 'An organisation has submitted an event.'),
+  vi: withTimeAndPlace('Chờ duyệt', 'Một tổ chức vừa gửi sự kiện để duyệt.'),
+};
+
 export const published = {
   en: withTimeAndPlace('Published', 'A moderator has published your event.'),
   vi: withTimeAndPlace('Đã đăng', 'Sự kiện của bạn đã được duyệt và đăng.'),

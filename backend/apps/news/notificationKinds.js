@@ -15,6 +15,7 @@ export const notificationKinds = {
     despiteBlocks: true,
     subject: (viewer) =>
       eventWhere(sql`(select role from users where id = ${viewer.id}) = 'moderator'`),
+    mail: { ...letters.submitted, afterMinutes: 15 },
   },
   eventPublished: {
     toggle: 'events',

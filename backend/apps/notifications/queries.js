@@ -65,6 +65,11 @@ const concerning = ({ type, refId, sourceId, userIds }) => sql`
   type = any(${[type].flat()}) and ref_id = ${anyOf([refId].flat())} and ${matching({ sourceId })}
   ${userIds ? sql`and user_id = ${anyOf(userIds)}` : empty}`;
 
+export const findRecipients = async (db, which) =>
+  (await db.rows(sql`select user_id from notifications where ${concerning(which)}`)).map(
+    ({ userId }) => userId,
+  );
+
 export const markReadConcerning = (db, which) =>
   db.rows(sql`
     update notifications set read = true where ${concerning(which)} and not read

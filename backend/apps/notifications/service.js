@@ -9,7 +9,7 @@ import * as queries from './queries.js';
  * - `toggle`, unless it cannot be switched off.
  * - `despiteBlocks`, for news of one's own seat or application.
  * - `burst`: while one is unread, no second is made with the same `refId`.
- * - `mail`: `{ en, vi, afterMinutes? }`. With a delay, it is mailed only if still unread.
+ * - `mail`: `{ en, vi, afterMinutes?, onlyIf?(subject) }`. With a delay, it goes only if still unread.
  */
 export function createNotificationService(context, subjects) {
   const { db, realtime, scheduler, mail, profiles, declared } = context;
@@ -21,7 +21,9 @@ export function createNotificationService(context, subjects) {
       rows.map(({ id, userId }) => ({ userId, ids: { notificationId: id } })),
     );
 
-  function queueMail(rows, { afterMinutes }) {
+  function queueMail(made, { afterMinutes, onlyIf = () => true }) {
+    const rows = made.filter(({ subject }) => onlyIf(subject));
+    if (rows.length === 0) return undefined;
     if (!afterMinutes) return mailNow(rows);
     const runAt = new Date(Date.now() + afterMinutes * 60_000);
     return scheduler.enqueue('mailUnread', { ids: rows.map(({ id }) => id) }, { runAt });
@@ -43,7 +45,7 @@ export function createNotificationService(context, subjects) {
     const rows = await queries.insertNotifications(db, kind, subjects.of(type), wanted);
     const visible = rows.filter((row) => row.subject);
     for (const row of visible) realtime.tell([row.userId], 'notification:new', present(row));
-    if (kind.mail && visible.length > 0) await queueMail(visible, kind.mail);
+    if (kind.mail) await queueMail(visible, kind.mail);
   }
 
   const notify = (userIds, { type, ...notification }) =>
@@ -76,6 +78,7 @@ export function createNotificationService(context, subjects) {
     /** `which` is `{ type, refId, sourceId?, userIds? }`; `type` and `refId` may be lists. */
     settle: async (which) => tellDealtWith(await queries.markReadConcerning(db, which)),
     withdraw: async (which) => tellDealtWith(await queries.deleteConcerning(db, which)),
+    recipientsOf: (which) => queries.findRecipients(db, which),
     withdrawAllOf: async (userId) => tellDealtWith(await queries.deleteToAndFrom(db, userId)),
     find,
     list: async (member, query) =>

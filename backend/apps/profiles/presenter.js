@@ -1,8 +1,8 @@
 export function createProfilePresenter({ files }) {
   function presentPerson(person) {
     if (!person) return null;
-    const [userId, displayName, photoKey] = person;
-    return { userId, displayName, photoUrl: photoKey && files.linkTo(photoKey) };
+    const [userId, displayName, photoKey, nameHidden] = person;
+    return { userId, displayName, photoUrl: photoKey && files.linkTo(photoKey), nameHidden };
   }
 
   function presentCard(card) {

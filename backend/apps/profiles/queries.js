@@ -1,16 +1,31 @@
 import { assignments, columnValues, join, raw, sql } from '../../platform/database/sql.js';
 import { profileShownTo } from './privacy.js';
 
-const personOf = (alias) =>
-  raw(`json_build_array(${alias}.user_id::text, ${alias}.display_name,
-    case when not ${alias}.hidden then ${alias}.photo_key::text end)`);
+// A hidden profile goes by its number, which reads the same in every language.
+const numberOf = (alias) => `'#' || ${alias}.user_id`;
+
+/** The name of the profile `alias` wherever it stands alone, such as in a mention. */
+export const shownName = (alias) =>
+  raw(`case when ${alias}.hidden then ${numberOf(alias)} else ${alias}.display_name end`);
+
+const namedPerson = (alias) => `json_build_array(${alias}.user_id::text, ${alias}.display_name,
+  case when not ${alias}.hidden then ${alias}.photo_key::text end)`;
+
+const shownPerson = (alias) => `case when ${alias}.hidden
+  then json_build_array(${alias}.user_id::text, ${numberOf(alias)}, null, true)
+  else ${namedPerson(alias)} end`;
+
+const personColumn = (personOf) => (memberColumn) =>
+  sql`(select ${raw(personOf('person'))} from profiles person where person.user_id = ${raw(memberColumn)})`;
 
 /** A column for any select, which `presentPerson` reads. It is null for a deleted member. */
-export const person = (memberColumn) =>
-  sql`(select ${personOf('person')} from profiles person where person.user_id = ${raw(memberColumn)})`;
+export const person = personColumn(shownPerson);
+
+/** The same for moderators' own lists, where a hidden profile keeps its name. */
+export const personForModerators = personColumn(namedPerson);
 
 /** The profile `p` as `presentCard` reads it. Private fields leave the database only `inFull`. */
-export const card = (inFull) => sql`json_build_array(${personOf('p')}, p.languages,
+export const card = (inFull) => sql`json_build_array(${raw(shownPerson('p'))}, p.languages,
   case when ${inFull} then json_build_array(p.account_type, p.country, p.levels, p.expertise, p.verified) end)`;
 
 export const cardOf = (inFull, memberColumn) =>

@@ -65,5 +65,5 @@ export const {
 });
 
 onLive(['notification:new'], ({ type }, { dispatch }) => {
-  if (type.startsWith('application')) dispatch(api.util.invalidateTags(BOTH));
+  if (/^(application|job|employer)/.test(type)) dispatch(api.util.invalidateTags(BOTH));
 });

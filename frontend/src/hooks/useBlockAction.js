@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSetBlockedMutation } from '../api/network';
 import { useFeedback } from '../context/FeedbackContext';
+import { personName } from '../utils/names';
 
 /** A menu's Block, which asks first, or its Unblock for someone who `isBlocked`. */
 export default function useBlockAction(person, isBlocked = false) {
@@ -8,7 +9,8 @@ export default function useBlockAction(person, isBlocked = false) {
   const { confirm, toast } = useFeedback();
   const [setBlocked] = useSetBlockedMutation();
   if (!person) return undefined;
-  const { userId, displayName: name } = person;
+  const { userId } = person;
+  const name = personName(person);
 
   async function block() {
     const confirmed = await confirm({

@@ -15,7 +15,7 @@ export const en = {
     },
     mail: 'Also by e-mail',
     mailHint:
-      'Only what cannot wait, such as a request, a reminder or a message still unread after 15 minutes.',
+      'Only what cannot wait, such as a request, a reminder, or a message or job news still unread after 15 minutes.',
     mailNeedsAddress: 'Confirm your e-mail address to receive these.',
     onThisPhone: 'Permission on this phone',
     onThisPhoneHint: 'Even without it, everything is listed under the bell.',
@@ -39,7 +39,7 @@ export const vi = {
     },
     mail: 'Gửi cả qua email',
     mailHint:
-      'Chỉ những việc cần biết sớm, như lời mời, nhắc lịch hoặc tin nhắn chưa đọc sau 15 phút.',
+      'Chỉ những việc cần biết sớm, như lời mời, nhắc lịch, tin nhắn hoặc tin việc làm chưa đọc sau 15 phút.',
     mailNeedsAddress: 'Hãy xác nhận địa chỉ email để nhận các thông báo này.',
     onThisPhone: 'Quyền thông báo trên máy này',
     onThisPhoneHint: 'Dù không cấp quyền, bạn vẫn xem được mọi thông báo ở biểu tượng chuông.',

@@ -46,7 +46,11 @@ export const optionsOf = (values, prefix) =>
 
 export const levelOptions = () => optionsOf(LEVELS, 'levels');
 
-export const personName = (person) => person?.displayName ?? i18n.t('common.deletedMember');
+export function personName(person) {
+  if (!person) return i18n.t('common.deletedMember');
+  const { displayName, nameHidden } = person;
+  return nameHidden ? i18n.t('common.hiddenMember', { number: displayName }) : displayName;
+}
 
 /** "Japanese · Secondary", leaving out what is missing. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

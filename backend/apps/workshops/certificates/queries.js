@@ -1,4 +1,5 @@
 import { matching, sql } from '../../../platform/database/sql.js';
+import { shownName } from '../../profiles/index.js';
 
 // Hiding a sham workshop also withdraws its certificates and hours.
 const ATTENDED = sql`
@@ -9,8 +10,8 @@ export const trainingMinutesOf = (member) =>
 
 const findCertificate = (db, filters) =>
   db.row(sql`
-    select r.certificate_code as code, holder.display_name as holder_name, u.locale, u.time_zone,
-      w.title, w.starts_at, w.duration_min, host.display_name as host_name
+    select r.certificate_code as code, ${shownName('holder')} as holder_name, u.locale, u.time_zone,
+      w.title, w.starts_at, w.duration_min, ${shownName('host')} as host_name
     from ${ATTENDED}
     join users u on u.id = r.user_id
     join profiles holder on holder.user_id = r.user_id

@@ -1,5 +1,7 @@
+import { isModerator } from '@chalkbridge/rules/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import useMember from '../../hooks/useMember';
 import { space, TOUCH_SIZE } from '../../styles/tokens';
 import { personName } from '../../utils/names';
 import VerifiedMark from '../moderation/VerifiedMark';
@@ -8,12 +10,15 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
-/** A member's photo and name, leading to their profile. A deleted member leads nowhere. */
+/** A member's photo and name, leading to their profile unless it is deleted or hidden from the reader. */
 export default function PersonLink({ person, size = 36, detail }) {
   const navigation = useNavigation();
   const isLarge = size > TOUCH_SIZE;
-  const Frame = person ? Touchable : View;
-  const link = person && {
+  const reader = useMember();
+  const canOpen =
+    person && (!person.nameHidden || isModerator(reader) || reader.id === person.userId);
+  const Frame = canOpen ? Touchable : View;
+  const link = canOpen && {
     role: 'link',
     onPress: () => navigation.navigate('Profile', { id: person.userId }),
   };
@@ -24,7 +29,7 @@ export default function PersonLink({ person, size = 36, detail }) {
         <Row gap="xs">
           <Text
             variant={isLarge ? 'title' : 'label'}
-            tone={person ? 'text' : 'secondary'}
+            tone={canOpen ? 'text' : 'secondary'}
             numberOfLines={2}
           >
             {personName(person)}

@@ -10,6 +10,7 @@ import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
 import Touchable from '../../components/ui/Touchable';
 import { space } from '../../styles/tokens';
+import { personName } from '../../utils/names';
 import { timeAgo } from '../../utils/time';
 
 function ApplicantRow({ application, isOpen, isSelected, onToggle, onOpen }) {
@@ -19,7 +20,7 @@ function ApplicantRow({ application, isOpen, isSelected, onToggle, onOpen }) {
     <Card tinted={isOpen} style={styles.card}>
       <Checkbox
         checked={isSelected}
-        label={t('applications.select', { name: applicant.displayName })}
+        label={t('applications.select', { name: personName(applicant) })}
         disabled={status === 'withdrawn'}
         onPress={() => onToggle(id)}
       />
@@ -27,7 +28,7 @@ function ApplicantRow({ application, isOpen, isSelected, onToggle, onOpen }) {
         <Avatar person={applicant} size={40} />
         <Column grow gap="xs">
           <Text variant="label" numberOfLines={2}>
-            {applicant.displayName}
+            {personName(applicant)}
           </Text>
           <Row wrap>
             <StatusBadge status={status} />

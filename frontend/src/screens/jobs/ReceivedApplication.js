@@ -47,7 +47,7 @@ export default function ReceivedApplication({ application }) {
       </Card>
       <ApplicationPapers application={application} />
       <NoteForm key={application.note} application={application} />
-      {!isWithdrawn && <ApplicantProfile userId={applicant.userId} />}
+      {!isWithdrawn && !applicant.nameHidden && <ApplicantProfile userId={applicant.userId} />}
     </>
   );
 }

@@ -20,14 +20,16 @@ export default function ConversationScreen({ navigation, route }) {
     const partner = conversation?.partner;
     const buttons = () => (
       <>
-        <Touchable
-          role="link"
-          label={t('chat.profileOf', { name: partner.displayName })}
-          style={iconButtonStyles.button}
-          onPress={() => navigation.navigate('Profile', { id: partner.userId })}
-        >
-          <Avatar person={partner} size={32} />
-        </Touchable>
+        {!partner.nameHidden && (
+          <Touchable
+            role="link"
+            label={t('chat.profileOf', { name: partner.displayName })}
+            style={iconButtonStyles.button}
+            onPress={() => navigation.navigate('Profile', { id: partner.userId })}
+          >
+            <Avatar person={partner} size={32} />
+          </Touchable>
+        )}
         <ConversationMenu partner={partner} />
       </>
     );

@@ -1,4 +1,5 @@
 import { reportInput } from '@chalkbridge/rules/moderation';
+import { isModerator } from '@chalkbridge/rules/permissions';
 import { useTranslation } from 'react-i18next';
 import { useSendReportMutation } from '../../api/moderation';
 import ChoiceField from '../../components/forms/ChoiceField';
@@ -10,6 +11,7 @@ import StepCard from '../../components/ui/StepCard';
 import { useFeedback } from '../../context/FeedbackContext';
 import useExit from '../../hooks/useExit';
 import useForm from '../../hooks/useForm';
+import useMember from '../../hooks/useMember';
 import { optionsOf } from '../../utils/names';
 
 const USUAL_REASONS = ['spam', 'abuse', 'scam', 'copyright', 'learners', 'impersonation'];
@@ -18,6 +20,7 @@ export default function ReportScreen({ route }) {
   const { targetType, id: targetId } = route.params;
   const { t } = useTranslation();
   const exit = useExit();
+  const member = useMember();
   const { toast } = useFeedback();
   const [sendReport] = useSendReportMutation();
   const form = useForm({
@@ -31,8 +34,10 @@ export default function ReportScreen({ route }) {
     }),
     async onSubmit(report) {
       await sendReport(report).unwrap();
+      // A moderator reports a thing in order to act on it.
+      if (isModerator(member)) return exit.replace('Moderation');
       toast(t('report.sent'));
-      exit.goBack();
+      return exit.goBack();
     },
   });
   return (

@@ -5,10 +5,11 @@ import PagedList from '../../components/lists/PagedList';
 import PersonCard from '../../components/lists/PersonCard';
 import EmptyState from '../../components/ui/EmptyState';
 import useBlockAction from '../../hooks/useBlockAction';
+import { personName } from '../../utils/names';
 
 function BlockedCard({ person }) {
   const { title, onPress } = useBlockAction(person, true);
-  const unblock = { title, label: `${title}: ${person.displayName}`, onPress };
+  const unblock = { title, label: `${title}: ${personName(person)}`, onPress };
   return (
     <PersonCard
       person={person}

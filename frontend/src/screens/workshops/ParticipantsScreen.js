@@ -1,3 +1,4 @@
+import { dotted } from '../../utils/names';
 import { statusNow } from '@chalkbridge/rules/workshops';
 import { useTranslation } from 'react-i18next';
 import {
@@ -19,11 +20,16 @@ import ParticipantCard from './ParticipantCard';
 import useAttendanceForm from './useAttendanceForm';
 import useRedrawAt from './useRedrawAt';
 
-function Heading({ workshop: { title, registeredCount, capacity }, attendance }) {
+function Heading({ workshop: { title, registeredCount, capacity, waitingCount }, attendance }) {
   const { t } = useTranslation();
   return (
     <Card title={title}>
-      <Text tone="secondary">{t('workshops.seatsTaken', { registeredCount, capacity })}</Text>
+      <Text tone="secondary">
+        {dotted(
+          t('workshops.seatsTaken', { registeredCount, capacity }),
+          waitingCount > 0 && t('workshops.waiting', { count: waitingCount }),
+        )}
+      </Text>
       {attendance && (
         <>
           <Text>{t('workshops.attendees.markPrompt')}</Text>
