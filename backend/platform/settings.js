@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import path from 'node:path';
 import { z } from 'zod';
 
@@ -6,6 +7,21 @@ const FINGERPRINT = /[\dA-F]{2}(?::[\dA-F]{2}){31}/gi;
 const required = z.string({ error: 'is missing' });
 const address = (protocol, example) =>
   required.pipe(z.url({ protocol, error: `must look like ${example}` }));
+
+// Express would take "true" to mean every hop, and so believe any address that a client claims.
+const PROXY_COUNTS = { true: '1', false: '0' };
+const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+const isRange = (text) => NAMED_RANGES.includes(text) || isIP(text.split('/')[0]) > 0;
+
+const proxies = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .overwrite((text) => PROXY_COUNTS[text] ?? text)
+  .refine(
+    (text) => /^\d+$/.test(text) || text.split(/ *, */).every(isRange),
+    'must be the number of proxies in front, or their addresses',
+  );
 
 const environment = z
   .object({
@@ -24,7 +40,7 @@ const environment = z
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number({ error: 'must be a number' }).int().min(0).max(65535).default(4000),
     FILES_DIR: z.string().default('data/files'),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: proxies.optional(),
     IOS_APP_ID: z
       .string()
       .regex(/^[A-Z\d]{10}\.\S+$/, 'must look like ABCDE12345.org.chalkbridge.app')

@@ -46,6 +46,21 @@ test('every missing or weak setting is named at once', () => {
   );
 });
 
+test('TRUST_PROXY is a count, "true" for one proxy, or addresses', () => {
+  const trusted = (TRUST_PROXY) =>
+    readSettings({
+      DATABASE_URL: server.settings.databaseUrl,
+      TOKEN_SECRET: server.settings.tokenSecret,
+      PUBLIC_URL: 'https://chalkbridge.example',
+      SMTP_URL: server.settings.smtpUrl,
+      MAIL_FROM: server.settings.mailFrom,
+      TRUST_PROXY,
+    }).trustProxy;
+  assert.deepEqual(['2 ', 'True', 'false'].map(trusted), [2, 1, 0]);
+  assert.equal(trusted('loopback, 192.0.2.0/24'), 'loopback, 192.0.2.0/24');
+  assert.throws(() => trusted('nginx'), /TRUST_PROXY must be the number of proxies/);
+});
+
 test('a development server refuses a production database', async (t) => {
   const development = createServer({ settings: server.settings, purpose: 'development' });
   t.after(() => development.stop());
