@@ -20,8 +20,16 @@ const UNSTORABLE = /[\0\ud800-\udfff]/u;
 export const PILED_MARKS = /[\p{M}\uff9e\uff9f]{32}/gu;
 const hasPiledMarks = (text) => text.search(PILED_MARKS) >= 0;
 
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
+
+/** Zero-width and filler characters alone leave a reader nothing to see or tap. */
+export const isBlank = (text) => !VISIBLE.test(text);
+
 /** A string in NFC with a length in characters. `tidy` runs before the length is counted. */
-export function characters({ min = 0, max }, tidy = (text) => text) {
+export function characters(
+  { min = 0, max, isEmpty = (text) => text === '' },
+  tidy = (text) => text,
+) {
   return z
     .string()
     .overwrite((text) => tidy(hasPiledMarks(text) ? text : text.normalize('NFC')))
@@ -30,7 +38,7 @@ export function characters({ min = 0, max }, tidy = (text) => text) {
         context.addIssue({ code: 'custom', message, params: { limit } });
       const length = countCharacters(text);
       if (UNSTORABLE.test(text) || hasPiledMarks(text)) problem('bad_characters');
-      else if (length === 0 && min > 0) problem('required');
+      else if (min > 0 && isEmpty(text)) problem('required');
       else if (length < min) problem('too_short', min);
       else if (length > max) problem('too_long', max);
     })
@@ -38,11 +46,12 @@ export function characters({ min = 0, max }, tidy = (text) => text) {
 }
 
 /** Plain text on one line, such as a title or a name. */
-export const line = (bounds) => characters(bounds, (text) => text.replace(/\s+/g, ' ').trim());
+export const line = (bounds) =>
+  characters({ ...bounds, isEmpty: isBlank }, (text) => text.replace(/\s+/g, ' ').trim());
 
 /** Plain text that keeps its line breaks. */
 export const paragraphs = (bounds) =>
-  characters(bounds, (text) => text.replace(/\r\n?/g, '\n').trim());
+  characters({ ...bounds, isEmpty: isBlank }, (text) => text.replace(/\r\n?/g, '\n').trim());
 
 /** HTML as the editor sends it. The server sanitises it before storing it. */
 export const richText = paragraphs({ min: 1, max: MAX_RICH_TEXT });

@@ -3,8 +3,11 @@ import { characters, oneOf, timeZone } from './fields.js';
 import { profileView } from './profiles.js';
 import { LOCALES } from './vocabulary.js';
 
+// Text that is copied from a contact card or a chat brings invisible marks with it.
+const asSeen = (text) => text.normalize('NFKC').replace(/\p{Cf}/gu, '');
+
 export const email = characters({ min: 1, max: 254 }, (text) =>
-  text.normalize('NFKC').trim().toLowerCase(),
+  asSeen(text).trim().toLowerCase(),
 ).pipe(z.email());
 export const newPassword = characters({ min: 8, max: 256 });
 export const currentPassword = characters({ min: 1, max: 256 });
@@ -13,9 +16,10 @@ export const CODE_DIGITS = 8;
 export const CODE_MINUTES = 15;
 
 // A pasted code brings spaces, and a Japanese keyboard types full-width digits.
-const code = characters({ min: 1, max: 64 }, (text) =>
-  text.normalize('NFKC').replace(/[\s-]/g, ''),
-).refine((text) => text.length === CODE_DIGITS && /^\d+$/.test(text), 'bad_code');
+const code = characters({ min: 1, max: 64 }, (text) => asSeen(text).replace(/[\s-]/g, '')).refine(
+  (text) => text.length === CODE_DIGITS && /^\d+$/.test(text),
+  'bad_code',
+);
 
 const device = { locale: oneOf(LOCALES).optional(), timeZone: timeZone.optional() };
 

@@ -1,4 +1,9 @@
-import { countCharacters, firstCharacters, MAX_RICH_TEXT } from '@chalkbridge/rules/fields';
+import {
+  countCharacters,
+  firstCharacters,
+  isBlank,
+  MAX_RICH_TEXT,
+} from '@chalkbridge/rules/fields';
 import { isSafeLink, LIST_TYPES, MAX_CELL_SPAN } from '@chalkbridge/rules/richText';
 import { Parser } from 'htmlparser2';
 import sanitizeHtml from 'sanitize-html';
@@ -10,7 +15,6 @@ import { Refusal } from './refusal.js';
 const MAX_DEPTH = 50;
 const MAX_LIST_START = 9999;
 const EXCERPT_LENGTH = 160;
-const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}]/u;
 
 const INLINE_TAGS = ['strong', 'em', 'u', 'a', 'ruby', 'rt'];
 const TABLE_TAGS = ['table', 'thead', 'tbody', 'tr', 'th', 'td'];
@@ -117,7 +121,7 @@ function describeBody(bodyHtml) {
 export function cleanRichText(html) {
   refuseDeepNesting(html);
   const body = describeBody(sanitise(html));
-  if (!VISIBLE.test(body.text)) throw refuseBody({ code: 'required' });
+  if (isBlank(body.text)) throw refuseBody({ code: 'required' });
   return body;
 }
 
@@ -127,5 +131,5 @@ export function cleanPost(html) {
   const body = describeBody(sanitise(withoutMentionedNames(html), EMBEDS));
   const { problem, ...ids } = embedsIn(body.bodyHtml);
   if (problem) throw refuseBody(problem);
-  return { ...body, ...ids, isBlank: !VISIBLE.test(body.text) && ids.pictureKeys.length === 0 };
+  return { ...body, ...ids, isBlank: isBlank(body.text) && ids.pictureKeys.length === 0 };
 }
