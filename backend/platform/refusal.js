@@ -1,9 +1,7 @@
 import { check } from '@chalkbridge/rules/problems';
 import { REFUSALS } from '@chalkbridge/rules/refusals';
+import { MEMBER_HAS_LEFT } from './database/errors.js';
 import { isOutage } from './outage.js';
-
-// Raised by the database for a write that names a member who has just deleted their account.
-const NO_DATA_FOUND = 'P0002';
 
 /** An expected "no". `fields` places it beside a form's fields, as `{ name: { code, limit? } }`. */
 export class Refusal extends Error {
@@ -37,7 +35,7 @@ export function validated(schema, input) {
 /** What a client may learn of any error. Unexpected ones are logged instead of shown. */
 export function asRefusal(error, log) {
   if (error instanceof Refusal) return error;
-  if (error.code === NO_DATA_FOUND) return new Refusal('not_found');
+  if (error.code === MEMBER_HAS_LEFT) return new Refusal('not_found');
   if (error.type === 'entity.too.large') return new Refusal('body_too_large');
   if (error.status >= 400 && error.status < 500) return new Refusal('malformed_request');
   log.error({ err: error }, 'request failed');

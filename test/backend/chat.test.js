@@ -5,6 +5,8 @@ import { insertMessages } from '../../backend/apps/chat/messageQueries.js';
 import { addColleagues, joinChat } from '../support/chat.js';
 import { connect } from '../support/connections.js';
 import { startCuttableLink } from '../support/cuttableLink.js';
+import { eventually } from '../support/eventually.js';
+import { hide } from '../support/moderation.js';
 import { startTestServer } from '../support/testServer.js';
 import { download, upload } from '../support/uploads.js';
 
@@ -289,4 +291,13 @@ test('a message that was stored but never announced is announced when it is repe
   assert.equal((await his.hear('message:new')).id, message.uuid);
   assert.equal((await notificationsOf(minh)).length, 1);
   assert.deepEqual(await textsFor(minh), [message.text]);
+});
+
+test('a conversation has the time of the last message that its reader can see', async () => {
+  const { minh, path, hers } = await startTalking();
+  const first = await hers.say('Chào anh');
+  await eventually(() => Date.now() > Date.parse(first.sentAt));
+  const second = await hers.say('Buy a certificate');
+  await hide(await server.addMember({ role: 'moderator' }), 'message', second.id, minh);
+  assert.equal((await minh.get(path)).lastMessageAt, first.sentAt);
 });

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { batched } from '../../backend/platform/database/batching.js';
 import { createDatabase } from '../../backend/platform/database/database.js';
-import { sql } from '../../backend/platform/database/sql.js';
+import { namedLock, sql } from '../../backend/platform/database/sql.js';
 import { createLog } from '../../backend/platform/log.js';
 import { databaseUrlFor } from '../../dev/localDatabase.js';
 
@@ -64,4 +65,22 @@ test('a failed statement fails its own look-ups and no later ones', async () => 
   const find = batched('n', findPositive);
   await assert.rejects(find('one'), /invalid input syntax/);
   assert.deepEqual(await find(1), { n: 1 });
+});
+
+test('two transactions that deadlock both succeed, and each has its effect once', async () => {
+  const [one, other] = [randomUUID(), randomUUID()].map((name) => ({
+    name,
+    taken: Promise.withResolvers(),
+  }));
+  const effects = [];
+  const lockBoth = (first, second) =>
+    db.transaction(async (tx) => {
+      db.afterCommit(() => effects.push(first.name));
+      await tx.run(sql`select ${namedLock(first.name)}`);
+      first.taken.resolve();
+      await second.taken.promise;
+      await tx.run(sql`select ${namedLock(second.name)}`);
+    });
+  await Promise.all([lockBoth(one, other), lockBoth(other, one)]);
+  assert.deepEqual(effects.sort(), [one.name, other.name].sort());
 });

@@ -1,5 +1,5 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { opaque, sql } from '../../platform/database/sql.js';
+import { isoTime, opaque, sql } from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
 import { ATTACHMENT, CARD, IS_LOCKED, shownTo, unreadBy } from './fragments.js';
 
@@ -22,7 +22,7 @@ const columnsFor = (viewer) => sql`
   (select count(*)::int from ${unreadBy(viewer.id)} and m.conversation_id = c.id) as unread_count,
   (select json_build_object(
       'senderId', m.sender_id::text, 'text', left(m.text, 140), 'attachment', ${ATTACHMENT},
-      'card', ${CARD})
+      'card', ${CARD}, 'sentAt', ${isoTime('m.sent_at')})
     from messages m where m.conversation_id = c.id and ${shownTo(viewer)}
     order by m.seq desc limit 1) as last_message`;
 

@@ -3,7 +3,7 @@ export function createChatPresenter({ files, profiles }) {
     ...conversation,
     partner: profiles.presentPerson(conversation.partner),
     context: conversation.applicationId ? 'job' : 'connection',
-    lastMessageAt: conversation.lastMessage && conversation.activeAt,
+    lastMessageAt: conversation.lastMessage?.sentAt ?? null,
   });
 
   /** Only its sender is ever given a hidden message. */

@@ -1,11 +1,9 @@
 import { gathered } from '../../platform/database/batching.js';
+import { DEADLOCK, MEMBER_HAS_LEFT, UNIQUE_VIOLATION } from '../../platform/database/errors.js';
 import { Refusal } from '../../platform/refusal.js';
 import { findAnyMessage, findMessageAtLimit, insertMessages } from './messageQueries.js';
 
-const UNIQUE_VIOLATION = '23505';
-const SENDER_HAS_LEFT = 'P0002';
-const DEADLOCK = '40P01';
-const ONE_DRAFT_AT_FAULT = [UNIQUE_VIOLATION, SENDER_HAS_LEFT, DEADLOCK];
+const ONE_DRAFT_AT_FAULT = [UNIQUE_VIOLATION, MEMBER_HAS_LEFT, DEADLOCK];
 const TIME_TO_ANNOUNCE_MS = 2000;
 
 const mayBeUnannounced = ({ deliveredAt, hidden, sentAt }) =>

@@ -1,4 +1,4 @@
-import { join, raw, sql } from '../../platform/database/sql.js';
+import { join, namedLock, raw, sql } from '../../platform/database/sql.js';
 import { mentioned, storedFiles } from '../forum/index.js';
 
 const rowOf = (kind, id) => sql`(
@@ -33,6 +33,4 @@ export const findContent = (db, kind, id) =>
 
 /** Moderators who act on one target take turns. */
 export const lockTarget = (db, { targetType, targetId }) =>
-  db.run(
-    sql`select pg_advisory_xact_lock(hashtextextended(${`moderation ${targetType} ${targetId}`}, 0))`,
-  );
+  db.run(sql`select ${namedLock(`moderation ${targetType} ${targetId}`)}`);

@@ -1,4 +1,4 @@
-import { columnValues, matching, sql } from '../../platform/database/sql.js';
+import { columnValues, matching, namedLock, sql } from '../../platform/database/sql.js';
 import { blockedEitherWay } from '../visibility/index.js';
 
 export const liveBetween = (one, other) => sql`c.status <> 'declined'
@@ -26,7 +26,7 @@ export const relation = (viewer, member) => sql`json_build_array(
 export async function lockPair(db, one, other) {
   const pair = `pair ${[one, other].sort().join(' ')}`;
   const count = await db.run(sql`
-    select pg_advisory_xact_lock(hashtextextended(${pair}, 0))
+    select ${namedLock(pair)}
     from profiles where user_id in (${one}, ${other}) for key share`);
   return count === 2;
 }

@@ -1,9 +1,9 @@
-import { sql } from '../../platform/database/sql.js';
+import { isoTime, sql } from '../../platform/database/sql.js';
 import { LETTERS } from './letters.js';
 
 const workshopWhere = (condition) => () => sql`
   select json_build_object('title', w.title, 'durationMin', w.duration_min,
-    'startsAt', to_char(w.starts_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+    'startsAt', ${isoTime('w.starts_at')})
   from workshops w where w.id = n.ref_id and not w.hidden and ${condition}`;
 
 const stillOn = workshopWhere(sql`w.status <> 'cancelled'`);

@@ -1,4 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
+import { retryingDeadlock } from './errors.js';
 import { apiTypes, createPool } from './pool.js';
 import { openTransaction } from './transaction.js';
 
@@ -45,8 +46,10 @@ export function createDatabase({ settings, log }) {
 
   async function execute({ text, values }, { planEachTime = false } = {}) {
     const statement = planEachTime ? {} : prepare(text);
-    const connection = current() ?? pool;
-    const result = await connection.query({ name: statement.name, text, values, rowMode: 'array' });
+    const ask = (connection) =>
+      connection.query({ name: statement.name, text, values, rowMode: 'array' });
+    const transaction = current();
+    const result = await (transaction ? ask(transaction) : retryingDeadlock(() => ask(pool)));
     statement.fields ??= result.fields.map((field) => camelCase(field.name));
     return {
       count: result.rowCount,
@@ -60,6 +63,13 @@ export function createDatabase({ settings, log }) {
     } catch (err) {
       log.error({ err }, 'work after a commit failed');
     }
+  }
+
+  async function transact(work) {
+    const transaction = openTransaction(await pool.connect());
+    const result = await transaction.commitAfter(() => transactions.run(transaction, work, db));
+    transaction.effects.forEach(runEffect);
+    return result;
   }
 
   const db = {
@@ -77,13 +87,8 @@ export function createDatabase({ settings, log }) {
       await (transaction ? transaction.defer(outcome) : outcome);
     },
 
-    async transaction(work) {
-      if (current()) return work(db);
-      const transaction = openTransaction(await pool.connect());
-      const result = await transaction.commitAfter(() => transactions.run(transaction, work, db));
-      transaction.effects.forEach(runEffect);
-      return result;
-    },
+    /** `work` may run twice, so what cannot be repeated belongs in `afterCommit`. */
+    transaction: async (work) => (current() ? work(db) : retryingDeadlock(() => transact(work))),
 
     /** For what cannot be rolled back, such as a socket event. It is not awaited. */
     afterCommit(effect) {

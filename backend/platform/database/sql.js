@@ -5,6 +5,13 @@ export { sql, empty, join, raw };
 /** A value that the planner cannot see, so that PostgreSQL keeps one plan for a long statement. */
 export const opaque = (value, type = 'bigint') => sql`(select ${value}::${raw(type)})`;
 
+/** A lock for what has no row to lock. It is held until the transaction ends. */
+export const namedLock = (name) => sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`;
+
+/** A time inside JSON, where the driver cannot write it as the API does. */
+export const isoTime = (timeColumn) =>
+  raw(`to_char(${timeColumn} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+
 const column = (field) => raw(field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
 const given = (values) => Object.entries(values).filter(([, value]) => value !== undefined);
 const equalities = (values) =>
