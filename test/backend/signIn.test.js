@@ -112,6 +112,36 @@ test('signing out ends that sign-in only, and can be repeated', async () => {
   await lan.get('/me');
 });
 
+test('signing out with only the access token ends that sign-in', async () => {
+  const lan = await server.addMember();
+  const tokens = await signIn(lan);
+  const device = createApiClient(server.url, tokens.accessToken);
+  await device.post('/auth/signout');
+  assert.equal(await device.refusal('GET', '/me'), '401 unauthenticated');
+  assert.equal(await refusedRefresh(tokens), '401 unauthenticated');
+  await lan.get('/me');
+});
+
+test('a sign-up that is repeated with its Idempotency-Key enters the same account', async () => {
+  const login = { email: 'weak.signal@example.com', password: 'three bars at most' };
+  const keyed = (key) => ({ 'idempotency-key': key });
+  const refusal = (...request) => guest.refusal('POST', '/auth/signup', ...request);
+  const [first, repeat] = await together(2, () => guest.post('/auth/signup', login, keyed('one')));
+  assert.equal(repeat.user.id, first.user.id);
+  assert.equal(await refusal(login, keyed('another')), '409 email_taken');
+  assert.equal(await refusal(login), '409 email_taken');
+  assert.equal(
+    await refusal({ ...login, password: 'only a guess' }, keyed('one')),
+    '401 wrong_credentials',
+  );
+});
+
+test('an address that was pasted with invisible marks signs in', async () => {
+  const lan = await server.addMember();
+  const { user } = await signIn({ ...lan, email: `\u202a${lan.email}\u202c \u200b` });
+  assert.equal(user.id, lan.id);
+});
+
 test('the web app gets its refresh token only as a cookie, from its own origin', async () => {
   const login = loginOf(await server.addMember());
   const { body, headers } = await guest.send('POST', '/auth/signin', login, WEB);

@@ -1,8 +1,7 @@
+import { UNIQUE_VIOLATION } from '../../platform/database/errors.js';
 import { Refusal } from '../../platform/refusal.js';
 import { CODE_MAILS } from './limits.js';
 import { findUser } from './queries.js';
-
-const UNIQUE_VIOLATION = '23505';
 
 export function createAddressService({ db, mail, rateLimits }, { accounts, codes }) {
   async function redeem(purpose, member, code, act) {

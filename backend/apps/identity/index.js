@@ -34,7 +34,7 @@ export function createIdentity(context) {
       ...accounts,
       authenticate: sessions.authenticate,
       findSignedInMember: sessions.findSignedInMember,
-      closeAccount: createClosing(context, parts),
+      closeAccount: createClosing(context, { ...parts, accounts }),
       suspensions,
     },
     letters: identityLetters(context, codes),

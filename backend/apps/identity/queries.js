@@ -1,7 +1,20 @@
 import { assignments, columnValues, sql } from '../../platform/database/sql.js';
 
-export const insertUser = (db, user) =>
-  db.row(sql`insert into users ${columnValues(user)} on conflict (email) do nothing returning id`);
+const SIGN_UP = '/auth/signup';
+
+/** Gives no row when the address is taken. */
+export const insertUser = (db, user, idempotencyKey = null) =>
+  db.row(sql`
+    with made as (insert into users ${columnValues(user)} on conflict (email) do nothing returning id),
+    noted as (
+      insert into idempotency_keys (user_id, key, path)
+      select id, ${idempotencyKey}, ${SIGN_UP} from made where ${idempotencyKey}::text <> '')
+    select id from made`);
+
+export const wasMadeWithKey = (db, email, idempotencyKey) =>
+  db.row(sql`
+    select from users u join idempotency_keys k on k.user_id = u.id
+    where u.email = ${email} and k.key = ${idempotencyKey} and k.path = ${SIGN_UP}`);
 
 export const findUser = (db, userId) => db.row(sql`select * from users where id = ${userId}`);
 
@@ -22,8 +35,8 @@ export const lockUser = (db, userId) =>
   db.row(sql`select * from users where id = ${userId} and status <> 'deleted' for no key update`);
 
 /** Waits for every write that has named this member, and holds back those that are about to. */
-export const lockUserAgainstWrites = (db, userId) =>
-  db.row(sql`select * from users where id = ${userId} for update`);
+export const lockUserAgainstWrites = (db, email) =>
+  db.row(sql`select * from users where email = ${email} for update`);
 
 export const recordsOf = (userId) => [
   {

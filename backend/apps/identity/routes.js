@@ -6,6 +6,8 @@ import {
   signInView,
   signUpInput,
 } from '@chalkbridge/rules/identity';
+import { idempotencyKey } from '../../platform/http/idempotency.js';
+import { bearerToken } from '../../platform/http/routes.js';
 
 export function identityRoutes(routes, { accounts, carrier }) {
   routes.post(
@@ -17,13 +19,15 @@ export function identityRoutes(routes, { accounts, carrier }) {
       status: 201,
       returns: signInView,
     },
-    carrier.carryNew(accounts.signUp),
+    carrier.carryNew(({ body, request }) =>
+      accounts.signUp(body, request.ip, idempotencyKey(request)),
+    ),
   );
 
   routes.post(
     '/auth/signin',
     { summary: 'Sign in', access: 'public', body: signInInput, returns: signInView },
-    carrier.carryNew(accounts.signIn),
+    carrier.carryNew(({ body, request }) => accounts.signIn(body, request.ip)),
   );
 
   routes.post(
@@ -39,8 +43,14 @@ export function identityRoutes(routes, { accounts, carrier }) {
 
   routes.post(
     '/auth/signout',
-    { summary: 'End this sign-in', access: 'public', body: refreshInput },
-    carrier.carry(({ refreshToken }) => accounts.signOut(refreshToken)),
+    {
+      summary: 'End the sign-in of this refresh token, or else of the access token',
+      access: 'public',
+      body: refreshInput,
+    },
+    carrier.carry(({ refreshToken, request }) =>
+      accounts.signOut({ refreshToken, accessToken: bearerToken(request) }),
+    ),
   );
 
   routes.get('/me', { summary: 'My account and profile', returns: accountView }, ({ member }) =>

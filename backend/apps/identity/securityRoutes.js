@@ -30,7 +30,7 @@ export function securityRoutes(routes, { passwords, addresses, carrier }) {
       body: resetConfirmInput,
       returns: signInView,
     },
-    carrier.carryNew(passwords.reset),
+    carrier.carryNew(({ body, request }) => passwords.reset(body, request.ip)),
   );
 
   routes.post(

@@ -2,7 +2,7 @@ import { hash } from '@node-rs/argon2';
 import { found, Refusal } from '../../platform/refusal.js';
 import { SIGN_UPS } from './limits.js';
 import { presentAccount } from './presenter.js';
-import { findUser, insertUser, lockUserByEmail, updateUser } from './queries.js';
+import { findUser, insertUser, lockUserByEmail, updateUser, wasMadeWithKey } from './queries.js';
 
 export function createAccountService(context, { sessions, codes, passwordCheck }) {
   const { db, rateLimits, profiles, settings } = context;
@@ -13,23 +13,29 @@ export function createAccountService(context, { sessions, codes, passwordCheck }
   const withAccount = async (tokens) => ({ ...tokens, user: await readAccount(tokens.userId) });
   const enter = async (userId) => withAccount(await sessions.open(userId));
 
-  async function signUp({ password, ...account }, ipAddress) {
+  async function signUp(input, ipAddress, idempotencyKey) {
+    const { password, ...account } = input;
     await rateLimits.spend(SIGN_UPS, ipAddress);
-    const passwordHash = await hash(password);
-    return db.transaction(async (tx) => {
-      const user = await insertUser(tx, { ...account, passwordHash, termsAcceptedAt: new Date() });
-      if (!user) throw Refusal.about('email', 'email_taken');
+    const columns = { ...account, passwordHash: await hash(password), termsAcceptedAt: new Date() };
+    const entered = await db.transaction(async (tx) => {
+      const user = await insertUser(tx, columns, idempotencyKey);
+      if (!user) return undefined;
       await codes.send('confirmAddress', account.email);
       return enter(user.id);
     });
+    if (entered) return entered;
+    // Tokens are never stored, so the repeat of a sign-up whose answer was lost gets new ones.
+    if (idempotencyKey && (await wasMadeWithKey(db, account.email, idempotencyKey)))
+      return signIn(input, ipAddress);
+    throw Refusal.about('email', 'email_taken');
   }
 
-  async function asOwnerOf(login, { ipAddress, refusal }, act) {
+  async function asOwnerOf(login, { ipAddress, refusal, lock = lockUserByEmail }, act) {
     const user = await passwordCheck.ownerOf(login, ipAddress);
     if (!user) throw refusal;
     return db.transaction(async (tx) => {
       // The password may have been replaced while it was being checked.
-      const current = await lockUserByEmail(tx, login.email);
+      const current = await lock(tx, login.email);
       if (current?.passwordHash !== user.passwordHash) throw refusal;
       return act(current);
     });
@@ -44,10 +50,10 @@ export function createAccountService(context, { sessions, codes, passwordCheck }
   }
 
   /** Runs `act(user)` in a transaction if a signed-in member typed their password into `field`. */
-  async function withPassword(member, { password, ipAddress, field = 'password' }, act) {
+  async function withPassword(member, { password, field = 'password', ...check }, act) {
     const { email } = await findUser(db, member.id);
     const refusal = Refusal.about(field, 'wrong_password');
-    return asOwnerOf({ email, password }, { ipAddress, refusal }, act);
+    return asOwnerOf({ email, password }, { ...check, refusal }, act);
   }
 
   return {
@@ -56,7 +62,7 @@ export function createAccountService(context, { sessions, codes, passwordCheck }
     enter,
     withPassword,
     refresh: async (refreshToken) => withAccount(await sessions.rotate(refreshToken)),
-    signOut: sessions.close,
+    signOut: sessions.signOut,
     readAccount,
     changeAccount,
   };

@@ -83,6 +83,11 @@ export function createSessions({ db, settings, signer, realtime, rateLimits }) {
       if (session) await end(tx, session);
     });
 
+  async function signOut({ refreshToken, accessToken }) {
+    if (refreshToken) await close(refreshToken);
+    else if (accessToken) await end(db, { id: readClaims(accessToken).sid });
+  }
+
   async function endAll(userId, keptSessionId = null) {
     const ended = await deleteSessionsOf(db, userId, keptSessionId);
     realtime.endSessions(ended.map((session) => session.id));
@@ -94,5 +99,5 @@ export function createSessions({ db, settings, signer, realtime, rateLimits }) {
     await deleteTokensSpentBefore(db, longAgo);
   }
 
-  return { authenticate, findSignedInMember, open, rotate, close, endAll, sweep };
+  return { authenticate, findSignedInMember, open, rotate, close, signOut, endAll, sweep };
 }

@@ -32,8 +32,8 @@ export function createTokenCarrier({ settings, extraOrigins }, sessions) {
 
   /** For a new sign-in. It ends the one whose cookie it overwrites, which nobody could end afterwards. */
   const carryNew = (open) =>
-    carry(async ({ body, request, refreshToken }) => {
-      const answer = await open(body, request.ip);
+    carry(async ({ refreshToken, ...input }) => {
+      const answer = await open(input);
       if (refreshToken) await sessions.close(refreshToken);
       return answer;
     });

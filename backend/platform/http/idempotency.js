@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { sql } from '../database/sql.js';
 import { Refusal, validated } from '../refusal.js';
 
-const header = z.object({ 'Idempotency-Key': z.string().max(200) });
+const HEADER = 'Idempotency-Key';
+export const idempotencyHeader = z.object({ [HEADER]: z.string().max(200).optional() });
+
+export const idempotencyKey = (request) =>
+  validated(idempotencyHeader, { [HEADER]: request.get(HEADER) })[HEADER];
 
 /**
  * Commits `create` once for a member's key, and gives a repeat the first answer.
@@ -10,7 +14,6 @@ const header = z.object({ 'Idempotency-Key': z.string().max(200) });
  * on the key's row. A repeat fails there, and so does the first statement of its `create`.
  */
 export async function answerOnce(db, { memberId, key, path }, create) {
-  validated(header, { 'Idempotency-Key': key });
   const thisKey = sql`user_id = ${memberId} and key = ${key}`;
   try {
     return await db.transaction(async (tx) => {

@@ -1,5 +1,6 @@
 import { REFUSALS } from '@chalkbridge/rules/refusals';
 import { z } from 'zod';
+import { idempotencyHeader } from './idempotency.js';
 
 const refusal = z.object({
   code: z.enum(Object.keys(REFUSALS)),
@@ -26,8 +27,7 @@ function parametersIn(place, object) {
 
 function describeRoute(route) {
   const isPublic = route.access === 'public';
-  const headers =
-    route.status === 201 && !isPublic && z.object({ 'Idempotency-Key': z.string().optional() });
+  const headers = route.status === 201 && idempotencyHeader;
   const takes = route.body
     ? jsonContent(route.body, 'input')
     : route.consumes && { [route.consumes]: {} };

@@ -1,14 +1,15 @@
 import compression from 'compression';
 import express from 'express';
 import { found, validated } from '../refusal.js';
-import { answerOnce } from './idempotency.js';
+import { answerOnce, idempotencyKey } from './idempotency.js';
 import { sendJson } from './sendJson.js';
 
 const METHODS = ['get', 'post', 'put', 'patch', 'delete'];
 const compress = compression();
 const readJson = express.json({ limit: '512kb' });
 
-const bearerToken = (request) => request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+export const bearerToken = (request) =>
+  request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 
 // `?level=` means the same as no level.
 const withoutBlanks = (query) =>
@@ -58,7 +59,7 @@ export function createRoutes({ db, admit }) {
     response.setHeader('Cache-Control', 'no-store');
     if (route.produces) return handler(input);
 
-    const key = member && route.status === 201 && request.headers['idempotency-key'];
+    const key = member && route.status === 201 && idempotencyKey(request);
     const json = key
       ? await createOnce(route, handler, input, key)
       : asJson(route, await handler(input));
