@@ -83,6 +83,33 @@ test('a member asks, withdraws, answers requests, blocks from a byline and unblo
   await expect(shown(page, 'You have not blocked anyone.')).toBeVisible();
 });
 
+test('a request that is sent from a search shows there', async ({ server, open }) => {
+  const lan = await server.addMember();
+  await server.addMember({ displayName: 'Sarah' });
+  const page = await open('search?q=sarah', lan);
+  await button(page, 'Connect: Sarah').click();
+  await expect(shown(page, 'Request sent')).toBeVisible();
+});
+
+test('a save that ends after the member has moved on leaves them where they are', async ({
+  server,
+  open,
+}) => {
+  const page = await open('profile', await server.addMember());
+  const { promise: released, resolve: release } = Promise.withResolvers();
+  await page.route('**/profiles/me', (route) => released.then(() => route.continue()));
+  await button(page, 'Edit profile').click();
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+
+  release();
+  await expect(shown(page, 'Your profile is saved.')).toBeVisible();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
+
 test('a teacher adds a photo, experience and a certification, and shows her QR code', async ({
   server,
   open,

@@ -8,7 +8,7 @@ const chatApi = addEndpoints(TAGS, (build) => ({
   conversations: build.infiniteQuery(paged(() => ({ url: '/conversations' }), TAGS)),
   conversationWith: build.query({ query: (userId) => `/conversations/with/${userId}` }),
   unreadMessages: build.query({ query: () => '/conversations/unread', providesTags: TAGS }),
-  message: build.query({ query: (id) => `/messages/${id}` }),
+  message: build.query({ query: (id) => `/messages/${encodeURIComponent(id)}` }),
 }));
 
 export const {

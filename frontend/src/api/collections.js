@@ -1,4 +1,5 @@
 import { addEndpoints, inTurn, paged, patch, post, put, remove } from '.';
+import { showingGuess } from './showing';
 
 const collectionTag = (id) => ({ type: 'Collection', id });
 const pathOf = (id) => `/collections/${encodeURIComponent(id)}`;
@@ -29,12 +30,11 @@ const collections = addEndpoints(['Collections', 'Collection', 'Resources'], (bu
     queryFn: inTurn(({ id, resources }) =>
       put(`${pathOf(id)}/order`, { resourceIds: resources.map((resource) => resource.id) }),
     ),
-    onQueryStarted({ id, resources }, { dispatch, queryFulfilled }) {
-      const guess = collections.util.updateQueryData('collection', id, (collection) => {
+    onQueryStarted: showingGuess(({ id, resources }) =>
+      collections.util.updateQueryData('collection', id, (collection) => {
         collection.resources = resources;
-      });
-      queryFulfilled.catch(dispatch(guess).undo);
-    },
+      }),
+    ),
     invalidatesTags: ['Collections'],
   }),
 }));

@@ -1,6 +1,6 @@
 import { itemsOf } from '../utils/pages';
 import { addEndpoints, inTurn, paged, patch, post, put, remove } from '.';
-import { onLive } from './live';
+import { renewOnNotification } from './live';
 
 // Fewer than a list draws at first, so the reply that was asked for is there to scroll to.
 const REPLIES_AT_LANDING = 8;
@@ -132,10 +132,9 @@ const forum = addEndpoints(['Threads', 'Thread'], (build) => ({
   }),
 }));
 
-onLive(['notification:new'], ({ type, refId }, { dispatch }) => {
-  if (ABOUT_A_THREAD.includes(type))
-    dispatch(forum.util.invalidateTags(['Threads', threadTag(refId)]));
-});
+renewOnNotification(
+  ({ type, refId }) => ABOUT_A_THREAD.includes(type) && ['Threads', threadTag(refId)],
+);
 
 export const {
   useThreadsInfiniteQuery,

@@ -1,5 +1,5 @@
-import { addEndpoints, api, paged, patch, post, remove } from '.';
-import { onLive } from './live';
+import { addEndpoints, paged, patch, post, remove } from '.';
+import { renewOnNotification } from './live';
 
 const JOBS = ['Jobs'];
 const APPLICATIONS = ['Applications'];
@@ -64,6 +64,4 @@ export const {
   };
 });
 
-onLive(['notification:new'], ({ type }, { dispatch }) => {
-  if (/^(application|job|employer)/.test(type)) dispatch(api.util.invalidateTags(BOTH));
-});
+renewOnNotification(({ type }) => /^(application|job|employer)/.test(type) && BOTH);

@@ -1,5 +1,6 @@
 import { addEndpoints, inTurn, paged, patch, post, put, remove } from '.';
-import { onLive } from './live';
+import { renewOnNotification } from './live';
+import { showingGuess } from './showing';
 
 // Whatever shows a resource's card provides the tag `Resources`.
 const LISTS = ['Resources'];
@@ -33,9 +34,7 @@ const library = addEndpoints([...LISTS, 'Resource', 'Saves'], (build) => ({
 
   setSaved: build.mutation({
     queryFn: inTurn(({ id, saved }) => (saved ? put : remove)(`${pathOf(id)}/save`)),
-    onQueryStarted({ id, saved }, { dispatch, queryFulfilled }) {
-      queryFulfilled.catch(dispatch(show(id, { saved })).undo);
-    },
+    onQueryStarted: showingGuess(({ id, saved }) => show(id, { saved })),
     invalidatesTags: ['Saves'],
   }),
   rateResource: build.mutation({
@@ -72,9 +71,7 @@ const library = addEndpoints([...LISTS, 'Resource', 'Saves'], (build) => ({
   }),
 }));
 
-onLive(['notification:new'], ({ type, refId }, { dispatch }) => {
-  if (type === 'comment') dispatch(library.util.invalidateTags([resourceTag(refId)]));
-});
+renewOnNotification(({ type, refId }) => type === 'comment' && [resourceTag(refId)]);
 
 export const {
   useResourcesInfiniteQuery,

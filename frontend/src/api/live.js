@@ -27,6 +27,13 @@ const renew = (tags) => (dispatch, getState) => {
 export const renewOn = (events, tags) =>
   onLive([...events, 'connect'], (_, { dispatch }) => dispatch(renew(tags)));
 
+/** Fetches again whatever provides the tags that `tagsOf` gives for a new notification, if it gives any. */
+export const renewOnNotification = (tagsOf) =>
+  onLive(['notification:new'], (notification, { dispatch }) => {
+    const tags = tagsOf(notification);
+    if (tags) dispatch(renew(tags));
+  });
+
 export const deliverLiveEvents = (store, { chat }) =>
   chat.onAny((event, payload) => {
     for (const { events, react } of reactions) if (events.includes(event)) react(payload, store);

@@ -1,5 +1,5 @@
 import { addEndpoints, paged, post, put, remove, renewEverything } from '.';
-import { onLive } from './live';
+import { renewOnNotification } from './live';
 
 const LIST_URLS = {
   reports: '/reports',
@@ -30,9 +30,7 @@ const moderation = addEndpoints(['Moderation'], (build) => {
   };
 });
 
-onLive(['notification:new'], ({ type }, { dispatch }) => {
-  if (type === 'report') dispatch(moderation.util.invalidateTags(['Moderation']));
-});
+renewOnNotification(({ type }) => type === 'report' && ['Moderation']);
 
 export const {
   useSendReportMutation,

@@ -2,7 +2,7 @@ import { itemsOf } from '../utils/pages';
 import { addEndpoints, api, paged, post, put, remove, renewEverything } from '.';
 import { renewOn } from './live';
 
-const RELATIONS = ['People', 'Connections', 'Profile'];
+const RELATIONS = ['People', 'Matches', 'Connections', 'Profile'];
 
 /**
  * Shows the answer at once wherever that member appears. Suggestions are changed only in this way,

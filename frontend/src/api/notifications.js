@@ -1,6 +1,7 @@
 import { itemsOf } from '../utils/pages';
 import { addEndpoints, api, paged, patch, post } from '.';
 import { onLive, renewOn } from './live';
+import { showingGuess } from './showing';
 
 const TAGS = ['Notifications', 'UnreadNotifications'];
 
@@ -28,16 +29,12 @@ export const {
   markNotificationsRead: build.mutation({
     query: (which) => post('/notifications/read', which),
     invalidatesTags: ['UnreadNotifications'],
-    onQueryStarted(which, { dispatch, queryFulfilled }) {
-      queryFulfilled.catch(dispatch(showAsRead(which)).undo);
-    },
+    onQueryStarted: showingGuess(showAsRead),
   }),
   notificationSettings: build.query({ query: () => '/notifications/settings' }),
   changeNotificationSettings: build.mutation({
     query: (changes) => patch('/notifications/settings', changes),
-    onQueryStarted(changes, { dispatch, queryFulfilled }) {
-      queryFulfilled.catch(dispatch(showSettings(changes)).undo);
-    },
+    onQueryStarted: showingGuess(showSettings),
   }),
 }));
 

@@ -1,17 +1,17 @@
 import { addEndpoints, api, paged, patch, post, put, remove } from '.';
-import { onLive } from './live';
+import { renewOnNotification } from './live';
+import { showingAnswer } from './showing';
 
 const LISTS = ['Workshops'];
-const tagOf = (id) => ({ type: 'Workshop', id });
+const workshopTag = (id) => ({ type: 'Workshop', id });
+const pathOf = (id) => `/workshops/${encodeURIComponent(id)}`;
 
-/** A write that answers with the workshop, which then shows without being asked for again. */
 const changing = (query) => ({
   query,
-  invalidatesTags: (_, error, { id }) => (error ? [...LISTS, tagOf(id)] : LISTS),
-  async onQueryStarted({ id }, { dispatch, queryFulfilled }) {
-    const answer = await queryFulfilled.catch(() => {});
-    if (answer) dispatch(api.util.updateQueryData('workshop', id, () => answer.data));
-  },
+  invalidatesTags: (answer, error, { id }) => (error ? [...LISTS, workshopTag(id)] : LISTS),
+  onQueryStarted: showingAnswer(({ id }, workshop) =>
+    api.util.updateQueryData('workshop', id, () => workshop),
+  ),
 });
 
 export const {
@@ -28,29 +28,27 @@ export const {
 } = addEndpoints([...LISTS, 'Workshop', 'Registrations'], (build) => ({
   workshops: build.infiniteQuery(paged((params) => ({ url: '/workshops', params }), LISTS)),
   workshop: build.query({
-    query: (id) => `/workshops/${id}`,
-    providesTags: (_, __, id) => [tagOf(id)],
+    query: pathOf,
+    providesTags: (answer, error, id) => [workshopTag(id)],
   }),
   hostWorkshop: build.mutation({
     query: (workshop) => post('/workshops', workshop),
     invalidatesTags: LISTS,
   }),
-  editWorkshop: build.mutation(
-    changing(({ id, ...changes }) => patch(`/workshops/${id}`, changes)),
-  ),
-  takeSeat: build.mutation(changing(({ id }) => post(`/workshops/${id}/registrations`))),
-  giveUpSeat: build.mutation(changing(({ id }) => remove(`/workshops/${id}/registrations/me`))),
-  joinWaitlist: build.mutation(changing(({ id }) => put(`/workshops/${id}/waitlist`))),
-  leaveWaitlist: build.mutation(changing(({ id }) => remove(`/workshops/${id}/waitlist`))),
+  editWorkshop: build.mutation(changing(({ id, ...changes }) => patch(pathOf(id), changes))),
+  takeSeat: build.mutation(changing(({ id }) => post(`${pathOf(id)}/registrations`))),
+  giveUpSeat: build.mutation(changing(({ id }) => remove(`${pathOf(id)}/registrations/me`))),
+  joinWaitlist: build.mutation(changing(({ id }) => put(`${pathOf(id)}/waitlist`))),
+  leaveWaitlist: build.mutation(changing(({ id }) => remove(`${pathOf(id)}/waitlist`))),
   registrations: build.infiniteQuery(
-    paged((id) => ({ url: `/workshops/${id}/registrations` }), ['Registrations']),
+    paged((id) => ({ url: `${pathOf(id)}/registrations` }), ['Registrations']),
   ),
   markAttendance: build.mutation({
-    query: ({ id, ...marks }) => put(`/workshops/${id}/attendance`, marks),
+    query: ({ id, ...marks }) => put(`${pathOf(id)}/attendance`, marks),
     invalidatesTags: ['Registrations'],
   }),
 }));
 
-onLive(['notification:new'], ({ type, refId }, { dispatch }) => {
-  if (type.startsWith('workshop')) dispatch(api.util.invalidateTags([...LISTS, tagOf(refId)]));
-});
+renewOnNotification(
+  ({ type, refId }) => type.startsWith('workshop') && [...LISTS, workshopTag(refId)],
+);

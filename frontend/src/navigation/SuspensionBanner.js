@@ -6,7 +6,7 @@ import Text from '../components/ui/Text';
 import Touchable from '../components/ui/Touchable';
 import { themedStyles } from '../context/ThemeContext';
 import useMember from '../hooks/useMember';
-import { preferencesChanged } from '../store/preferences';
+import { dismissalsChanged } from '../store/dismissals';
 import { space, TOUCH_SIZE } from '../styles/tokens';
 
 // The header is in the first download, which date-fns is too large to join.
@@ -23,19 +23,19 @@ export default function SuspensionBanner() {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
-  const { id, suspension } = useMember();
-  const folded = useSelector((state) => state.preferences.foldedSuspension);
+  const { suspension } = useMember();
+  const folded = useSelector((state) => state.dismissals.foldedSuspension);
   if (!suspension) return null;
 
   const { reason, until, contactEmail } = suspension;
-  const thisOne = `${id} ${until}`;
+  const thisOne = until ?? 'open';
   const isOpen = folded !== thisOne;
   const end = until && new Date(until).toLocaleString(...END_FORMATS[i18n.language]);
   return (
     <View role="status" style={styles.banner}>
       <Touchable
         aria-expanded={isOpen}
-        onPress={() => dispatch(preferencesChanged({ foldedSuspension: isOpen ? thisOne : null }))}
+        onPress={() => dispatch(dismissalsChanged({ foldedSuspension: isOpen ? thisOne : null }))}
         style={styles.heading}
       >
         <Icon name="hand-left-outline" tone="danger" />

@@ -1,6 +1,7 @@
 import { deviceStorage } from '../channels/deviceStorage';
 import { eraseLocalFiles } from '../channels/fileTransfer';
 import { accountKey } from './accountKey';
+import { dismissals } from './dismissals';
 import { drafts } from './drafts';
 import { selectUser } from './session';
 import { watch } from './watch';
@@ -8,7 +9,7 @@ import { watch } from './watch';
 const LAST_USER = 'lastUser';
 
 /** State that is stored per account. It outlives an expired sign-in, but not signing out. */
-export const accountSlices = { drafts };
+export const accountSlices = { dismissals, drafts };
 
 const sliceNames = Object.keys(accountSlices);
 const UNSENT = [...sliceNames, 'outbox'];
@@ -36,11 +37,15 @@ export async function forgetAccount(userId, { keepUnsent }) {
 export function keepAccountData(store) {
   function write(name, value) {
     const user = selectUser(store.getState());
-    if (user) deviceStorage.write(accountKey(user.id, name), value);
+    if (user) deviceStorage.write(accountKey(user.id, name), value).catch(console.error);
   }
 
   const stops = [
-    watch(store, selectUser, (user) => user && deviceStorage.write(LAST_USER, user)),
+    watch(
+      store,
+      selectUser,
+      (user) => user && deviceStorage.write(LAST_USER, user).catch(console.error),
+    ),
     ...[...sliceNames, 'savedLists'].map((name) =>
       watch(
         store,

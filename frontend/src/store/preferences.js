@@ -29,6 +29,6 @@ export const keepPreferences = (store) =>
     (state) => state.preferences,
     (chosen) => {
       i18n.changeLanguage(chosen.locale);
-      deviceStorage.write(slice.name, chosen);
+      deviceStorage.write(slice.name, chosen).catch(console.error);
     },
   );

@@ -1,6 +1,6 @@
 import { formatOfType, MB } from '@chalkbridge/rules/fileFormats';
-import i18n from '../locales';
 import { dotted } from './names';
+import { formatNumber } from './numbers';
 
 const KB = 1024;
 
@@ -8,7 +8,7 @@ const KB = 1024;
 export function formatSize(bytes) {
   const [amount, unit] =
     bytes < 1000 * KB ? [Math.ceil(bytes / KB), 'KB'] : [Math.ceil((bytes * 10) / MB) / 10, 'MB'];
-  return `${amount.toLocaleString(i18n.language)}\u00a0${unit}`;
+  return `${formatNumber(amount)}\u00a0${unit}`;
 }
 
 /** "PDF · 2.1 MB" */

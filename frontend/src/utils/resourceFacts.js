@@ -1,6 +1,7 @@
 import { proficienciesFor, proficiencyName } from '@chalkbridge/rules/proficiencies';
 import i18n from '../locales';
 import { dotted, languageName } from './names';
+import { formatNumber } from './numbers';
 
 export const TYPE_LOOKS = {
   lessonPlan: { icon: 'clipboard-outline', tone: 'primary' },
@@ -29,5 +30,4 @@ export const proficiencyOptions = (languages) =>
     label: proficiencyName(value),
   }));
 
-export const formatRating = (average) =>
-  average.toLocaleString(i18n.language, { minimumFractionDigits: 1 });
+export const formatRating = (average) => formatNumber(average, { minimumFractionDigits: 1 });

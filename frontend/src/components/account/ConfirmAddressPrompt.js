@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import useMember from '../../hooks/useMember';
-import { preferencesChanged } from '../../store/preferences';
+import { dismissalsChanged } from '../../store/dismissals';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -17,16 +17,10 @@ export default function ConfirmAddressPrompt() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const member = useMember();
-  const snooze = useSelector((state) => state.preferences.addressPromptSnooze);
-  if (member.emailConfirmed || (snooze?.userId === member.id && snooze?.until > Date.now()))
-    return null;
+  const snoozedUntil = useSelector((state) => state.dismissals.addressPromptUntil);
+  if (member.emailConfirmed || snoozedUntil > Date.now()) return null;
 
-  const later = () =>
-    dispatch(
-      preferencesChanged({
-        addressPromptSnooze: { userId: member.id, until: Date.now() + SNOOZE_MS },
-      }),
-    );
+  const later = () => dispatch(dismissalsChanged({ addressPromptUntil: Date.now() + SNOOZE_MS }));
 
   return (
     <Card>

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { DeviceEventEmitter, useWindowDimensions } from 'react-native';
-import { useConfirmUploadMutation } from '../../api/library';
 import { useTheme } from '../../context/ThemeContext';
 import useField from '../../hooks/useField';
+import useOwnFileLink from '../../hooks/useOwnFileLink';
 import useServerLink from '../../hooks/useServerLink';
 import { typography } from '../../styles/tokens';
 import { OVERLAY_OPENED } from '../modals/Overlay';
@@ -19,7 +19,7 @@ export default function useEditorBridge({ form, name, label, placeholder, autoFo
   const [focused, setFocused] = useState(false);
   const [selection, setSelection] = useState({ formats: [] });
   const [sheet, setSheet] = useState();
-  const [confirmUpload] = useConfirmUploadMutation();
+  const fetchOwnLink = useOwnFileLink();
   const toServer = useServerLink();
   const { getValues } = form;
   const invalid = Boolean(error);
@@ -76,9 +76,8 @@ export default function useEditorBridge({ form, name, label, placeholder, autoFo
     selection: setSelection,
     tapped: (tool) => setSheet({ tool }),
     async pictureWanted(fileKey) {
-      // Confirming again changes nothing, and gives the file's owner a fresh link.
-      const { data } = await confirmUpload(fileKey);
-      if (data?.url) send('showPicture', { fileKey, url: toServer(data.url) });
+      const url = await fetchOwnLink(fileKey).catch(() => undefined);
+      if (url) send('showPicture', { fileKey, url: toServer(url) });
     },
   };
 

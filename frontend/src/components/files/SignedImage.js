@@ -6,7 +6,7 @@ import useServerLink from '../../hooks/useServerLink';
 import { selectOnline } from '../../store/connection';
 
 // A phone keeps the picture whatever its link's signature, so it is fetched once and shows offline.
-const sourceOf = (uri) => uri && { uri, cacheKey: uri.split('?')[0] };
+export const sourceOf = (uri) => uri && { uri, cacheKey: uri.split('?')[0] };
 
 /**
  * A picture behind a signed link. When it fails, `renderFailure` takes its place until the

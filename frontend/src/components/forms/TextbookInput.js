@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTextbooksQuery } from '../../api/library';
+import usePausedValue from '../../hooks/usePausedValue';
 import Input from '../ui/Input';
 import PillChoices from '../ui/PillChoices';
 import Text from '../ui/Text';
@@ -10,12 +10,8 @@ const PAUSE_MS = 300;
 /** A box for a book's name, over the names that other members have used. */
 export default function TextbookInput({ language, value, chosen, onChoose, noneFound, ...props }) {
   const { t } = useTranslation();
-  const [q, setQ] = useState(value);
+  const q = usePausedValue(value, PAUSE_MS);
   const { data } = useTextbooksQuery({ q, language });
-  useEffect(() => {
-    const timer = setTimeout(setQ, PAUSE_MS, value);
-    return () => clearTimeout(timer);
-  }, [value]);
 
   return (
     <>

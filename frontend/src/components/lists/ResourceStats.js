@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatNumber } from '../../utils/numbers';
 import { formatRating } from '../../utils/resourceFacts';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
@@ -14,7 +15,7 @@ function Stat({ icon, tone, label, figure }) {
 }
 
 export default function ResourceStats({ resource: { ratingAvg, ratingCount, downloadCount } }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   if (!ratingCount && !downloadCount) return null;
   return (
     <Row>
@@ -30,7 +31,7 @@ export default function ResourceStats({ resource: { ratingAvg, ratingCount, down
         <Stat
           icon="download-outline"
           label={t('library.downloadCount', { count: downloadCount })}
-          figure={downloadCount.toLocaleString(i18n.language)}
+          figure={formatNumber(downloadCount)}
         />
       )}
     </Row>

@@ -16,9 +16,8 @@ export default function ReplyActions({ reply, isAsker }) {
   const { id, threadId, upvotes, upvoted, isAnswer } = reply;
   const isMine = useMember().id === reply.authorId;
   const quiet = { variant: 'plain', size: 'small', disabled: useWriteBlock() };
-  const setUpvote = useQuickWrite(useSetReplyUpvoteMutation());
-  const choice = useChooseAnswerMutation();
-  const choose = useQuickWrite(choice);
+  const [setUpvote] = useQuickWrite(useSetReplyUpvoteMutation());
+  const [choose, { isLoading: isChoosing }] = useQuickWrite(useChooseAnswerMutation());
   const mayChoose = isAsker && !reply.hidden;
   const count = t('forum.upvotes', { count: upvotes });
 
@@ -51,7 +50,7 @@ export default function ReplyActions({ reply, isAsker }) {
           {...quiet}
           title={t(isAnswer ? 'forum.unmarkAnswer' : 'forum.markAnswer')}
           icon={isAnswer ? 'close-circle-outline' : 'checkmark-circle-outline'}
-          loading={choice[1].isLoading}
+          loading={isChoosing}
           onPress={toggleAnswer}
         />
       )}

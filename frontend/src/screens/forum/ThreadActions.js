@@ -9,8 +9,8 @@ import useWriteBlock from '../../hooks/useWriteBlock';
 export default function ThreadActions({ thread: { id, upvoted, following } }) {
   const { t } = useTranslation();
   const block = useWriteBlock();
-  const setUpvote = useQuickWrite(useSetUpvoteMutation());
-  const follow = useQuickWrite(useFollowThreadMutation());
+  const [setUpvote] = useQuickWrite(useSetUpvoteMutation());
+  const [follow] = useQuickWrite(useFollowThreadMutation());
   return (
     <Row wrap>
       <Button

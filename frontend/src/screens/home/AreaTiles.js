@@ -10,7 +10,7 @@ import { space } from '../../styles/tokens';
 export default function AreaTiles({ areas }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (areas.length === 0) return null;
+
   return (
     <Row wrap style={styles.tiles}>
       {areas.map(({ screen, tile }) => (

@@ -11,10 +11,11 @@ import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
 import useForm from '../../hooks/useForm';
 import { countryOptions, languageOptions, levelOptions } from '../../utils/names';
+import { formatNumber } from '../../utils/numbers';
 import DeadlineField from './DeadlineField';
 import PayFields from './PayFields';
 
-const valuesOf = (job, locale) => ({
+const valuesOf = (job) => ({
   title: job.title ?? '',
   description: job.description ?? '',
   language: job.language,
@@ -23,19 +24,19 @@ const valuesOf = (job, locale) => ({
   country: job.country,
   city: job.city ?? '',
   remote: job.remote ?? false,
-  payMin: job.payMin?.toLocaleString(locale) ?? '',
-  payMax: job.payMax?.toLocaleString(locale) ?? '',
+  payMin: formatNumber(job.payMin) ?? '',
+  payMax: formatNumber(job.payMax) ?? '',
   payCurrency: job.payCurrency ?? (job.country === 'VN' ? 'VND' : null),
   payPeriod: job.payPeriod ?? 'month',
   deadline: job.deadline ?? null,
 });
 
 export default function JobForm({ job, draft, submitTitle, onSubmit }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useForm({
     schema: jobInput,
-    defaults: valuesOf(job, i18n.language),
+    defaults: valuesOf(job),
     draft,
     onSubmit,
   });

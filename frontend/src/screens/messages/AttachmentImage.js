@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useLazyMessageQuery } from '../../api/chat';
+import { sourceOf } from '../../components/files/SignedImage';
 import useServerLink from '../../hooks/useServerLink';
 import { selectOnline } from '../../store/connection';
 
@@ -21,7 +22,7 @@ export default function AttachmentImage({ message, ...props }) {
   return (
     <Image
       key={renewal.fulfilledTimeStamp}
-      source={{ uri, cacheKey: uri.split('?')[0] }}
+      source={sourceOf(uri)}
       accessibilityLabel={message.attachment.fileName}
       onError={() => setHasFailed(true)}
       style={StyleSheet.absoluteFill}

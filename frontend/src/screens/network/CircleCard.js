@@ -7,6 +7,7 @@ import Icon from '../../components/ui/Icon';
 import MenuRow from '../../components/ui/MenuRow';
 import Text from '../../components/ui/Text';
 import { space } from '../../styles/tokens';
+import { formatNumber } from '../../utils/numbers';
 
 function CountedRow({ screen, children, ...props }) {
   const { navigate } = useNavigation();
@@ -20,7 +21,7 @@ function CountedRow({ screen, children, ...props }) {
 }
 
 export default function CircleCard() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { incomingCount, connectionCount } = useNetworkSummaryQuery().data ?? {};
   return (
     <Card style={{ gap: 0, paddingVertical: space.s }}>
@@ -28,7 +29,7 @@ export default function CircleCard() {
         <CountBadge count={incomingCount} />
       </CountedRow>
       <CountedRow screen="Connections" icon="people-outline" title={t('network.mine')}>
-        <Text tone="secondary">{connectionCount?.toLocaleString(i18n.language)}</Text>
+        <Text tone="secondary">{formatNumber(connectionCount)}</Text>
       </CountedRow>
     </Card>
   );

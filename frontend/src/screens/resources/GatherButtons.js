@@ -10,7 +10,7 @@ import CollectSheet from './collections/CollectSheet';
 
 export default function GatherButtons({ resource: { id, saved } }) {
   const { t } = useTranslation();
-  const setSaved = useQuickWrite(useSetSavedMutation());
+  const [setSaved] = useQuickWrite(useSetSavedMutation());
   const [collecting, setCollecting] = useState(false);
   const alike = { variant: 'tinted', size: 'small', disabled: useWriteBlock(), style: styles.half };
   return (

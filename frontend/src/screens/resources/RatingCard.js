@@ -16,7 +16,7 @@ const STARS = Array.from({ length: MAX_STARS }, (_, index) => index + 1);
 function MyRating({ resource: { id, myStars } }) {
   const { t } = useTranslation();
   const block = useWriteBlock();
-  const rate = useQuickWrite(useRateResourceMutation());
+  const [rate] = useQuickWrite(useRateResourceMutation());
   return (
     <>
       <Text variant="label">{t(myStars ? 'ratings.mine' : 'ratings.prompt')}</Text>

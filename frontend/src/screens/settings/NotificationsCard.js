@@ -8,21 +8,16 @@ import { AwaitingData } from '../../components/lists/queryState';
 import Card from '../../components/ui/Card';
 import MenuRow from '../../components/ui/MenuRow';
 import SwitchRow from '../../components/ui/SwitchRow';
-import { useFeedback } from '../../context/FeedbackContext';
 import { themedStyles } from '../../context/ThemeContext';
 import useMember from '../../hooks/useMember';
+import useQuickWrite from '../../hooks/useQuickWrite';
 import useWriteBlock from '../../hooks/useWriteBlock';
-import { describeError } from '../../utils/describeError';
 
 function SettingRow({ toChanges, ...props }) {
-  const { toast } = useFeedback();
   const block = useWriteBlock();
-  const [change, { isLoading }] = useChangeNotificationSettingsMutation();
+  const [change, { isLoading }] = useQuickWrite(useChangeNotificationSettingsMutation());
 
-  async function save(value) {
-    const { error } = await change(toChanges(value));
-    if (error) toast(describeError(error));
-  }
+  const save = (value) => change(toChanges(value));
 
   // Held while saving, or two quick taps could reach the server in the wrong order.
   return <SwitchRow onChange={save} disabled={block || isLoading} {...props} />;

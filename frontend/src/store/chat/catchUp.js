@@ -4,12 +4,14 @@ import { chatActions, selectHistory } from './slice.js';
 const PAGE = 50;
 const RETRY_MS = 3000;
 
+const pathOf = (id) => `/conversations/${encodeURIComponent(id)}`;
+
 /** Fills each open conversation's history from the server, whatever events were missed. */
 export function createCatchUp({ client, dispatch, getState, restoring }) {
   const followed = new Map();
 
   const fetchMessages = (id, params) =>
-    client.request({ url: `/conversations/${id}/messages`, params: { ...params, limit: PAGE } });
+    client.request({ url: `${pathOf(id)}/messages`, params: { ...params, limit: PAGE } });
 
   async function fetchMissing(conversation) {
     const { id, lastSeq, revision } = conversation;
@@ -29,7 +31,7 @@ export function createCatchUp({ client, dispatch, getState, restoring }) {
     if (follower.screens === 0) return;
     dispatch(chatActions.historyOpened(id));
     try {
-      const conversation = await client.request({ url: `/conversations/${id}` });
+      const conversation = await client.request({ url: pathOf(id) });
       dispatch(chatActions.caughtUp({ conversation, ...(await fetchMissing(conversation)) }));
     } catch (error) {
       dispatch(chatActions.catchUpFailed({ id, error }));

@@ -6,11 +6,12 @@ import Text from '../../../components/ui/Text';
 import Touchable from '../../../components/ui/Touchable';
 import { themedStyles } from '../../../context/ThemeContext';
 import { radius, space } from '../../../styles/tokens';
+import { formatNumber } from '../../../utils/numbers';
 import MonthChart from './MonthChart';
 
 /** The totals, each a tab that shows its own months. */
 export default function ImpactFigures({ impact: { totals, months } }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const styles = useStyles();
   const [chosen, choose] = useState();
   const shown = chosen ?? MEASURES.find((measure) => totals[measure] > 0);
@@ -29,7 +30,7 @@ export default function ImpactFigures({ impact: { totals, months } }) {
             style={[styles.total, measure === shown && styles.chosen]}
           >
             <Text variant="figure" tone={measure === shown ? 'primary' : 'text'} centred>
-              {totals[measure].toLocaleString(i18n.language)}
+              {formatNumber(totals[measure])}
             </Text>
             <Text variant="meta" tone="secondary" centred>
               {t(`impact.measures.${measure}`)}

@@ -11,8 +11,8 @@ import { space } from '../../../styles/tokens';
 export default function ArrangeCard({ collection: { id, resources }, index }) {
   const { t } = useTranslation();
   const block = useWriteBlock();
-  const reorder = useQuickWrite(useReorderCollectionMutation());
-  const setCollected = useQuickWrite(useSetCollectedMutation());
+  const [reorder] = useQuickWrite(useReorderCollectionMutation());
+  const [setCollected] = useQuickWrite(useSetCollectedMutation());
   const { id: resourceId, title } = resources[index];
 
   function swapWith(other) {

@@ -1,0 +1,3 @@
+import i18n from '../locales';
+
+export const formatNumber = (number, options) => number?.toLocaleString(i18n.language, options);
