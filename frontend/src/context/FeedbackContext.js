@@ -1,6 +1,8 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
 import ConfirmDialog from '../components/modals/ConfirmDialog';
 import Toast from '../components/ui/Toast';
+import { selectUser } from '../store/session';
 
 const TOAST_MS = 4500;
 const FeedbackContext = createContext();
@@ -8,6 +10,7 @@ const FeedbackContext = createContext();
 export function FeedbackProvider({ children }) {
   const [question, setQuestion] = useState();
   const [toast, setToast] = useState();
+  const userId = useSelector((state) => selectUser(state)?.id);
 
   const feedback = useMemo(
     () => ({
@@ -23,6 +26,12 @@ export function FeedbackProvider({ children }) {
     const timer = setTimeout(setToast, TOAST_MS);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  // A question can name people and things, so it ends with the sign-in under which it was asked.
+  useEffect(() => () => setQuestion(), [userId]);
+
+  // One that goes away unanswered counts as refused, or its asker would wait for ever.
+  useEffect(() => () => question?.resolve(false), [question]);
 
   function answer(confirmed) {
     question.resolve(confirmed);

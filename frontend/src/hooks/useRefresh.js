@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Platform, RefreshControl } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../utils/durations';
 
 /**
  * Gives a scroller's `refreshControl`. A browser has no pull, so there the header gets a button.

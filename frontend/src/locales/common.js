@@ -1,6 +1,5 @@
 export const en = {
   common: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
@@ -82,7 +81,6 @@ export const en = {
 
 export const vi = {
   common: {
-    add: 'Thêm',
     back: 'Quay lại',
     cancel: 'Hủy',
     close: 'Đóng',

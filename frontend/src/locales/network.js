@@ -1,7 +1,6 @@
 export const en = {
   network: {
     title: 'Network',
-    people: 'People',
     search: 'Search by name or expertise',
     suggested: 'Colleagues you may want to know',
     noSuggestions: 'No one to suggest yet. Search by name, or let a colleague scan your QR code.',
@@ -72,7 +71,6 @@ export const en = {
 export const vi = {
   network: {
     title: 'Kết nối',
-    people: 'Thành viên',
     search: 'Tìm theo tên hoặc chuyên môn',
     suggested: 'Đồng nghiệp bạn có thể quan tâm',
     noSuggestions: 'Chưa có gợi ý nào. Hãy tìm theo tên hoặc mời đồng nghiệp quét mã QR của bạn.',

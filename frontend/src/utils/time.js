@@ -4,10 +4,8 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { vi } from 'date-fns/locale/vi';
 import { parseISO } from 'date-fns/parseISO';
 import i18n from '../locales';
+import { MINUTE_MS, WEEK_MS } from './durations';
 import { dotted } from './names';
-
-const MINUTE_MS = 60_000;
-const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
 
 const STYLES = {
   en: { locale: enGB, date: 'd MMM yyyy', month: 'MMM yyyy' },

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import useMember from '../../hooks/useMember';
 import { dismissalsChanged } from '../../store/dismissals';
+import { WEEK_MS } from '../../utils/durations';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import IconDisc from '../ui/IconDisc';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
-
-const SNOOZE_MS = 7 * 24 * 3_600_000;
 
 export default function ConfirmAddressPrompt() {
   const { t } = useTranslation();
@@ -20,7 +19,7 @@ export default function ConfirmAddressPrompt() {
   const snoozedUntil = useSelector((state) => state.dismissals.addressPromptUntil);
   if (member.emailConfirmed || snoozedUntil > Date.now()) return null;
 
-  const later = () => dispatch(dismissalsChanged({ addressPromptUntil: Date.now() + SNOOZE_MS }));
+  const later = () => dispatch(dismissalsChanged({ addressPromptUntil: Date.now() + WEEK_MS }));
 
   return (
     <Card>

@@ -4,19 +4,9 @@ import { audienceOf } from '../../utils/resourceFacts';
 import { formatDate } from '../../utils/time';
 import Badge from '../ui/Badge';
 import Column from '../ui/Column';
-import Icon from '../ui/Icon';
+import Fact from '../ui/Fact';
 import Row from '../ui/Row';
-import Text from '../ui/Text';
 import StatusBadge from './StatusBadge';
-
-function Fact({ icon, ...props }) {
-  return (
-    <Row top>
-      <Icon name={icon} size={18} />
-      <Text tone="secondary" {...props} />
-    </Row>
-  );
-}
 
 export default function JobFacts({ job }) {
   const { t } = useTranslation();

@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { shallowEqual } from 'react-redux';
 import i18n from '../../locales';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../../utils/durations';
 
 const Remembered = memo(
   function Remembered({ card }) {

@@ -1,8 +1,6 @@
 import { formatAs, formatDate, formatDateTime, formatTime } from '../../utils/time';
 import Column from '../ui/Column';
-import Icon from '../ui/Icon';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
+import Fact from '../ui/Fact';
 
 function timesOf({ eventStart, eventEnd }) {
   const start = formatDateTime(eventStart);
@@ -17,22 +15,17 @@ export default function EventFacts({ event, inFull }) {
   const when = inFull
     ? `${formatAs(eventStart, 'EEEE')}, ${timesOf(event)} (${formatAs(eventStart, 'O')})`
     : timesOf(event);
-  const facts = [
-    ['time-outline', when],
-    ['location-outline', location],
-  ];
+  const look = inFull ? { tone: 'text', selectable: true } : { numberOfLines: 2 };
   return (
     <Column gap={inFull ? 's' : 'xs'}>
-      {facts
-        .filter(([, text]) => text)
-        .map(([icon, text]) => (
-          <Row top key={icon}>
-            <Icon name={icon} size={19} />
-            <Text {...(inFull ? { selectable: true } : { tone: 'secondary', numberOfLines: 2 })}>
-              {text}
-            </Text>
-          </Row>
-        ))}
+      <Fact icon="time-outline" {...look}>
+        {when}
+      </Fact>
+      {Boolean(location) && (
+        <Fact icon="location-outline" {...look}>
+          {location}
+        </Fact>
+      )}
     </Column>
   );
 }

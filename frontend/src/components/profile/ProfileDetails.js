@@ -20,7 +20,7 @@ function Badges({ title, labels = [], tone }) {
   );
 }
 
-function Passage({ title, text }) {
+function Prose({ title, text }) {
   if (!text) return null;
   return (
     <Column gap="xs">
@@ -37,9 +37,9 @@ export default function ProfileDetails({ profile }) {
   return (
     <Card>
       <Column gap="l">
-        <Passage title={t('profile.bio', forType)} text={profile.bio} />
+        <Prose title={t('profile.bio', forType)} text={profile.bio} />
         {profile.accountType === 'student' && (
-          <Passage title={t('profile.studyProgramme')} text={profile.studyProgramme} />
+          <Prose title={t('profile.studyProgramme')} text={profile.studyProgramme} />
         )}
         <Badges
           title={t('profile.languages', forType)}

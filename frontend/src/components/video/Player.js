@@ -8,7 +8,7 @@ import { LETTERBOX } from '../../styles/tokens';
 import { lacksPicture } from './lacksPicture';
 
 // In a browser, drawing the view again after its source was replaced would restart the video.
-const Screen = memo(function Screen(props) {
+const SteadyView = memo(function SteadyView(props) {
   return (
     <VideoView
       playsInline
@@ -46,7 +46,7 @@ export default function Player(props) {
   });
   useEffect(() => navigation.addListener('blur', () => player.pause()), [navigation, player]);
 
-  return <Screen ref={view} player={player} />;
+  return <SteadyView ref={view} player={player} />;
 }
 
 const styles = StyleSheet.create({

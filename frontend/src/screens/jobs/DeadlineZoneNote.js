@@ -2,8 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import Text from '../../components/ui/Text';
-
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from '../../utils/durations';
 
 /** Tells a reader in another time zone that the job's day does not end with theirs. */
 export default function DeadlineZoneNote({ job: { status, deadline, closesAt } }) {

@@ -12,7 +12,8 @@ export default function MessageMenu({ message: { id, text, senderId }, isMine })
     title: t('chat.copy'),
     icon: 'copy-outline',
     readOnly: true,
-    onPress: () => setStringAsync(text).then(() => toast(t('chat.copied'))),
+    onPress: async () =>
+      toast(t((await setStringAsync(text)) ? 'chat.copied' : 'errors.unexpected')),
   };
   return <ActionMenu label={t('chat.actions')} actions={[copy, !isMine && report]} />;
 }

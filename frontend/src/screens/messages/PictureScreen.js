@@ -6,7 +6,7 @@ import AttachmentDownload from './AttachmentDownload';
 import AttachmentImage from './AttachmentImage';
 import { isPicture } from './summary';
 
-function Picture({ message }) {
+function WholePicture({ message }) {
   if (!isPicture(message.attachment)) return <ErrorState error={{ code: 'not_found' }} />;
   return (
     <>
@@ -20,5 +20,5 @@ function Picture({ message }) {
 
 export default function PictureScreen({ route }) {
   const query = useMessageQuery(route.params.id);
-  return <QueryScreen query={query}>{(message) => <Picture message={message} />}</QueryScreen>;
+  return <QueryScreen query={query}>{(message) => <WholePicture message={message} />}</QueryScreen>;
 }

@@ -7,7 +7,7 @@ import Tags from '../../components/ui/Tags';
 import Text from '../../components/ui/Text';
 import { placeInBook } from '../../utils/resourceFacts';
 
-function Fact({ icon, label, value, note }) {
+function Detail({ icon, label, value, note }) {
   if (!value) return null;
   return (
     <Row top gap="m">
@@ -37,14 +37,14 @@ export default function AboutResourceCard({ resource }) {
           {description}
         </Text>
       )}
-      <Fact icon="book-outline" label={t('catalogue.textbook')} value={placeInBook(resource)} />
-      <Fact
+      <Detail icon="book-outline" label={t('catalogue.textbook')} value={placeInBook(resource)} />
+      <Detail
         icon="school-outline"
         label={t('catalogue.skill')}
         value={skills.map((skill) => t(`catalogue.skills.${skill}`)).join(', ')}
       />
-      <Fact icon="document-outline" label={t('library.file')} value={resource.fileName} />
-      <Fact
+      <Detail icon="document-outline" label={t('library.file')} value={resource.fileName} />
+      <Detail
         icon="ribbon-outline"
         label={t('catalogue.licence')}
         value={t(`catalogue.licences.${licence}`)}

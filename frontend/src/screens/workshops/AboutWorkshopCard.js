@@ -13,7 +13,7 @@ import { formatDate } from '../../utils/time';
 import { hoursOf, languagesOf, weekdayOf, zoneAt } from '../../utils/workshopFacts';
 import WorkshopMenu from './WorkshopMenu';
 
-function Fact({ icon, text, detail }) {
+function Highlight({ icon, text, detail }) {
   return (
     <Row>
       <IconDisc name={icon} size={36} />
@@ -44,7 +44,7 @@ export default function AboutWorkshopCard({ workshop }) {
       </Row>
       <Column gap="m">
         <PersonLink person={workshop.host} detail={t('workshops.hostRole')} />
-        <Fact
+        <Highlight
           icon="calendar-outline"
           text={`${weekdayOf(workshop)}, ${formatDate(startsAt)}, ${hoursOf(workshop)}`}
           detail={dotted(
@@ -52,7 +52,7 @@ export default function AboutWorkshopCard({ workshop }) {
             t('workshops.minutes', { count: durationMin }),
           )}
         />
-        <Fact
+        <Highlight
           icon="people-outline"
           text={t('workshops.seatsTaken', { registeredCount, capacity })}
           detail={dotted(

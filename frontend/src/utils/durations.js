@@ -1,0 +1,3 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const WEEK_MS = 7 * 24 * HOUR_MS;
