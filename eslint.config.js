@@ -61,7 +61,20 @@ export default [
   },
   { ignores: ['frontend/src/**', 'rules/**'], languageOptions: { globals: globals.node } },
   { files: ['rules/**'], rules: forbidImports('^(?!zod$|\\.)', 'Rules import only zod.') },
-  { files: ['backend/**'], rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
+  {
+    files: ['backend/**', 'rules/**'],
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-extraneous-dependencies': 'error',
+      'no-restricted-properties': [
+        'error',
+        ...['withResolvers', 'groupBy', 'fromAsync'].map((property) => ({
+          property,
+          message: 'The server should still start on Node 20.',
+        })),
+      ],
+    },
+  },
   {
     files: ['backend/apps/**/*{r,R}outes.js'],
     rules: forbidImports('[qQ]ueries\\.js$', 'Routes call services.'),

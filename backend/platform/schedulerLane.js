@@ -11,7 +11,8 @@ const BATCHED = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 async function startWorkers({ settings, log }, options) {
   const max = 1 + Math.ceil(options.concurrency / 2);
   const pool = createPool({ settings, log }, { max, idleTimeoutMillis: 0 });
-  const { promise: lostTrack, resolve: loseTrack } = Promise.withResolvers();
+  let loseTrack;
+  const lostTrack = new Promise((resolve) => (loseTrack = resolve));
   pool.on('remove', loseTrack);
   const events = new EventEmitter()
     .on('pool:create', ({ workerPool }) => showAlive(pool, workerPool.id).catch(loseTrack))

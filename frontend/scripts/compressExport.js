@@ -1,9 +1,11 @@
 import { hash } from 'node:crypto';
-import { existsSync, globSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+
+const TEXT_FILE = /\.(js|css|html|svg)$/;
 
 const brotli = promisify(zlib.brotliCompress);
 const gzip = promisify(zlib.gzip);
@@ -28,7 +30,7 @@ async function compress(file) {
 /** Writes a .br and a .gz beside each text file, for the server to send as they are. */
 export async function compressExport(folder) {
   await mkdir(KEPT, { recursive: true });
-  const files = globSync('**/*.{js,css,html,svg}', { cwd: folder });
+  const files = (await readdir(folder, { recursive: true })).filter((file) => TEXT_FILE.test(file));
   const inUse = await Promise.all(files.map((file) => compress(join(folder, file))));
   for (const name of await readdir(KEPT)) if (!inUse.includes(name)) await rm(join(KEPT, name));
 }

@@ -9,8 +9,11 @@ const TIME_TO_ANNOUNCE_MS = 2000;
 const mayBeUnannounced = ({ deliveredAt, hidden, sentAt }) =>
   !deliveredAt && !hidden && Date.now() - Date.parse(sentAt) > TIME_TO_ANNOUNCE_MS;
 
-const firstOfEach = (field, drafts) =>
-  Array.from(Map.groupBy(drafts, (draft) => draft[field]).values(), ([first]) => first);
+function firstOfEach(field, drafts) {
+  const firsts = new Map();
+  for (const draft of drafts) if (!firsts.has(draft[field])) firsts.set(draft[field], draft);
+  return [...firsts.values()];
+}
 
 export function createSendingService(context, { presentMessage }, conversations) {
   const { db, log, files, realtime, notifications } = context;

@@ -36,7 +36,7 @@ function* boxesIn(bytes) {
 /** Apple names its entries in a `keys` box, and numbers their values to match. Gives the numbers. */
 function blankLocationKeys(entries) {
   const numbers = new Set();
-  boxesIn(entries).forEach(({ from, end }, index) => {
+  Array.from(boxesIn(entries)).forEach(({ from, end }, index) => {
     const name = entries.subarray(from, end);
     if (!name.includes('location')) return;
     name.fill('_');

@@ -11,7 +11,8 @@ const never = new Promise(() => {});
 /** Carries events to the sockets of every server on this database. */
 export function createCluster({ settings, log }, io) {
   const pool = createPool({ settings, log }, { max: 3 });
-  const listening = Promise.withResolvers();
+  let beginListening;
+  const listening = new Promise((resolve) => (beginListening = resolve));
   let gathered = [];
   let isClosed = false;
 
@@ -39,7 +40,7 @@ export function createCluster({ settings, log }, io) {
     client.once('end', () => client.release(true));
     // Events and sign-outs were missed meanwhile. Each client comes back, is checked and catches up.
     for (const socket of io.sockets.sockets.values()) socket.conn.close();
-    listening.resolve();
+    beginListening();
     return client;
   }
 
@@ -53,7 +54,7 @@ export function createCluster({ settings, log }, io) {
           errorHandler: (err) => isClosed || log.warn({ err }, 'an event between servers was lost'),
         }),
       );
-      return listening.promise;
+      return listening;
     },
 
     /** This server's sockets hear at once. The others get many events in one statement. */
