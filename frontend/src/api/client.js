@@ -60,17 +60,17 @@ export function createClient({ serverUrl, onReachable, onRenewed, onExpired }) {
   }
 
   // A post that got no answer may have been stored, so trying it again carries the same key.
-  async function postOnce(config) {
+  async function postOnce(config, sender = sendSignedIn) {
     const content = JSON.stringify([config.url, config.data]);
     const key = unansweredKeys.get(content) ?? randomUUID();
     unansweredKeys.set(content, key);
-    const answer = await sendSignedIn({ ...config, headers: { 'Idempotency-Key': key } });
+    const answer = await sender({ ...config, headers: { 'Idempotency-Key': key } });
     unansweredKeys.delete(content);
     return answer;
   }
 
   function request({ anonymous, opensSession, ...config }) {
-    if (opensSession) return tokens.inTurn(() => send(config));
+    if (opensSession) return tokens.inTurn(() => postOnce(config, send));
     if (anonymous) return send(config);
     return config.method === 'post' ? postOnce(config) : sendSignedIn(config);
   }
