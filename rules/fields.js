@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isTimeZone } from './timeZones.js';
 import { COUNTRY_CODES, LANGUAGE_CODES, LEVELS } from './vocabulary.js';
 
-export const MAX_TAGS = 10;
+const MAX_TAGS = 10;
 export const MAX_RICH_TEXT = 100_000;
 
 /** Counts as a reader does: 𠮷 is one character, although it takes two UTF-16 units. */
@@ -92,6 +92,7 @@ export const calendarDate = z.iso.date().regex(STORABLE_YEAR);
 export const flag = z.stringbool();
 
 export const language = oneOf(LANGUAGE_CODES);
+export const languages = setOf(language, { max: 20 });
 export const country = oneOf(COUNTRY_CODES);
 export const level = oneOf(LEVELS);
 export const levels = setOf(level, { max: LEVELS.length });

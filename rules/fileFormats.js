@@ -2,7 +2,7 @@
 
 export const MB = 1_048_576;
 export const MAX_VIDEO_BYTES = 200 * MB;
-export const MAX_FILE_BYTES = 25 * MB;
+const MAX_FILE_BYTES = 25 * MB;
 export const STORAGE_BYTES = { confirmed: 5120 * MB, unconfirmed: 500 * MB };
 
 const OFFICE = 'application/vnd.openxmlformats-officedocument';

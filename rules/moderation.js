@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { characters, instant, oneOf, paragraphs } from './fields.js';
+import { fileView } from './files.js';
 import { personView } from './profiles.js';
 
 export const TARGET_TYPES = [
@@ -49,15 +50,7 @@ const contentView = z.object({
   opening: z.string().nullable().describe('The first lines in plain text, if there are many more.'),
   parentId: z.string().nullable(),
   isFileGone: z.boolean(),
-  file: z
-    .object({
-      fileKey: z.string(),
-      fileName: z.string(),
-      mimeType: z.string(),
-      sizeBytes: z.number(),
-      url: z.string(),
-    })
-    .nullable(),
+  file: fileView.extend({ url: z.string() }).nullable(),
 });
 
 /** A target's oldest open report, standing for all of them. */

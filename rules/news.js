@@ -2,12 +2,12 @@ import { z } from 'zod';
 import {
   instant,
   language,
+  languages,
   line,
   oneOf,
   paragraphs,
   richText,
   searchText,
-  setOf,
 } from './fields.js';
 import { pageQuery } from './paging.js';
 import { isModerator, isOrganisation } from './permissions.js';
@@ -39,7 +39,7 @@ function checkTimes({ kind, eventStart, eventEnd }, context) {
 const newsFields = z.object({
   title: line({ min: 5, max: 150 }),
   bodyHtml: richText,
-  languages: setOf(language, { max: 20 }).describe('None means that it is for everyone.'),
+  languages: languages.describe('None means that it is for everyone.'),
   eventStart: instant.nullish(),
   eventEnd: instant.nullish(),
   location: line({ max: 200 }).nullish(),

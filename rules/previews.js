@@ -1,9 +1,7 @@
 import { z } from 'zod';
-import { pageOf, pageQuery } from './paging.js';
+import { pageOf } from './paging.js';
 
 const PREVIEW_PROBLEMS = ['password', 'tooHeavy', 'unreadable', 'empty'];
-
-export const previewQuery = pageQuery;
 
 const drawing = z.object({
   url: z.string(),

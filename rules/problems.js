@@ -1,20 +1,7 @@
-/** What can be wrong with any field. A schema names a problem of its own in a refinement's message. */
-export const FIELD_PROBLEMS = [
-  'required',
-  'invalid',
-  'bad_characters',
-  'bad_email',
-  'too_short',
-  'too_long',
-  'too_few',
-  'too_many',
-  'too_small',
-  'too_big',
-];
-
 const BELOW = { array: 'too_few', string: 'too_short' };
 const ABOVE = { array: 'too_many', string: 'too_long' };
 
+/** A schema names a problem of its own in a refinement's message. */
 function describe(issue) {
   if (issue.code === 'custom') return { code: issue.message, limit: issue.params?.limit };
   if ((issue.input ?? '') === '') return { code: 'required' };

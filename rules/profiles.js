@@ -1,18 +1,15 @@
 import { z } from 'zod';
-import { country, id, language, levels, line, oneOf, paragraphs, setOf, tags } from './fields.js';
+import { country, id, languages, levels, line, oneOf, paragraphs, tags } from './fields.js';
 
 export const ACCOUNT_TYPES = ['teacher', 'student', 'organisation', 'enthusiast'];
 export const VISIBILITIES = ['public', 'connections'];
 
-// Zero-width and filler characters alone would leave posts with no name beside them.
-const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
-
 export const profileChanges = z
   .object({
     accountType: oneOf(ACCOUNT_TYPES),
-    displayName: line({ min: 1, max: 80 }).refine((name) => VISIBLE.test(name), 'required'),
+    displayName: line({ min: 1, max: 80 }),
     country,
-    languages: setOf(language, { min: 1, max: 20 }),
+    languages: languages.min(1),
     levels,
     expertise: tags,
     bio: paragraphs({ max: 1000 }),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, language, line, oneOf, paragraphs, searchText, setOf } from './fields.js';
+import { id, instant, language, languages, line, oneOf, paragraphs, searchText } from './fields.js';
 import { pageQuery } from './paging.js';
 import { personView } from './profiles.js';
 import { LOCALES } from './vocabulary.js';
@@ -31,12 +31,12 @@ const workshopFields = z.object({
   durationMin: z.int().min(1).max(MAX_DURATION_MIN),
   capacity: z.int().min(1).max(MAX_CAPACITY),
   joinUrl,
-  languages: setOf(language, { max: 20 }),
+  languages,
 });
 
 export const workshopInput = workshopFields.extend({
   description: workshopFields.shape.description.default(''),
-  languages: workshopFields.shape.languages.default([]),
+  languages: languages.default([]),
 });
 export const workshopChanges = workshopFields.extend({ status: oneOf(['cancelled']) }).partial();
 

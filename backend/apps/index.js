@@ -7,17 +7,17 @@ import { createForum } from './forum/index.js';
 import { createIdentity } from './identity/index.js';
 import { createImpact } from './impact/index.js';
 import { createJobs } from './jobs/index.js';
-import { createMail } from './mail/index.js';
 import { createLibrary } from './library/index.js';
+import { createMail } from './mail/index.js';
+import { createModeration } from './moderation/index.js';
 import { createNetwork } from './network/index.js';
 import { createNews } from './news/index.js';
 import { createNotifications } from './notifications/index.js';
 import { createPreviews } from './previews/index.js';
+import { createPrivacy } from './privacy/index.js';
 import { createProfiles } from './profiles/index.js';
 import { createSearch } from './search/index.js';
 import { createWorkshops } from './workshops/index.js';
-import { createModeration } from './moderation/index.js';
-import { createPrivacy } from './privacy/index.js';
 
 // Each domain is handed the services of those above it, which rules out cycles.
 const DOMAINS = {

@@ -26,6 +26,12 @@ export function found(thing) {
   return thing;
 }
 
+/** `thing` is what the member can see, if anything, and `ownerField` names whose it is. */
+export function ownedBy(member, thing, ownerField) {
+  if (found(thing)[ownerField] !== member.id) throw new Refusal('forbidden');
+  return thing;
+}
+
 export function validated(schema, input) {
   const { value, fields } = check(schema, input);
   if (fields) throw new Refusal('invalid_input', { fields });

@@ -4,13 +4,13 @@ import { forumEvents } from './forum.js';
 import { jobEvents } from './jobs.js';
 import { libraryEvents } from './library.js';
 import { memberEvents } from './members.js';
+import { moderationEvents } from './moderation.js';
 import { networkEvents } from './network.js';
 import { newsEvents } from './news.js';
 import { profileEvents } from './profiles.js';
 import { reviewEvents } from './reviews.js';
 import { replay } from './timeline.js';
 import { workshopEvents } from './workshops.js';
-import { moderationEvents } from './moderation.js';
 
 /**
  * An area is a list of events, `{ daysAgo, happen(demo) }`. An event calls the server's own

@@ -1,9 +1,21 @@
 import assert from 'node:assert/strict';
 import { globSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { FIELD_PROBLEMS } from '@chalkbridge/rules/problems';
 import { REFUSALS } from '@chalkbridge/rules/refusals';
 import { areas } from '../../frontend/src/locales/areas.js';
+
+const FIELD_PROBLEMS = [
+  'required',
+  'invalid',
+  'bad_characters',
+  'bad_email',
+  'too_short',
+  'too_long',
+  'too_few',
+  'too_many',
+  'too_small',
+  'too_big',
+];
 
 const flatten = (strings, prefix = '') =>
   Object.entries(strings).flatMap(([key, value]) =>

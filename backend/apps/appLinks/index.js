@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Refusal } from '../../platform/refusal.js';
+import { found } from '../../platform/refusal.js';
 
 const STATEMENTS = [
   {
@@ -30,11 +30,9 @@ const STATEMENTS = [
 /** A phone opens an https link in an app only when the link's server vouches for that app. */
 export function createAppLinks({ routes, settings }) {
   for (const { path, summary, phone, state } of STATEMENTS) {
-    routes.get(path, { summary, access: 'public', returns: z.unknown() }, () => {
-      const app = settings.phoneApps[phone];
-      if (!app) throw new Refusal('not_found');
-      return state(app);
-    });
+    routes.get(path, { summary, access: 'public', returns: z.unknown() }, () =>
+      state(found(settings.phoneApps[phone])),
+    );
   }
   return {};
 }

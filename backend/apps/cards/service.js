@@ -1,3 +1,4 @@
+import { onlyPage } from '../../platform/database/paging.js';
 import { findCards } from './queries.js';
 
 /**
@@ -5,8 +6,6 @@ import { findCards } from './queries.js';
  * `author_id`, `hidden` and JSON `facts` of those that the viewer may open.
  */
 export const createCardService = ({ db, declared }) => ({
-  resolve: async (member, references) => ({
-    items: await findCards(db, declared('cardKinds'), member, references),
-    nextCursor: null,
-  }),
+  resolve: async (member, references) =>
+    onlyPage(await findCards(db, declared('cardKinds'), member, references)),
 });

@@ -1,12 +1,9 @@
-import { sql } from '../../platform/database/sql.js';
-import { findMessage, setMessageHidden } from './messageQueries.js';
+import { findMessage, selectReportedMessage, setMessageHidden } from './messageQueries.js';
 
 export const contentKinds = ({ db, files }, conversations, messages) => ({
   message: {
     idType: 'uuid',
-    select: (id) => sql`
-      select m.sender_id as author_id, m.hidden, m.text, m.attachment_key as file_key
-      from messages m where m.id = ${id}`,
+    select: selectReportedMessage,
     isVisible: (member, id) => findMessage(db, member, id),
     async setHidden(id, hidden) {
       const message = await setMessageHidden(db, id, hidden);

@@ -1,4 +1,4 @@
-import { sql } from '../../platform/database/sql.js';
+import { recordsOf } from './memberQueries.js';
 import { deleteMessagesOf } from './messageQueries.js';
 
 export const memberData = ({ db }, conversations) => ({
@@ -8,15 +8,6 @@ export const memberData = ({ db }, conversations) => ({
       await conversations.closeAllOf(userId);
       await deleteMessagesOf(db, userId);
     },
-    records: (userId) => [
-      {
-        name: 'messages',
-        key: ['conversation_id', 'seq'],
-        select: sql`
-          select id, conversation_id, seq, recipient_id, text, attachment_key, card_kind, card_id,
-            hidden, sent_at
-          from messages where sender_id = ${userId}`,
-      },
-    ],
+    records: recordsOf,
   },
 });

@@ -128,3 +128,7 @@ export const setMessageHidden = (db, id, hidden) =>
 
 export const deleteMessagesOf = (db, senderId) =>
   db.run(sql`delete from messages where sender_id = ${senderId}`);
+
+export const selectReportedMessage = (id) => sql`
+  select m.sender_id as author_id, m.hidden, m.text, m.attachment_key as file_key
+  from messages m where m.id = ${id}`;

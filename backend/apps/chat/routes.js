@@ -1,7 +1,8 @@
 import { conversationView, messageId, messagesQuery, messageView } from '@chalkbridge/rules/chat';
-import { byId, id } from '@chalkbridge/rules/fields';
+import { byId } from '@chalkbridge/rules/fields';
 import { unreadView } from '@chalkbridge/rules/notifications';
 import { pageOf, pageQuery } from '@chalkbridge/rules/paging';
+import { byUserId } from '@chalkbridge/rules/profiles';
 import { z } from 'zod';
 
 export function chatRoutes(routes, conversations, messages) {
@@ -25,7 +26,7 @@ export function chatRoutes(routes, conversations, messages) {
     '/conversations/with/:userId',
     {
       summary: 'My conversation with a connection',
-      params: z.object({ userId: id }),
+      params: byUserId,
       returns: conversationView,
     },
     ({ member, params }) => conversations.getWith(member, params.userId),

@@ -10,10 +10,8 @@ export function createFeedService({ declared }) {
   const sections = () => SECTIONS.map((name) => declared('feedSections')[name]);
 
   return {
-    view: z.lazy(() =>
-      z.object(bySection(sections().map((section) => z.array(section?.card ?? z.never())))),
-    ),
+    view: z.lazy(() => z.object(bySection(sections().map(({ card }) => z.array(card))))),
     read: async (member) =>
-      bySection(await Promise.all(sections().map((section) => section?.list(member) ?? []))),
+      bySection(await Promise.all(sections().map(({ list }) => list(member)))),
   };
 }

@@ -3,7 +3,7 @@ import { fileRoutes } from './routes.js';
 import { createFileService } from './service.js';
 import { createUploadService } from './uploadService.js';
 
-export { clipOf } from './queries.js';
+export { fileFacts } from './queries.js';
 
 export function createFiles(context) {
   const links = createLinks(context);

@@ -1,17 +1,14 @@
-import { assignments, columnValues, matching, raw, sql } from '../../platform/database/sql.js';
+import { assignments, columnValues, matching, sql } from '../../platform/database/sql.js';
 import { isSuspendedNow } from '../visibility/index.js';
 
 const FILE = sql`
   id as file_key, purpose, status, file_name, mime_type, size_bytes, width, height, duration_ms, hidden`;
 
-/** A recording for `presentClip`, or null. `keyColumn` is qualified, such as `r.voice_key`. */
-export const clipOf = (keyColumn) => sql`(
-  select json_build_object('fileKey', clip.id::text, 'fileName', clip.file_name,
-    'mimeType', clip.mime_type, 'sizeBytes', clip.size_bytes, 'durationMs', clip.duration_ms)
-  from files clip where clip.id = ${raw(keyColumn)})`;
-
-export const lockOwner = (db, ownerId) =>
-  db.row(sql`select email_confirmed from users where id = ${ownerId} for no key update`);
+/** A column that describes a file, or is null when there is none. `fileKey` is SQL. */
+export const fileFacts = (fileKey) => sql`(
+  select json_build_object('fileKey', file.id::text, 'fileName', file.file_name,
+    'mimeType', file.mime_type, 'sizeBytes', file.size_bytes, 'durationMs', file.duration_ms)
+  from files file where file.id = ${fileKey})`;
 
 export const measureStorage = (db, ownerId) =>
   db.row(sql`

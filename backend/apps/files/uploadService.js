@@ -1,5 +1,6 @@
 import { claimProblem, STORAGE_BYTES } from '@chalkbridge/rules/files';
 import { found, Refusal } from '../../platform/refusal.js';
+import { lockMember } from '../identity/index.js';
 import { refuseFor, storeUpload } from './intake.js';
 import * as queries from './queries.js';
 
@@ -14,7 +15,7 @@ const atStep = (status) => ({
 export function createUploadService({ db, fileStore }, links, files) {
   async function checkQuota(tx, member, sizeBytes) {
     // The lock makes one member's uploads take turns, so that each counts the others.
-    const { emailConfirmed } = await queries.lockOwner(tx, member.id);
+    const { emailConfirmed } = found(await lockMember(tx, member));
     const { usedBytes } = await queries.measureStorage(tx, member.id);
     if (!emailConfirmed && usedBytes + sizeBytes > STORAGE_BYTES.unconfirmed)
       throw new Refusal('storage_needs_confirmation');

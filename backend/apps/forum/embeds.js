@@ -1,21 +1,7 @@
 import { DELETED_MEMBER } from '@chalkbridge/rules/richText';
 import { DomUtils } from 'htmlparser2';
-import { sql } from '../../platform/database/sql.js';
 import { STORED_MENTION, STORED_PICTURE } from '../../platform/embeds.js';
 import { nameMarks } from '../../platform/mentionMarks.js';
-import { shownName } from '../profiles/index.js';
-
-/** A column with today's names of these members. Most posts mention nobody, and then it reads nothing. */
-export const mentioned = (ids, viewer) => sql`case when cardinality(${ids}) > 0 then (
-  select json_build_object('names', json_object_agg(named.user_id, ${shownName('named')}),
-    'locale', (select locale from users where users.id = ${viewer?.id ?? null}))
-  from profiles named where named.user_id = any(${ids})) end`;
-
-/** A column with those of these files that are still stored, each under its key. */
-export const storedFiles = (keys) => sql`case when cardinality(${keys}) > 0 then (
-  select json_object_agg(stored.id, json_build_object(
-    'width', stored.width, 'height', stored.height, 'hidden', stored.hidden))
-  from files stored where stored.id = any(${keys})) end`;
 
 const nameAmong = (people, id) => people?.names?.[id] ?? DELETED_MEMBER[people?.locale ?? 'en'];
 

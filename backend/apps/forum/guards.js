@@ -1,10 +1,5 @@
 import { found, Refusal } from '../../platform/refusal.js';
 
-export function ownPost(member, post) {
-  if (found(post).authorId !== member.id) throw new Refusal('forbidden');
-  return post;
-}
-
 export function openThread(thread) {
   if (found(thread).deleted) throw new Refusal('thread_deleted');
   return thread;

@@ -2,7 +2,6 @@ import { threadCard } from '@chalkbridge/rules/forum';
 import { cardKinds } from './cardKinds.js';
 import { createBodies } from './bodies.js';
 import { contentKinds } from './contentKinds.js';
-import { feedSections } from './feedSections.js';
 import { memberData } from './memberData.js';
 import { bestAnswersBy } from './memberQueries.js';
 import { notificationKinds } from './notificationKinds.js';
@@ -14,7 +13,8 @@ import { replyRoutes, threadRoutes } from './routes.js';
 import { createThreadSearch } from './threadSearch.js';
 import { createThreadService } from './threadService.js';
 
-export { mentioned, presentBody, storedFiles } from './embeds.js';
+export { presentBody } from './embeds.js';
+export { mentioned, storedFiles } from './postColumns.js';
 
 export function createForum(context) {
   const presenter = createForumPresenter(context);
@@ -29,7 +29,7 @@ export function createForum(context) {
   return {
     service: { threads, replies, reactions },
     searchKinds: { threads: { card: threadCard, page: threads.list } },
-    feedSections: feedSections(context, presenter),
+    feedSections: { threads: { card: threadCard, list: threads.listForHome } },
     notificationKinds,
     cardKinds,
     impactMeasures: { bestAnswers: bestAnswersBy },

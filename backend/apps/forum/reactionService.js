@@ -1,5 +1,5 @@
-import { found } from '../../platform/refusal.js';
-import { openThread, othersPost, ownPost } from './guards.js';
+import { found, ownedBy } from '../../platform/refusal.js';
+import { openThread, othersPost } from './guards.js';
 import * as queries from './reactionQueries.js';
 import { lockThread } from './threadQueries.js';
 
@@ -27,7 +27,7 @@ export function createReactionService({ db, notifications }, threads) {
 
   const chooseAnswer = (member, threadId, replyId) =>
     db.transaction(async (tx) => {
-      ownPost(member, await lockThread(tx, member, threadId));
+      ownedBy(member, await lockThread(tx, member, threadId), 'authorId');
       const reply = replyId && (await queries.lockReply(tx, member, replyId));
       if (replyId) found(reply?.threadId === threadId && !reply.hidden);
       await queries.setAnswer(tx, threadId, replyId);

@@ -2,8 +2,7 @@ import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { assignments, columnValues, matching, sql } from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
 import { notBlockedBy, visibleTo } from '../visibility/index.js';
-import { mentioned } from './embeds.js';
-import { bodyOf, fileKeysOf } from './postColumns.js';
+import { bodyOf, fileKeysOf, mentioned } from './postColumns.js';
 import { STANDING } from './threadQueries.js';
 
 const IS_ANSWER = sql`(r.chosen_at is not null and not r.hidden)`;

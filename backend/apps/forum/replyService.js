@@ -1,6 +1,6 @@
 import { mapPage } from '../../platform/database/paging.js';
-import { found } from '../../platform/refusal.js';
-import { openThread, ownPost } from './guards.js';
+import { found, ownedBy } from '../../platform/refusal.js';
+import { openThread } from './guards.js';
 import * as queries from './replyQueries.js';
 import { canSeeThread, dropEmptiedThreads, lockThread } from './threadQueries.js';
 
@@ -39,7 +39,10 @@ export function createReplyService(context, { presenter, threadSearch, bodies })
 
   async function lockOwn(member, replyId) {
     const thread = await queries.lockThreadOfReply(db, replyId);
-    return { thread, stored: ownPost(member, await queries.findStoredReply(db, member, replyId)) };
+    return {
+      thread,
+      stored: ownedBy(member, await queries.findStoredReply(db, member, replyId), 'authorId'),
+    };
   }
 
   const edit = (member, replyId, input) =>

@@ -3,8 +3,7 @@ import { assignments, columnValues, empty, matching, sql } from '../../platform/
 import { newestInOwnLanguages } from '../feed/index.js';
 import { person } from '../profiles/index.js';
 import { visibleTo } from '../visibility/index.js';
-import { mentioned } from './embeds.js';
-import { bodyOf, fileKeysOf } from './postColumns.js';
+import { bodyOf, fileKeysOf, mentioned } from './postColumns.js';
 
 const BY_ID = ['t.id', 'id', 'bigint'];
 export const ORDERS = {

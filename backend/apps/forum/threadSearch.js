@@ -1,4 +1,4 @@
-import { mapPage } from '../../platform/database/paging.js';
+import { mapPage, onlyPage } from '../../platform/database/paging.js';
 import { markedIds } from '../../platform/mentionMarks.js';
 import { withNames } from './embeds.js';
 import { isSearchableReply } from './replyQueries.js';
@@ -62,7 +62,7 @@ export function createThreadSearch({ db, search }) {
   async function similar(viewer, title) {
     const source = { ...sourceFor(viewer, {}), resembling: true };
     const { items } = await search.page({ q: title, limit: SIMILAR_THREADS }, source);
-    return { items, nextCursor: null };
+    return onlyPage(items);
   }
 
   return { index, reindex, indexReply, page, similar, forget: (id) => search.forget(KIND, id) };

@@ -1,6 +1,5 @@
 import { mapPage } from '../../platform/database/paging.js';
-import { found } from '../../platform/refusal.js';
-import { ownPost } from './guards.js';
+import { found, ownedBy } from '../../platform/refusal.js';
 import * as queries from './threadQueries.js';
 
 export function createThreadService(context, { presenter, threadSearch, bodies }) {
@@ -12,6 +11,9 @@ export function createThreadService(context, { presenter, threadSearch, bodies }
       : queries.pageThreads(db, member, query);
     return mapPage(await page, presenter.presentCard);
   }
+
+  const listForHome = async (member) =>
+    (await queries.newestThreadsFor(db, member)).map(presenter.presentCard);
 
   const listSimilar = async (member, { title }) =>
     mapPage(await threadSearch.similar(member, title), presenter.presentCard);
@@ -33,7 +35,11 @@ export function createThreadService(context, { presenter, threadSearch, bodies }
 
   const edit = (member, threadId, changes) =>
     db.transaction(async (tx) => {
-      const stored = ownPost(member, await queries.lockStoredThread(tx, member, threadId));
+      const stored = ownedBy(
+        member,
+        await queries.lockStoredThread(tx, member, threadId),
+        'authorId',
+      );
       const body = await bodies.accept(member, changes, { stored, hidden: stored.hidden });
       const thread = await queries.updateThread(tx, member, threadId, {
         ...changes,
@@ -48,7 +54,11 @@ export function createThreadService(context, { presenter, threadSearch, bodies }
 
   const remove = (member, threadId) =>
     db.transaction(async (tx) => {
-      const stored = ownPost(member, await queries.lockStoredThread(tx, member, threadId));
+      const stored = ownedBy(
+        member,
+        await queries.lockStoredThread(tx, member, threadId),
+        'authorId',
+      );
       await queries.emptyThreads(tx, { id: threadId });
       await files.remove([...stored.pictureKeys, stored.voiceKey]);
       await threadSearch.forget(threadId);
@@ -62,6 +72,7 @@ export function createThreadService(context, { presenter, threadSearch, bodies }
 
   return {
     list: profiles.guardPortfolio('authorId', list),
+    listForHome,
     listSimilar,
     read,
     start,

@@ -38,6 +38,16 @@ export const lockUser = (db, userId) =>
 export const lockUserAgainstWrites = (db, email) =>
   db.row(sql`select * from users where email = ${email} for update`);
 
+/** Makes one member's writes take turns. Gives nothing once the account is deleted. */
+export const lockMember = (db, member) =>
+  db.row(sql`
+    select email_confirmed from users where id = ${member.id} and status <> 'deleted' for no key update`);
+
+export const findPreferences = (db, member) =>
+  db.row(sql`select locale, time_zone from users where id = ${member.id}`);
+
+export const MODERATOR_IDS = sql`array(select id from users where role = 'moderator')`;
+
 export const recordsOf = (userId) => [
   {
     name: 'account',

@@ -1,8 +1,5 @@
 import { join, sql } from '../../platform/database/sql.js';
 
-export const findTimeZone = (db, memberId) =>
-  db.row(sql`select time_zone from users where id = ${memberId}`);
-
 /** A row's `period` is its place among `starts`, and -1 for everything before the first. */
 export function countByPeriod(db, measures, memberId, starts) {
   const selects = Object.entries(measures).map(

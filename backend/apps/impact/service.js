@@ -1,6 +1,7 @@
 import { IMPACT_MONTHS, MEASURES } from '@chalkbridge/rules/impact';
 import { dayIn, endOfDay } from '../../platform/days.js';
-import { countByPeriod, findTimeZone } from './queries.js';
+import { findPreferences } from '../identity/index.js';
+import { countByPeriod } from './queries.js';
 
 function recentMonths(timeZone) {
   const [year, current] = dayIn(timeZone, Date.now()).split('-').map(Number);
@@ -18,10 +19,10 @@ function tally(rows) {
 
 /** Domains declare `impactMeasures`. Each is `(memberId) => sql`, with a row and its time `at` for each event. */
 export const createImpactService = ({ db, declared }) => ({
-  async read({ id }) {
-    const months = recentMonths((await findTimeZone(db, id)).timeZone);
+  async read(member) {
+    const months = recentMonths((await findPreferences(db, member)).timeZone);
     const starts = months.map(({ start }) => start);
-    const rows = await countByPeriod(db, declared('impactMeasures'), id, starts);
+    const rows = await countByPeriod(db, declared('impactMeasures'), member.id, starts);
     return {
       totals: tally(rows),
       months: months.map(({ month }, index) => ({

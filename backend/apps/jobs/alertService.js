@@ -1,14 +1,12 @@
 import { MAX_JOB_ALERTS } from '@chalkbridge/rules/jobs';
+import { onlyPage } from '../../platform/database/paging.js';
 import { found, Refusal } from '../../platform/refusal.js';
+import { lockMember } from '../identity/index.js';
 import * as queries from './alertQueries.js';
 import { markAnnounced } from './jobQueries.js';
-import { lockMember } from './memberQueries.js';
 
 export function createAlertService({ db, search, notifications }) {
-  const list = async (member) => ({
-    items: await queries.listAlerts(db, member.id),
-    nextCursor: null,
-  });
+  const list = async (member) => onlyPage(await queries.listAlerts(db, member.id));
 
   const save = (member, filters) =>
     db.transaction(async (tx) => {

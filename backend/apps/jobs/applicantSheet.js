@@ -1,4 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
+import { appLink } from '../../platform/appLink.js';
 
 const WORDS = {
   en: {
@@ -66,7 +67,7 @@ export function writeApplicantSheet(applications, { locale, timeZone, publicUrl 
     applicant.languages.map((code) => languages.of(code)).join(', '),
     coverNote,
     note,
-    `${publicUrl}/app/applications/${id}`,
+    appLink({ publicUrl }, `applications/${id}`),
   ]);
   // Without the byte order mark, Excel reads Vietnamese in the computer's legacy encoding.
   return stringify([words.headings, ...rows], {

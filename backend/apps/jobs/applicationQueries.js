@@ -1,5 +1,6 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { assignments, columnValues, matching, sql } from '../../platform/database/sql.js';
+import { fileFacts } from '../files/index.js';
 import { person } from '../profiles/index.js';
 
 const NEWEST = ordering('desc', ['a.id', 'id', 'bigint']);
@@ -10,10 +11,7 @@ export const WITH_JOBS = sql`applications a join jobs j on j.id = a.job_id`;
 export const jobTitleFor = (viewer) =>
   sql`case when not j.hidden or j.org_id = ${viewer.id} then j.title end`;
 
-const RESUME = sql`(
-  select json_build_object('fileKey', f.id::text, 'fileName', f.file_name,
-    'mimeType', f.mime_type, 'sizeBytes', f.size_bytes)
-  from files f where f.id = a.resume_key) as resume`;
+const RESUME = sql`${fileFacts(sql`a.resume_key`)} as resume`;
 
 const isParty = (viewer) => sql`${viewer.id} in (a.applicant_id, j.org_id)`;
 

@@ -1,11 +1,11 @@
 import { isOrganisation } from '@chalkbridge/rules/permissions';
 import { mapPage } from '../../platform/database/paging.js';
-import { found, Refusal } from '../../platform/refusal.js';
+import { found, ownedBy } from '../../platform/refusal.js';
+import { findPreferences, lockMember } from '../identity/index.js';
 import { createApplicantService } from './applicantService.js';
 import { writeApplicantSheet } from './applicantSheet.js';
 import * as queries from './applicationQueries.js';
 import { findOwnJob } from './jobQueries.js';
-import { findPreferences, lockMember } from './memberQueries.js';
 import { createReviewService } from './reviewService.js';
 
 /** An application is for its applicant and the job's organisation. To anyone else it does not exist. */
@@ -61,8 +61,7 @@ export function createApplicationService(context, { presentApplication }) {
 
   const markViewed = (member, id) =>
     db.transaction(async (tx) => {
-      const application = found(await queries.lockApplication(tx, member, id));
-      if (application.orgId !== member.id) throw new Refusal('forbidden');
+      const application = ownedBy(member, await queries.lockApplication(tx, member, id), 'orgId');
       await review.markViewed(application);
       return read(member, id);
     });

@@ -1,8 +1,8 @@
-import { findJob, selectForModerators } from './jobQueries.js';
+import { findJob, selectReportedJob } from './jobQueries.js';
 
 export const contentKinds = ({ db }, { setHidden }) => ({
   job: {
-    select: selectForModerators,
+    select: selectReportedJob,
     isVisible: (member, id) => findJob(db, member, id),
     setHidden,
   },

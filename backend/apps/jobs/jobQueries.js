@@ -85,5 +85,5 @@ export const markAnnounced = (db, jobId) =>
     update jobs j set announced = true
     where j.id = ${jobId} and not j.announced and not j.hidden and ${isOpen()} returning *`);
 
-export const selectForModerators = (id) => sql`
+export const selectReportedJob = (id) => sql`
   select j.org_id as author_id, j.hidden, j.title, j.description as text from jobs j where j.id = ${id}`;

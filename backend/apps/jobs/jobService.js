@@ -2,11 +2,11 @@ import { payProblem } from '@chalkbridge/rules/pay';
 import { isOrganisation } from '@chalkbridge/rules/permissions';
 import { mapPage } from '../../platform/database/paging.js';
 import { endOfDay } from '../../platform/days.js';
-import { found, Refusal } from '../../platform/refusal.js';
+import { found, ownedBy, Refusal } from '../../platform/refusal.js';
+import { findPreferences } from '../identity/index.js';
 import { applicationIdsOf } from './applicationQueries.js';
 import { hasPassed, statusOf } from './deadline.js';
 import * as queries from './jobQueries.js';
-import { findPreferences } from './memberQueries.js';
 
 function closingTime({ deadline, timeZone }) {
   const closesAt = endOfDay(deadline, timeZone);
@@ -57,8 +57,7 @@ export function createJobService({ db, search, scheduler, notifications, chat },
 
   const change = (member, id, changesTo) =>
     db.transaction(async (tx) => {
-      const before = found(await queries.lockVisibleJob(tx, member, id));
-      if (before.orgId !== member.id) throw new Refusal('forbidden');
+      const before = ownedBy(member, await queries.lockVisibleJob(tx, member, id), 'orgId');
       const job = await queries.updateJob(tx, id, changesTo(before));
       await index(job);
       if (job.closesAt !== before.closesAt) await planClosing(job);

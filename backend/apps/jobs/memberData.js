@@ -18,5 +18,5 @@ export function memberData({ db, search, notifications }) {
     await queries.deleteJobsWithoutApplicants(db, userId);
   }
 
-  return { jobs: { erase, records: queries.ownRecords } };
+  return { jobs: { erase, records: queries.recordsOf } };
 }

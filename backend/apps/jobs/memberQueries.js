@@ -1,13 +1,6 @@
 import { sql } from '../../platform/database/sql.js';
 import { jobTitleFor, WITH_JOBS } from './applicationQueries.js';
 
-export const findPreferences = (db, member) =>
-  db.row(sql`select locale, time_zone from users where id = ${member.id}`);
-
-/** Makes one member's writes take turns. Gives nothing once the account is deleted. */
-export const lockMember = (db, member) =>
-  db.row(sql`select from users where id = ${member.id} and status <> 'deleted' for no key update`);
-
 export const deleteApplicationsAndAlerts = (db, userId) =>
   db.run(sql`
     with alerts as (delete from job_alerts where user_id = ${userId})
@@ -30,7 +23,7 @@ export const eraseNotes = (db, jobIds) =>
   db.rows(sql`
     update applications set note = '' where job_id = any(${jobIds}) returning id, applicant_id, status`);
 
-export const ownRecords = (userId) => [
+export const recordsOf = (userId) => [
   {
     name: 'jobs',
     select: sql`

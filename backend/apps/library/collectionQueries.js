@@ -81,3 +81,7 @@ export const reorderItems = (db, id, resourceIds) =>
         row_number() over (order by array_position(${resourceIds}, resource_id), position) as position
       from collection_items where collection_id = ${id}) placed
     where i.collection_id = ${id} and i.resource_id = placed.resource_id`);
+
+export const selectReportedCollection = (id) => sql`
+  select k.owner_id as author_id, k.hidden, k.title, k.description as text
+  from collections k where k.id = ${id}`;

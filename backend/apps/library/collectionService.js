@@ -1,8 +1,7 @@
 import { MAX_COLLECTION_SIZE } from '@chalkbridge/rules/collections';
 import { mapPage } from '../../platform/database/paging.js';
-import { found, Refusal } from '../../platform/refusal.js';
+import { found, ownedBy, Refusal } from '../../platform/refusal.js';
 import * as queries from './collectionQueries.js';
-import { ownedBy } from './guards.js';
 
 export function createCollectionService({ db, profiles }, { presentCard, presentCollection }) {
   const list = async (member, query) =>
@@ -22,7 +21,7 @@ export function createCollectionService({ db, profiles }, { presentCard, present
 
   const asOwner = (member, id, change) =>
     db.transaction(async (tx) => {
-      ownedBy(member, await queries.lockCollection(tx, member, id));
+      ownedBy(member, await queries.lockCollection(tx, member, id), 'ownerId');
       return change(tx);
     });
 

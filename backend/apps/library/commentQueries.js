@@ -36,3 +36,7 @@ export const updateComment = (db, commentId, changes) =>
 
 export const deleteComment = (db, commentId) =>
   db.run(sql`delete from comments where id = ${commentId}`);
+
+export const selectReportedComment = (id) => sql`
+  select c.author_id, c.hidden, c.text, c.resource_id as parent_id
+  from comments c where c.id = ${id}`;

@@ -1,7 +1,6 @@
 import { mapPage } from '../../platform/database/paging.js';
-import { found } from '../../platform/refusal.js';
+import { found, ownedBy } from '../../platform/refusal.js';
 import * as queries from './commentQueries.js';
-import { ownedBy } from './guards.js';
 import { canSeeResource } from './queries.js';
 
 export function createCommentService({ db, notifications }, { presentComment }) {
@@ -27,13 +26,13 @@ export function createCommentService({ db, notifications }, { presentComment }) 
     });
 
   async function edit(member, id, changes) {
-    ownedBy(member, await queries.findComment(db, member, id));
+    ownedBy(member, await queries.findComment(db, member, id), 'authorId');
     const comment = await queries.updateComment(db, id, { ...changes, editedAt: new Date() });
     return presentComment(found(comment));
   }
 
   async function remove(member, id) {
-    ownedBy(member, await queries.findComment(db, member, id));
+    ownedBy(member, await queries.findComment(db, member, id), 'authorId');
     await queries.deleteComment(db, id);
   }
 

@@ -1,13 +1,10 @@
-import { sql } from '../../platform/database/sql.js';
-import { findCollection, updateCollection } from './collectionQueries.js';
-import { findComment, updateComment } from './commentQueries.js';
-import { canSeeResource, updateResource } from './queries.js';
+import { findCollection, selectReportedCollection, updateCollection } from './collectionQueries.js';
+import { findComment, selectReportedComment, updateComment } from './commentQueries.js';
+import { canSeeResource, selectReportedResource, updateResource } from './queries.js';
 
 export const contentKinds = ({ db, files }) => ({
   resource: {
-    select: (id) => sql`
-      select r.owner_id as author_id, r.hidden, r.title, r.description as text, r.id as file_key
-      from resources r where r.id = ${id} and r.ready`,
+    select: selectReportedResource,
     isVisible: (member, id) => canSeeResource(db, member, id),
     // The file comes first here as it does in a deletion, so the two cannot deadlock.
     async setHidden(id, hidden) {
@@ -16,16 +13,12 @@ export const contentKinds = ({ db, files }) => ({
     },
   },
   comment: {
-    select: (id) => sql`
-      select c.author_id, c.hidden, c.text, c.resource_id as parent_id
-      from comments c where c.id = ${id}`,
+    select: selectReportedComment,
     isVisible: (member, id) => findComment(db, member, id),
     setHidden: (id, hidden) => updateComment(db, id, { hidden }),
   },
   collection: {
-    select: (id) => sql`
-      select k.owner_id as author_id, k.hidden, k.title, k.description as text
-      from collections k where k.id = ${id}`,
+    select: selectReportedCollection,
     isVisible: (member, id) => findCollection(db, member, id),
     setHidden: (id, hidden) => updateCollection(db, id, { hidden }),
   },

@@ -1,11 +1,10 @@
 import { resourceCard } from '@chalkbridge/rules/library';
+import { cardKinds } from './cardKinds.js';
 import { collectionRoutes } from './collectionRoutes.js';
 import { createCollectionService } from './collectionService.js';
 import { commentRoutes } from './commentRoutes.js';
 import { createCommentService } from './commentService.js';
-import { cardKinds } from './cardKinds.js';
 import { contentKinds } from './contentKinds.js';
-import { feedSections } from './feedSections.js';
 import { impactMeasures } from './impactMeasures.js';
 import { memberData } from './memberData.js';
 import { notificationKinds } from './notificationKinds.js';
@@ -27,7 +26,7 @@ export function createLibrary(context) {
   collectionRoutes(context.routes, collections);
   return {
     service: { ...resources, reactions, comments, collections },
-    feedSections: feedSections(context, presenter),
+    feedSections: { resources: { card: resourceCard, list: resources.listForHome } },
     searchKinds: { resources: { card: resourceCard, page: resources.list } },
     notificationKinds,
     cardKinds,

@@ -94,3 +94,7 @@ export const insertResource = (db, resource) =>
 
 export const updateResource = (db, resourceId, changes) =>
   db.row(sql`update resources set ${assignments(changes)} where id = ${resourceId} returning *`);
+
+export const selectReportedResource = (id) => sql`
+  select r.owner_id as author_id, r.hidden, r.title, r.description as text, r.id as file_key
+  from resources r where r.id = ${id} and r.ready`;

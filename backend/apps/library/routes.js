@@ -8,8 +8,8 @@ import {
   resourceView,
   uploadInput,
 } from '@chalkbridge/rules/library';
-import { pageOf } from '@chalkbridge/rules/paging';
-import { previewQuery, previewView } from '@chalkbridge/rules/previews';
+import { pageOf, pageQuery } from '@chalkbridge/rules/paging';
+import { previewView } from '@chalkbridge/rules/previews';
 
 export function resourceRoutes(routes, resources) {
   routes.get(
@@ -29,7 +29,7 @@ export function resourceRoutes(routes, resources) {
     {
       summary: "Look inside a resource's file",
       params: byId,
-      query: previewQuery,
+      query: pageQuery,
       returns: previewView,
     },
     ({ member, params, query }) => resources.readPreview(member, params.id, query),

@@ -1,10 +1,10 @@
 import { proficienciesFor } from '@chalkbridge/rules/catalogue';
-import { mapPage } from '../../platform/database/paging.js';
-import { found, Refusal } from '../../platform/refusal.js';
-import { ownedBy } from './guards.js';
+import { mapPage, onlyPage } from '../../platform/database/paging.js';
+import { found, ownedBy, Refusal } from '../../platform/refusal.js';
 import * as queries from './queries.js';
 import { searchDocumentOf } from './searchDocument.js';
-import { suggestTextbooks, textbookKey, unitKey } from './textbooks.js';
+import { suggestTextbooks } from './textbookQueries.js';
+import { textbookKey, unitKey } from './textbooks.js';
 
 const factsOf = ({ fileName, mimeType, sizeBytes }) => ({ fileName, mimeType, sizeBytes });
 
@@ -35,15 +35,15 @@ export function createResourceService(
     return mapPage(await page, presentCard);
   }
 
+  const listForHome = async (member) =>
+    (await queries.newestResourcesFor(db, member)).map(presentCard);
+
   const read = async (member, id) =>
     presentResource(found(await queries.findResource(db, member, id)));
 
   const readPreview = async (member, id, query) => previews.read(await read(member, id), query);
 
-  const listTextbooks = async (query) => ({
-    items: await suggestTextbooks(db, query),
-    nextCursor: null,
-  });
+  const listTextbooks = async (query) => onlyPage(await suggestTextbooks(db, query));
 
   function beginUpload(member, { purpose, durationMs, ...input }) {
     checkScale(input);
@@ -70,7 +70,8 @@ export function createResourceService(
 
   function edit(member, id, changes) {
     return db.transaction(async (tx) => {
-      checkScale({ ...ownedBy(member, await queries.lockResource(tx, member, id)), ...changes });
+      const stored = ownedBy(member, await queries.lockResource(tx, member, id), 'ownerId');
+      checkScale({ ...stored, ...changes });
       await index(
         await queries.updateResource(tx, id, { ...withKeys(changes), editedAt: new Date() }),
       );
@@ -80,12 +81,13 @@ export function createResourceService(
 
   async function remove(member, id) {
     const resource = await queries.findResource(db, member, id);
-    if (resource) ownedBy(member, resource);
+    if (resource) ownedBy(member, resource, 'ownerId');
     await files.uploads.cancel(member, id);
   }
 
   return {
     list: profiles.guardPortfolio('ownerId', list),
+    listForHome,
     read,
     readPreview,
     listTextbooks,

@@ -1,3 +1,5 @@
+import { appLink } from '../../platform/appLink.js';
+
 const DATE_LOCALES = { en: 'en-GB', vi: 'vi-VN' };
 
 const MOMENT = {
@@ -13,7 +15,7 @@ const MOMENT = {
 export function presentLetter(letter, facts, { email, locale, timeZone }, { publicUrl }) {
   const { subject, paragraphs } = letter[locale](facts, {
     localTime: (iso) => new Date(iso).toLocaleString(DATE_LOCALES[locale], { ...MOMENT, timeZone }),
-    appLink: (path) => `${publicUrl}/app/${path}`,
+    appLink: (path) => appLink({ publicUrl }, path),
   });
   return {
     to: facts.to ?? email,

@@ -1,4 +1,5 @@
 import { join, namedLock, raw, sql } from '../../platform/database/sql.js';
+import { fileFacts } from '../files/index.js';
 import { mentioned, storedFiles } from '../forum/index.js';
 
 const rowOf = (kind, id) => sql`(
@@ -18,10 +19,8 @@ export const copyOf = (content) => sql`${content} - 'hidden' - 'author_id'`;
 const idsIn = (list) => sql`array(select jsonb_array_elements_text(${list})::bigint)`;
 
 /** A copy holds no bytes, so its files show only while they are still stored. */
-export const withFile = (content) => sql`${content} || jsonb_build_object('file', (
-  select json_build_object('fileKey', stored.id::text, 'fileName', stored.file_name,
-    'mimeType', stored.mime_type, 'sizeBytes', stored.size_bytes)
-  from files stored where stored.id = (${content} ->> 'file_key')::bigint),
+export const withFile = (content) => sql`${content} || jsonb_build_object(
+  'file', ${fileFacts(sql`(${content} ->> 'file_key')::bigint`)},
   'storedFiles', ${storedFiles(idsIn(sql`${content} -> 'picture_keys'`))},
   'mentioned', ${mentioned(idsIn(sql`${content} -> 'mention_ids'`))})`;
 

@@ -1,4 +1,5 @@
 import { sql } from '../../platform/database/sql.js';
+import { LETTERS } from './letters.js';
 
 export const notificationKinds = {
   report: {
@@ -8,17 +9,7 @@ export const notificationKinds = {
       select json_build_object('targetType', report.target_type)
       from reports report, users reader
       where report.id = n.ref_id and reader.id = n.user_id and reader.role = 'moderator'`,
-    mail: {
-      afterMinutes: 15,
-      en: (report, { appLink }) => ({
-        subject: 'A report is waiting on Chalkbridge',
-        paragraphs: ['A member has reported something. Please take a look:', appLink('moderation')],
-      }),
-      vi: (report, { appLink }) => ({
-        subject: 'Có báo cáo đang chờ xử lý trên Chalkbridge',
-        paragraphs: ['Một thành viên vừa gửi báo cáo. Mời bạn xem tại:', appLink('moderation')],
-      }),
-    },
+    mail: LETTERS.report,
   },
 
   moderation: {

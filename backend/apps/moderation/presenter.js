@@ -35,7 +35,6 @@ export function createModerationPresenter({ profiles: { presentPerson }, files }
     reports: item.reports.map((report) => ({
       ...report,
       reporter: presentPerson(report.reporter),
-      createdAt: new Date(report.createdAt).toISOString(),
       content: presentContent(report.content),
     })),
   });

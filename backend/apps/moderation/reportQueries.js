@@ -1,5 +1,6 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { columnValues, matching, sql } from '../../platform/database/sql.js';
+import { columnValues, isoTime, matching, sql } from '../../platform/database/sql.js';
+import { MODERATOR_IDS } from '../identity/index.js';
 import { personForModerators as person } from '../profiles/index.js';
 import { isSuspendedNow } from '../visibility/index.js';
 import { contentNamedBy, copyOf, withFile } from './contentQueries.js';
@@ -21,7 +22,7 @@ export const saveReport = (db, report) =>
     on conflict (target_type, target_id, reporter_id) where status = 'open'
     do update set reason = excluded.reason
     returning ${REPORT}, coalesce((select min(sibling.id) from ${SIBLINGS}), report.id) as first_id,
-      array(select id from users where role = 'moderator') as moderator_ids`);
+      ${MODERATOR_IDS} as moderator_ids`);
 
 export const findReport = (db, reportId) =>
   db.row(sql`
@@ -45,7 +46,7 @@ export const dropReportsOfDeletedMembers = (db, reportIds) =>
 const FIRST_REPORTS = sql`(
   select json_agg(listed) from (
     select sibling.id::text, ${person('sibling.reporter_id')} as reporter, sibling.reason,
-      sibling.created_at as "createdAt",
+      ${isoTime('sibling.created_at')} as "createdAt",
       case when sibling.copy <> lag(sibling.copy) over (order by sibling.id)
         then ${withFile(sql`sibling.copy`)} end as content
     from ${SIBLINGS} order by sibling.id limit 10) listed)`;

@@ -1,11 +1,11 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { empty, join, matching, raw, sql } from '../../platform/database/sql.js';
-import { IS_PUBLIC, person, profileShownTo } from '../profiles/index.js';
+import { IS_PUBLIC, person, PERSON_KIND, profileShownTo } from '../profiles/index.js';
 import { blockedEitherWay } from '../visibility/index.js';
 import { relation } from './pairQueries.js';
 
-export const NEWEST_MEMBER = ordering('desc', ['p.user_id', 'id', 'bigint']);
-export const NEWEST_CONNECTION = ordering('desc', ['c.id', 'connectionId', 'bigint']);
+const NEWEST_MEMBER = ordering('desc', ['p.user_id', 'id', 'bigint']);
+const NEWEST_CONNECTION = ordering('desc', ['c.id', 'connectionId', 'bigint']);
 const BY_BLOCKED = ordering('desc', ['b.blocked_id', 'id', 'bigint']);
 
 export const findableBy = (viewer) =>
@@ -19,10 +19,21 @@ function teachingIn({ language, country }) {
   return country ? sql`and ${IS_PUBLIC} and p.country = ${country}` : empty;
 }
 
-export const selectPeople = (viewer, card, { level, ...place }) => sql`
+const selectPeople = (viewer, card, { level, ...place }) => sql`
   select p.user_id as id, ${card} as card, ${relation(viewer, sql`p.user_id`)} as relation
   from profiles p where ${findableBy(viewer)} ${teachingIn(place)}
     ${level ? sql`and ${IS_PUBLIC} and p.levels @> ${[level]}` : empty}`;
+
+export const pagePeople = (db, viewer, card, query) =>
+  fetchPage(db, NEWEST_MEMBER, query, selectPeople(viewer, card, query));
+
+const PEOPLE = { kind: PERSON_KIND, idColumn: 'p.user_id' };
+
+export const peopleSource = (viewer, card, query) => ({
+  ...PEOPLE,
+  select: selectPeople(viewer, card, query),
+  facets: { language: query.language, level: query.level, country: query.country },
+});
 
 const SIDES = {
   incoming: { own: 'addressee_id', other: 'requester_id' },
@@ -42,13 +53,23 @@ function connectionsOf(viewer, { status, direction }) {
 }
 
 /** A row's `id` is the other member's, which is what the search index knows. */
-export const selectConnections = (viewer, card, query) => sql`
+const selectConnections = (viewer, card, query) => sql`
   select p.user_id as id, c.id as connection_id, c.requester_id, c.addressee_id, c.status,
     c.direction, c.created_at, c.declined_at, ${card} as card
   from ${connectionsOf(viewer, query)}`;
 
+export const pageConnections = (db, viewer, card, query) =>
+  fetchPage(db, NEWEST_CONNECTION, query, selectConnections(viewer, card, query));
+
+export const connectionSource = (viewer, card, query) => ({
+  ...PEOPLE,
+  select: selectConnections(viewer, card, query),
+  order: NEWEST_CONNECTION,
+  fewRows: true,
+});
+
 /** The ids of a member's connections. Hidden profiles are few, so they are read once, not per row. */
-export const circleOf = (member) => sql`
+const circleOf = (member) => sql`
   select other_id from colleagues where user_id = ${member}
     and other_id not in (select user_id from profiles where hidden)`;
 

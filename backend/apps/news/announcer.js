@@ -2,7 +2,7 @@ import { isOver } from '@chalkbridge/rules/news';
 import { plainTextOf } from '../../platform/richText.js';
 import { findFollowerIds } from './followQueries.js';
 import { notificationKinds } from './notificationKinds.js';
-import { findModerators, markReminded } from './queries.js';
+import { findModeratorIds, markReminded } from './queries.js';
 
 const REMINDER_LEAD_MS = 24 * 3_600_000;
 const TIME_AND_PLACE = ['eventStart', 'eventEnd', 'location'];
@@ -18,7 +18,7 @@ export function createAnnouncer({ db, search, scheduler, notifications }) {
   }
 
   async function submitted({ id: refId, organiserId: actorId }) {
-    const moderatorIds = (await findModerators(db)).map(({ id }) => id);
+    const moderatorIds = await findModeratorIds(db);
     await notifications.withdraw({ type: 'eventDeclined', refId });
     await notifications.notify(moderatorIds, { type: 'eventSubmitted', refId, actorId });
   }

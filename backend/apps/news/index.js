@@ -17,7 +17,7 @@ export function createNews(context) {
   newsRoutes(context.routes, service);
   return {
     service,
-    feedSections: { news: { card: newsCard, list: reader.latest } },
+    feedSections: { news: { card: newsCard, list: reader.listForHome } },
     searchKinds: { news: { card: newsCard, page: reader.list } },
     notificationKinds,
     memberData: memberData(context, editor),

@@ -1,5 +1,5 @@
-import { sql } from '../../platform/database/sql.js';
 import { deleteFollowsOf } from './followQueries.js';
+import { recordsOf } from './memberQueries.js';
 
 export const memberData = ({ db }, editor) => ({
   news: {
@@ -7,18 +7,6 @@ export const memberData = ({ db }, editor) => ({
       await deleteFollowsOf(db, userId);
       await editor.removeAllOf(userId);
     },
-    records: (userId) => [
-      {
-        name: 'events',
-        select: sql`
-          select id, status, title, body_html, languages, event_start, event_end, location, created_at
-          from news_items where organiser_id = ${userId}`,
-      },
-      {
-        name: 'followedEvents',
-        select: sql`select news_item_id, created_at from follows where user_id = ${userId}`,
-        key: ['news_item_id'],
-      },
-    ],
+    records: recordsOf,
   },
 });

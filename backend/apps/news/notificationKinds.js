@@ -1,10 +1,10 @@
-import { sql } from '../../platform/database/sql.js';
-import * as letters from './letters.js';
+import { isoTime, sql } from '../../platform/database/sql.js';
+import { LETTERS } from './letters.js';
 import { publishedFor } from './queries.js';
 
 const eventWhere = (condition) => sql`
-  select json_build_object('title', i.title, 'eventStart', i.event_start, 'location', i.location,
-    'reason', i.decline_reason)
+  select json_build_object('title', i.title, 'eventStart', ${isoTime('i.event_start')},
+    'location', i.location, 'reason', i.decline_reason)
   from news_items i where i.id = n.ref_id and ${condition}`;
 
 const publishedEvent = (viewer) => eventWhere(publishedFor(viewer));
@@ -15,23 +15,23 @@ export const notificationKinds = {
     despiteBlocks: true,
     subject: (viewer) =>
       eventWhere(sql`(select role from users where id = ${viewer.id}) = 'moderator'`),
-    mail: { ...letters.submitted, afterMinutes: 15 },
+    mail: { ...LETTERS.submitted, afterMinutes: 15 },
   },
   eventPublished: {
     toggle: 'events',
     subject: () => eventWhere(sql`i.status = 'published'`),
-    mail: letters.published,
+    mail: LETTERS.published,
   },
   eventDeclined: {
     toggle: 'events',
     subject: () => eventWhere(sql`i.status = 'declined'`),
-    mail: letters.declined,
+    mail: LETTERS.declined,
   },
-  eventChanged: { toggle: 'events', subject: publishedEvent, mail: letters.changed },
-  eventReminder: { toggle: 'events', subject: publishedEvent, mail: letters.reminder },
+  eventChanged: { toggle: 'events', subject: publishedEvent, mail: LETTERS.changed },
+  eventReminder: { toggle: 'events', subject: publishedEvent, mail: LETTERS.reminder },
   eventRemoved: {
     toggle: 'events',
     subject: () => eventWhere(sql`i.status = 'removed'`),
-    mail: letters.removed,
+    mail: LETTERS.removed,
   },
 };

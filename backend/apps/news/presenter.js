@@ -1,3 +1,4 @@
+import { appLink } from '../../platform/appLink.js';
 import { plainTextOf } from '../../platform/richText.js';
 
 const ALARM_MINUTES = [24 * 60];
@@ -9,7 +10,7 @@ export function createNewsPresenter({ profiles, settings }) {
     title: event.title,
     startsAt: event.eventStart,
     endsAt: event.eventEnd,
-    url: `${settings.publicUrl}/app/news/${event.id}`,
+    url: appLink(settings, `news/${event.id}`),
     description: plainTextOf(event.bodyHtml),
     location: event.location,
     sequence: event.revision,

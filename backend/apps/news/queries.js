@@ -3,6 +3,7 @@ import { isModerator } from '@chalkbridge/rules/permissions';
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { assignments, columnValues, empty, matching, sql } from '../../platform/database/sql.js';
 import { SECTION_SIZE } from '../feed/index.js';
+import { MODERATOR_IDS } from '../identity/index.js';
 import { person } from '../profiles/index.js';
 import { notBlockedBy } from '../visibility/index.js';
 
@@ -43,13 +44,21 @@ export function inPeriod(when) {
 
 const inLanguages = (languages) => sql`and (i.languages = '{}' or i.languages && ${languages})`;
 
-export const selectPublished = (viewer, { kind, language, when }) => sql`
+const selectPublished = (viewer, { kind, language, when }) => sql`
   select ${cardFor(viewer)} from news_items i
   where ${publishedFor(viewer)} and ${matching({ 'i.kind': kind })}
     ${language ? inLanguages([language]) : empty} ${inPeriod(when)}`;
 
 export const pagePublished = (db, viewer, query) =>
   fetchPage(db, NEAREST[query.when] ?? LATEST, query, selectPublished(viewer, query));
+
+export const searchSource = (viewer, query) => ({
+  kind: 'news',
+  idColumn: 'i.id',
+  select: selectPublished(viewer, query),
+  facets: { kind: query.kind },
+  passages: true,
+});
 
 export const latestFor = (db, viewer) =>
   db.rows(sql`
@@ -115,4 +124,5 @@ export const markReminded = (db, itemId, eventStart) =>
     where id = ${itemId} and status = 'published' and event_start = ${eventStart}
       and event_start > ${new Date()} and reminded_of is distinct from event_start`);
 
-export const findModerators = (db) => db.rows(sql`select id from users where role = 'moderator'`);
+export const findModeratorIds = async (db) =>
+  (await db.row(sql`select ${MODERATOR_IDS} as ids`)).ids;

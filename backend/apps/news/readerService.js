@@ -11,17 +11,10 @@ function publishedEvent(item) {
 
 /** What any member can do: read, follow, and take an event to their own calendar. */
 export function createReaderService({ db, search }, { presentItem, presentCalendarEntry }) {
-  const pageMatches = (member, query) =>
-    search.page(query, {
-      kind: 'news',
-      idColumn: 'i.id',
-      select: queries.selectPublished(member, query),
-      facets: { kind: query.kind },
-      passages: true,
-    });
-
   async function list(member, query) {
-    const page = query.q ? pageMatches(member, query) : queries.pagePublished(db, member, query);
+    const page = query.q
+      ? search.page(query, queries.searchSource(member, query))
+      : queries.pagePublished(db, member, query);
     return mapPage(await page, presentItem);
   }
 
@@ -33,7 +26,7 @@ export function createReaderService({ db, search }, { presentItem, presentCalend
 
   return {
     list,
-    latest: async (member) => (await queries.latestFor(db, member)).map(presentItem),
+    listForHome: async (member) => (await queries.latestFor(db, member)).map(presentItem),
     read: async (member, itemId) => presentItem(found(await queries.findItem(db, member, itemId))),
     calendarEntry: async (member, itemId) =>
       presentCalendarEntry(publishedEvent(await queries.findItem(db, member, itemId))),

@@ -1,14 +1,14 @@
-import { id } from '@chalkbridge/rules/fields';
 import {
   deviceInput,
   notificationSettings,
   notificationSettingsChanges,
 } from '@chalkbridge/rules/notifications';
+import { byUserId } from '@chalkbridge/rules/profiles';
 import { z } from 'zod';
 import { sendTextPage, TEXT_PAGE } from '../../platform/http/textPage.js';
 import { UNSUBSCRIBE_QUESTION, UNSUBSCRIBED } from './unsubscribePages.js';
 
-const UNSUBSCRIBE_PAGE = { ...TEXT_PAGE, params: z.object({ userId: id, proof: z.string() }) };
+const UNSUBSCRIBE_PAGE = { ...TEXT_PAGE, params: byUserId.extend({ proof: z.string() }) };
 
 export function choiceRoutes(routes, choices) {
   routes.get(

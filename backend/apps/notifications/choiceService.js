@@ -3,11 +3,10 @@ import { found } from '../../platform/refusal.js';
 import { findChoices, saveDevice, updateChoices } from './choiceQueries.js';
 
 /** What a member wants to be told, and where. */
-export function createChoiceService({ db, settings, signer, declared }) {
+export function createChoiceService({ db, settings, signer }) {
   function present(member, { mutedToggles, wantsMail }) {
-    const inUse = Object.values(declared('notificationKinds')).map((kind) => kind.toggle);
-    const offered = Object.keys(NOTIFICATION_TOGGLES).filter(
-      (toggle) => inUse.includes(toggle) && NOTIFICATION_TOGGLES[toggle](member),
+    const offered = Object.keys(NOTIFICATION_TOGGLES).filter((toggle) =>
+      NOTIFICATION_TOGGLES[toggle](member),
     );
     return {
       toggles: Object.fromEntries(

@@ -1,7 +1,6 @@
-const WORDS = {
-  en: { deletedMember: 'Deleted member', unsubscribe: 'To stop notification e-mails:' },
-  vi: { deletedMember: 'Thành viên đã xóa', unsubscribe: 'Để ngừng nhận email thông báo:' },
-};
+import { DELETED_MEMBER } from '@chalkbridge/rules/richText';
+
+const UNSUBSCRIBE = { en: 'To stop notification e-mails:', vi: 'Để ngừng nhận email thông báo:' };
 
 /** One letter carries every kind: the kind gives the words, and this adds the way to unsubscribe. */
 export function notificationLetters({ declared }, notifications, choices) {
@@ -23,10 +22,10 @@ export function notificationLetters({ declared }, notifications, choices) {
   const writeIn =
     (locale) =>
     ({ notification, mail, link }, tools) => {
-      const actorName = notification.actor?.displayName ?? WORDS[locale].deletedMember;
+      const actorName = notification.actor?.displayName ?? DELETED_MEMBER[locale];
       const facts = { ...notification.subject, refId: notification.refId, actorName };
       const { subject, paragraphs } = mail[locale](facts, tools);
-      return { subject, paragraphs: [...paragraphs, `${WORDS[locale].unsubscribe}\n${link}`] };
+      return { subject, paragraphs: [...paragraphs, `${UNSUBSCRIBE[locale]}\n${link}`] };
     };
 
   return { notification: { load, en: writeIn('en'), vi: writeIn('vi') } };

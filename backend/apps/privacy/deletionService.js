@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { forgetAnswersTo } from '../../platform/http/idempotency.js';
-import { lockMember } from './queries.js';
+import { lockErasure } from './queries.js';
 
 // Well within the 15 seconds that the app waits for an answer.
 const LONGEST_WAIT_MS = 8000;
@@ -18,7 +18,7 @@ export function createDeletionService({ db, log, identity, scheduler, rateLimits
     const steps = Object.values(declared('memberData')).flatMap((domain) => domain.erase ?? []);
     for (const step of [...steps.toReversed(), eraseFromPlatform]) {
       await db.transaction(async (tx) => {
-        await lockMember(tx, userId);
+        await lockErasure(tx, userId);
         await step(userId, { erasePosts });
       });
     }

@@ -2,7 +2,7 @@ import { camelCase } from '../../platform/database/database.js';
 import { empty, join, namedLock, raw, sql } from '../../platform/database/sql.js';
 
 /** A slow request and the task that takes over from it take turns on this lock. */
-export const lockMember = (db, userId) => db.run(sql`select ${namedLock(`erasing ${userId}`)}`);
+export const lockErasure = (db, userId) => db.run(sql`select ${namedLock(`erasing ${userId}`)}`);
 
 const PAGE_SIZE = 200;
 

@@ -1,4 +1,4 @@
-import { ENTRY_LISTS, hasEntryList, MAX_ENTRIES } from '@chalkbridge/rules/profileEntries';
+import { hasEntryList, MAX_ENTRIES } from '@chalkbridge/rules/profileEntries';
 import { found, Refusal } from '../../platform/refusal.js';
 import * as queries from './entryQueries.js';
 import { lockProfile } from './queries.js';
@@ -23,15 +23,3 @@ export function createEntryService({ db }) {
 
   return { add, change, remove };
 }
-
-// Entries outlast a change of account type, and show again when it is changed back.
-const partFor = (list) => ({
-  view: ENTRY_LISTS[list].view.array(),
-  column: queries.ENTRY_COLUMNS[list],
-  present: (entries, profile) => (hasEntryList(profile, list) ? entries : []),
-});
-
-export const entryParts = {
-  experiences: partFor('experiences'),
-  certifications: partFor('certifications'),
-};

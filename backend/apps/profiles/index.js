@@ -1,7 +1,8 @@
 import { contentKinds } from './contentKinds.js';
-import { createEntryService, entryParts } from './entryService.js';
+import { createEntryService } from './entryService.js';
 import { memberData } from './memberData.js';
 import { createProfilePresenter } from './presenter.js';
+import { profileParts } from './profileParts.js';
 import { entryRoutes, profileRoutes } from './routes.js';
 import { createProfileService } from './service.js';
 
@@ -16,7 +17,7 @@ export function createProfiles(context) {
   entryRoutes(context.routes, entries);
   return {
     service: { ...profiles, entries },
-    profileParts: entryParts,
+    profileParts,
     contentKinds: contentKinds(context),
     memberData: memberData(context),
   };

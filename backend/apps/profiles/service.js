@@ -1,6 +1,7 @@
 import { canChangeAccountType, isOrganisation } from '@chalkbridge/rules/permissions';
 import { profilePage } from '@chalkbridge/rules/profiles';
 import { z } from 'zod';
+import { onlyPage } from '../../platform/database/paging.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { seenInFullBy } from './privacy.js';
 import * as queries from './queries.js';
@@ -42,7 +43,7 @@ export function createProfileService({ db, files, search, declared }, presenter)
     const userId = query[field] ?? viewer.id;
     const isOpen =
       userId === viewer.id || (await queries.isShownInFull(db, userId, inFull(viewer)));
-    return isOpen ? list(viewer, query) : { items: [], nextCursor: null };
+    return isOpen ? list(viewer, query) : onlyPage([]);
   };
 
   async function replacePhoto(member, current, photoKey) {

@@ -1,4 +1,4 @@
-import { mapPage } from '../../platform/database/paging.js';
+import { mapPage, onlyPage } from '../../platform/database/paging.js';
 import { documentRow, partRow } from './documents.js';
 import { conditionsFor, placeTerms, readKeywords } from './keywords.js';
 import { pagerFor } from './paging.js';
@@ -51,7 +51,7 @@ export function createSearchService({ db, scheduler }) {
    */
   async function page(query, source) {
     const keywords = readKeywords(query.q);
-    if (keywords.length === 0) return { items: [], nextCursor: null };
+    if (keywords.length === 0) return onlyPage([]);
     const conditions = (source.resembling ? conditionsLike : conditionsFor)(
       query.q,
       keywords,

@@ -1,21 +1,18 @@
 import { statusNow } from '@chalkbridge/rules/workshops';
 import { mapPage } from '../../platform/database/paging.js';
-import { Refusal } from '../../platform/refusal.js';
-import { hostedBy, lockedWorkshop, visibleWorkshop } from './guards.js';
+import { ownedBy, Refusal } from '../../platform/refusal.js';
+import { lockedWorkshop, visibleWorkshop } from './guards.js';
 import * as queries from './seatQueries.js';
 
-export function createAttendanceService({ db, notifications, profiles }) {
+export function createAttendanceService({ db, notifications }, { presentRegistration }) {
   async function list(member, workshopId, query) {
-    hostedBy(member, await visibleWorkshop(db, member, workshopId));
-    return mapPage(await queries.pageRegistrations(db, workshopId, query), (registration) => ({
-      ...registration,
-      person: profiles.presentPerson(registration.person),
-    }));
+    ownedBy(member, await visibleWorkshop(db, member, workshopId), 'hostId');
+    return mapPage(await queries.pageRegistrations(db, workshopId, query), presentRegistration);
   }
 
   const mark = (member, workshopId, marks) =>
     db.transaction(async (tx) => {
-      const workshop = hostedBy(member, await lockedWorkshop(tx, member, workshopId));
+      const workshop = ownedBy(member, await lockedWorkshop(tx, member, workshopId), 'hostId');
       if (statusNow(workshop) !== 'finished') throw new Refusal('workshop_not_finished');
       await queries.markAttendance(tx, workshopId, marks);
       const certified = await queries.issueCertificates(tx, workshopId);

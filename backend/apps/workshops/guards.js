@@ -13,11 +13,6 @@ export async function lockedWorkshop(db, member, workshopId) {
   return visibleWorkshop(db, member, workshopId);
 }
 
-export function hostedBy(member, workshop) {
-  if (workshop.hostId !== member.id) throw new Refusal('forbidden');
-  return workshop;
-}
-
 export function scheduled(workshop) {
   const status = statusNow(workshop);
   if (status !== 'scheduled') throw new Refusal(`workshop_${status}`);

@@ -1,8 +1,8 @@
 import { workshopCard } from '@chalkbridge/rules/workshops';
 import { createAttendanceService } from './attendanceService.js';
+import { cardKinds } from './cardKinds.js';
 import { certificateRoutes } from './certificates/routes.js';
 import { createCertificateService } from './certificates/service.js';
-import { cardKinds } from './cardKinds.js';
 import { contentKinds } from './contentKinds.js';
 import { memberData } from './memberData.js';
 import { notificationKinds } from './notificationKinds.js';
@@ -18,7 +18,7 @@ export function createWorkshops(context) {
   const timetable = createTimetable(context);
   const seats = createSeatService(context, presenter);
   const workshops = createWorkshopService(context, presenter, timetable, seats);
-  const attendance = createAttendanceService(context);
+  const attendance = createAttendanceService(context, presenter);
   workshopRoutes(context.routes, workshops);
   seatRoutes(context.routes, seats, workshops);
   attendanceRoutes(context.routes, attendance);

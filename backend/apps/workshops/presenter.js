@@ -1,4 +1,5 @@
 import { hasStarted, REMINDER_MINUTES, statusNow } from '@chalkbridge/rules/workshops';
+import { appLink } from '../../platform/appLink.js';
 
 /** A seat that was freed during a pause is kept for those who are ahead of the viewer in the queue. */
 export function seatsLeft({ capacity, registeredCount, waitingCount, waitlistPosition }) {
@@ -7,7 +8,7 @@ export function seatsLeft({ capacity, registeredCount, waitingCount, waitlistPos
 }
 
 /** Every way out of the server for a join link passes through here. */
-export function joinUrlFor(viewer, { hostId, registered, status, joinUrl }) {
+function joinUrlFor(viewer, { hostId, registered, status, joinUrl }) {
   const isInvited = hostId === viewer.id || registered;
   return (isInvited && status !== 'cancelled' && joinUrl) || undefined;
 }
@@ -27,7 +28,7 @@ export function createWorkshopPresenter({ profiles, settings }) {
   });
 
   function presentCalendarEvent(workshop, viewer) {
-    const url = `${settings.publicUrl}/app/workshops/${workshop.id}`;
+    const url = appLink(settings, `workshops/${workshop.id}`);
     return {
       title: workshop.title,
       startsAt: workshop.startsAt,
@@ -41,5 +42,10 @@ export function createWorkshopPresenter({ profiles, settings }) {
     };
   }
 
-  return { presentCard, presentWorkshop, presentCalendarEvent };
+  const presentRegistration = (registration) => ({
+    ...registration,
+    person: profiles.presentPerson(registration.person),
+  });
+
+  return { presentCard, presentWorkshop, presentCalendarEvent, presentRegistration };
 }

@@ -50,7 +50,7 @@ const isPaused = () => sql`(w.hidden or ${isSuspendedNow('w.host_id')})`;
 
 const suits = (languages) => sql`(w.languages = '{}' or w.languages && ${languages})`;
 
-export function selectWorkshops(viewer, { when, language, hostId, from, to }) {
+function selectWorkshops(viewer, { when, language, hostId, from, to }) {
   const conditions = [
     isVisible(viewer),
     LISTS[when](viewer),
@@ -70,6 +70,12 @@ export function pageWorkshops(db, viewer, query) {
   const order = query.from || query.to ? SOONEST : ORDERS[query.when];
   return fetchPage(db, order, query, selectWorkshops(viewer, query));
 }
+
+export const searchSource = (viewer, query) => ({
+  kind: 'workshop',
+  idColumn: 'w.id',
+  select: selectWorkshops(viewer, query),
+});
 
 export const soonestWorkshopsFor = (db, viewer) =>
   db.rows(sql`

@@ -1,12 +1,10 @@
 import { canHostWorkshops } from '@chalkbridge/rules/permissions';
 import { hasStarted } from '@chalkbridge/rules/workshops';
 import { mapPage } from '../../platform/database/paging.js';
-import { Refusal } from '../../platform/refusal.js';
-import { hostedBy, lockedWorkshop, scheduled, visibleWorkshop } from './guards.js';
+import { ownedBy, Refusal } from '../../platform/refusal.js';
+import { lockedWorkshop, scheduled, visibleWorkshop } from './guards.js';
 import { findRegisteredAndWaiting, removeFromWaitlist } from './seatQueries.js';
 import * as queries from './workshopQueries.js';
-
-const KIND = 'workshop';
 
 function checkStart(workshop) {
   if (hasStarted(workshop)) throw Refusal.about('startsAt', 'start_in_past');
@@ -14,7 +12,8 @@ function checkStart(workshop) {
 
 export function createWorkshopService(context, presenter, timetable, seats) {
   const { db, search, notifications, profiles } = context;
-  const index = ({ id, title, description }) => search.index(KIND, id, { title, description });
+  const index = ({ id, title, description }) =>
+    search.index('workshop', id, { title, description });
 
   const tellEveryone = async (workshopId, type) =>
     notifications.notify(await findRegisteredAndWaiting(db, workshopId), {
@@ -24,12 +23,7 @@ export function createWorkshopService(context, presenter, timetable, seats) {
 
   async function list(member, query) {
     const page = query.q
-      ? search.page(query, {
-          kind: KIND,
-          idColumn: 'w.id',
-          select: queries.selectWorkshops(member, query),
-          order: 'relevance',
-        })
+      ? search.page(query, queries.searchSource(member, query))
       : queries.pageWorkshops(db, member, query);
     return mapPage(await page, presenter.presentCard);
   }
@@ -79,7 +73,9 @@ export function createWorkshopService(context, presenter, timetable, seats) {
 
   const edit = (member, workshopId, changes) =>
     db.transaction(async (tx) => {
-      const before = scheduled(hostedBy(member, await lockedWorkshop(tx, member, workshopId)));
+      const before = scheduled(
+        ownedBy(member, await lockedWorkshop(tx, member, workshopId), 'hostId'),
+      );
       await (changes.status === 'cancelled' ? cancel(workshopId) : revise(before, changes));
       return read(member, workshopId);
     });

@@ -55,6 +55,9 @@ export async function fetchPage(db, order, { cursor, limit }, select) {
   return { items, nextCursor: rows.length > limit ? order.cursorAt(items.at(-1)) : null };
 }
 
+/** A list that is never longer than one page. */
+export const onlyPage = (items) => ({ items, nextCursor: null });
+
 export const mapPage = (page, present) => ({
   ...page,
   items: page.items.map((item) => present(item)),

@@ -91,8 +91,8 @@ describe('leaving', () => {
         if (text.startsWith('[\n{')) filled.add(place.replace('.json', ''));
     }
     const wordless =
-      `connections blocks upvotes reply-upvotes followed-threads ratings saves downloads registrations waitlist followedEvents
-      notifications notificationSettings`.split(/\s+/);
+      `connections blocks upvotes reply-upvotes followed-threads ratings saves downloads registrations waitlist followed-events
+      notifications notification-settings`.split(/\s+/);
     assert.deepEqual(
       wordless.filter((name) => !filled.has(name)),
       [],

@@ -1,3 +1,4 @@
+import { DELETED_MEMBER } from '@chalkbridge/rules/richText';
 import { asHours } from '@chalkbridge/rules/workshops';
 
 export const WORDING = {
@@ -13,7 +14,6 @@ export const WORDING = {
     duration: 'Training time',
     hours: (amount) => (amount === '1' ? '1 hour' : `${amount} hours`),
     scan: 'Scan to verify',
-    deletedMember: 'Deleted member',
     genuine: 'This certificate is genuine',
     compare:
       'The host confirmed this attendance on Chalkbridge. The certificate you hold should match the details below.',
@@ -33,7 +33,6 @@ export const WORDING = {
     duration: 'Thời lượng',
     hours: (amount) => `${amount} giờ`,
     scan: 'Quét để xác thực',
-    deletedMember: 'Thành viên đã xóa',
     genuine: 'Giấy chứng nhận hợp lệ',
     compare:
       'Bên tổ chức đã xác nhận việc tham dự này trên Chalkbridge. Hãy đối chiếu giấy chứng nhận với các thông tin dưới đây.',
@@ -49,7 +48,7 @@ export function describeCertificate(certificate, locale) {
   return {
     holder: holderName,
     workshop: title,
-    host: hostName ?? words.deletedMember,
+    host: hostName ?? DELETED_MEMBER[locale],
     date: new Date(startsAt).toLocaleDateString(words.formats, { dateStyle: 'long', timeZone }),
     duration: words.hours(asHours(durationMin).toLocaleString(words.formats)),
   };
