@@ -156,7 +156,7 @@ test('paging reaches each match once, in every order and across blocks of ids', 
   const threads = [];
   for (let index = 0; index < 420; index += 1) {
     if ([10, 20, 400].includes(index))
-      await db.run(sql`select setval('threads_id_seq', nextval('threads_id_seq') + 700000)`);
+      await db.run(sql`select setval('threads_id_seq', nextval('threads_id_seq') + 730000)`);
     threads.push(await author.ask(index % 3 ? 'Phonics games' : 'Games', 'With phonics'));
   }
   for (const text of ['Phonics', 'More phonics']) await reply(reader, threads[0], text);
