@@ -21,6 +21,8 @@ const domains = readdirSync(new URL('backend/apps', import.meta.url)).filter(
   (name) => !name.endsWith('.js'),
 );
 
+const screenAreas = readdirSync(new URL('frontend/src/screens', import.meta.url));
+
 const zones = [
   { target: ['frontend', 'backend', 'rules'], from: ['dev', 'test'] },
   { target: ['frontend', 'rules'], from: 'backend' },
@@ -29,6 +31,12 @@ const zones = [
   ...APP_LAYERS.slice(1).map((target, index) => ({
     target,
     from: APP_LAYERS.slice(0, index + 1).flat(),
+  })),
+  ...screenAreas.map((area) => ({
+    target: inApp(`screens/${area}`),
+    from: 'frontend/src/screens',
+    except: [area],
+    message: 'What two areas share belongs in components or hooks.',
   })),
   ...domains.map((domain) => ({
     target: `backend/apps/${domain}`,
