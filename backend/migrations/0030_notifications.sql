@@ -17,7 +17,7 @@ create table notifications (
 create index on notifications (user_id, id);
 create index on notifications (user_id, type, ref_id) where not read;
 create unique index on notifications (user_id, type, ref_id) where burst and not read;
-create index on notifications (type, ref_id);
+create index on notifications (ref_id, type);
 create index on notifications (actor_id);
 
 -- A token belongs to a sign-in, so it goes however that sign-in ends.

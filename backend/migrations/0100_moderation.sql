@@ -35,7 +35,6 @@ create index on moderation_log (id) where in_force;
 create unique index on moderation_log (target_type, target_id) where in_force;
 create index on moderation_log (member_id, id);
 
-create index on users (id) where role = 'moderator';
 create index on users (id) where status = 'suspended';
 
 -- The mark vouches for a name, so no way of changing the name may keep it.
