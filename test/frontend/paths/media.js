@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { postedToPage } from 'react-native-webview';
 import {
   launchAndSignIn,
+  layOut,
   openLink,
   press,
   sampleFiles,
@@ -49,6 +50,17 @@ test("a post's readings are drawn above their words", async () => {
   await launchAndSignIn(lan, `threads/${id}`);
 
   expect(await screen.findByLabelText('漢字を読む')).toHaveTextContent('かんじ漢字を読む');
+});
+
+test("a PDF's pages are drawn inside the pinch gesture's view", async () => {
+  const lan = await server.addMember();
+  const { id } = await server.upload(lan, { bytes: await sampleFiles.makePdf(['One', 'Two']) });
+  await server.finishPreviews();
+  await launchAndSignIn(lan, `resources/${id}/preview`);
+  await see('Page 1 of 2');
+  await layOut();
+
+  expect(await screen.findAllByLabelText(/^Page 2/)).not.toHaveLength(0);
 });
 
 test('a meeting opens in a WebView, on Android only once the member has agreed', async () => {

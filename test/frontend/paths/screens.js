@@ -5,6 +5,7 @@ import i18n from '../../../frontend/src/locales';
 import { screens } from '../../../frontend/src/navigation/screens';
 import {
   launchApp,
+  layOut,
   openLink,
   press,
   restartApp,
@@ -23,17 +24,19 @@ const KINDS = { ':targetType': 'thread', ':kind': 'thread' };
 
 const screensAt = (...stages) => screens.filter(({ stage }) => stages.includes(stage));
 
-async function open({ name, path, tabIcon }, { id } = {}) {
+async function open({ name, path, title, tabIcon }, { id } = {}) {
   await openLink(path.replace(/:\w+\??/g, (part) => (part === ':id' ? id : (KINDS[part] ?? ''))));
   await waitFor(() =>
     expect([name, screen.queryAllByLabelText('Loading').length]).toEqual([name, 0]),
   );
+  await layOut();
   const isLost = name !== 'NotFound' && screen.queryByText(i18n.t('shell.notFound'));
   expect([name, Boolean(isLost), ...FAILURES.filter((text) => screen.queryByText(text))]).toEqual([
     name,
     false,
   ]);
-  if (!tabIcon) await press('Back');
+  if (tabIcon) await screen.findByRole('tab', { name: new RegExp(i18n.t(title)), selected: true });
+  else await press('Back');
 }
 
 test('every screen opens on the demo data', async () => {

@@ -13,6 +13,7 @@ jest.mock(
 );
 
 jest.mock('expo-audio', () => require('./standIns/audio'));
+jest.mock('expo-image', () => require('./standIns/image'));
 jest.mock('expo-notifications', () => require('./standIns/notifications'));
 jest.mock('expo-secure-store', () => require('./standIns/secureStore'));
 jest.mock('expo-video', () => require('./standIns/video'));

@@ -84,6 +84,13 @@ export const see = async (text) =>
 export const systemSays = (event, payload) =>
   act(() => void DeviceEventEmitter.emit(event, payload));
 
+/** Nothing is laid out here, so each view that asks is given the same room. */
+export function layOut() {
+  const event = { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 700 } } };
+  const views = screen.container.queryAll(({ props }) => Boolean(props.onLayout));
+  return act(() => views.forEach(({ props }) => props.onLayout(event)));
+}
+
 export const openLink = (address) => systemSays('url', { url: `${signal.url}/app/${address}` });
 
 export async function submitLogin({ email, password }) {
