@@ -20,7 +20,9 @@ blockquote {
   margin: 0;
 }
 
+/* A wide table scrolls here, since this is the part that the keyboard can reach. */
 .ProseMirror {
+  overflow-x: auto;
   padding: 12px;
   outline: none;
   caret-color: var(--primary);
@@ -36,7 +38,11 @@ p {
 
 ul,
 ol {
-  padding-inline-start: 1.75em;
+  padding: 0;
+}
+
+li {
+  margin-inline-start: 1.75em;
 }
 
 blockquote {
@@ -85,10 +91,6 @@ figcaption {
 .ProseMirror-selectednode {
   border-radius: 4px;
   outline: 2px solid var(--primary);
-}
-
-.tableWrapper {
-  overflow-x: auto;
 }
 
 table {

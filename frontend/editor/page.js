@@ -1,6 +1,7 @@
 import { Editor } from '@tiptap/core';
 import { listenToApp, tellApp } from './bridge.js';
 import { COMMANDS, describeSelection } from './commands.js';
+import { followDirection } from './direction.js';
 import { addInter } from './font.js';
 import { formats } from './formats.js';
 import { tidyPaste, tidyStored } from './paste.js';
@@ -33,7 +34,11 @@ const editor = new Editor({
   // Teachers type gaps as "___" and mark wrong sentences with "*", so neither may turn into emphasis.
   enableInputRules: ['bulletList', 'orderedList'],
   enablePasteRules: ['link'],
-  editorProps: { transformPastedHTML: tidyPaste, handleClickOn: openTapped },
+  editorProps: {
+    transformPastedHTML: tidyPaste,
+    handleClickOn: openTapped,
+    decorations: followDirection,
+  },
 })
   .on('update', () => tellApp('change', isBlank() ? '' : editor.getHTML()))
   .on('transaction', reportSelection)

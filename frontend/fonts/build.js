@@ -30,7 +30,7 @@ function facesOfInter([weight, family]) {
   const css = readFileSync(require.resolve(`@fontsource/inter/${weight}.css`), 'utf8');
   return [...css.matchAll(/url\(\.(\S+\.woff2)\).*?unicode-range: (.*?);/gs)].map(
     ([, file, unicodeRange]) =>
-      face(family, `@fontsource/inter${file}`, { unicodeRange, display: 'swap' }),
+      face(family, `@fontsource/inter${file}`, { weight, unicodeRange, display: 'swap' }),
   );
 }
 

@@ -40,10 +40,11 @@ function listenForViolations() {
 }
 
 export const test = base.extend({
-  /** Each test has an empty production server of its own. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async server({}, use) {
-    const server = await startTestServer();
+  purpose: ['production', { option: true }],
+
+  /** Each test has an empty server of its own. */
+  async server({ purpose }, use) {
+    const server = await startTestServer({ purpose });
     await use(server);
     await server.stop();
   },

@@ -100,7 +100,7 @@ export const en = {
 
 export const vi = {
   news: {
-    title: 'Tin tức & Sự kiện',
+    title: 'Tin tức & Sự\u00a0kiện',
     latest: 'Tin mới',
     search: 'Tìm tin tức, sự kiện',
     views: { latest: 'Mới nhất', events: 'Sự kiện', mine: 'Sự kiện của tôi' },

@@ -6,12 +6,14 @@ import { useDispatch } from 'react-redux';
 import { api } from '../api';
 import Spinner from '../components/ui/Spinner';
 import CrashBoundary from './CrashBoundary';
+import useKeyboardPlace from './useKeyboardPlace';
 
 /** Keeps every screen clear of the keyboard and the phone's edges, and contains its faults. */
 export default function ScreenFrame({ clearOfHomeBar, children }) {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const headerHeight = useHeaderHeight();
+  useKeyboardPlace();
   const edges = {
     marginTop: headerHeight === 0 ? insets.top : 0,
     marginBottom: clearOfHomeBar ? insets.bottom : 0,

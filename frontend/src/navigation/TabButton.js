@@ -9,7 +9,7 @@ import { radius, space } from '../styles/tokens';
 const useNoCount = () => 0;
 
 export default function TabButton({
-  screen: { title, tabIcon, useTabCount = useNoCount },
+  screen: { title, railIcon, tabIcon = railIcon, useTabCount = useNoCount },
   selected,
   inRail,
   onPress,

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useUnreadNotificationsQuery } from '../api/notifications';
-import Avatar from '../components/ui/Avatar';
-import IconButton, { iconButtonStyles } from '../components/ui/IconButton';
-import Touchable from '../components/ui/Touchable';
+import AvatarButton from '../components/ui/AvatarButton';
+import IconButton from '../components/ui/IconButton';
 import useMember from '../hooks/useMember';
 import { space } from '../styles/tokens';
 
@@ -23,13 +22,12 @@ export default function TabHeaderButtons({ navigation }) {
         label={count ? t('notifications.bell', { unread: count }) : t('notifications.title')}
         onPress={() => navigation.navigate('Notifications')}
       />
-      <Touchable
+      <AvatarButton
+        person={profile}
         label={t('shell.myProfile')}
         onPress={() => navigation.navigate('MyProfile')}
-        style={[iconButtonStyles.button, { marginEnd: space.xs }]}
-      >
-        <Avatar person={profile} size={32} />
-      </Touchable>
+        style={{ marginEnd: space.xs }}
+      />
     </>
   );
 }

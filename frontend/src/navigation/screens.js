@@ -28,28 +28,32 @@ const AREAS = [
   resources,
   network,
   messages,
+  workshops,
+  jobs,
   news,
   calendar,
-  jobs,
   profile,
   settings,
-  workshops,
   moderation,
   privacy,
 ];
 
 /**
  * An area lists its screens as `{ name, path, title, load }`, where `title` is a string's key.
- * It may add `tabIcon` and `useTabCount`; `headerShown: false`; or a `stage` other than `member`:
- * `signedOut`, `onboarding` or `any`.
+ * It may add `tabIcon` and `useTabCount`; `railIcon`, for a place in the side rail alone;
+ * `headerShown: false`; or a `stage` other than `member`: `signedOut`, `onboarding` or `any`.
  */
-export const screens = AREAS.flat().map((screen) => ({
-  stage: 'member',
-  ...screen,
-  ...lazyScreen(screen.load),
-}));
+export const screens = AREAS.flatMap((area) =>
+  area.map((screen) => ({
+    stage: 'member',
+    area: area[0].name,
+    ...screen,
+    ...lazyScreen(screen.load),
+  })),
+);
 
 export const tabScreens = screens.filter((screen) => screen.tabIcon);
+export const railScreens = screens.filter((screen) => screen.tabIcon ?? screen.railIcon);
 export const [homeScreen] = tabScreens;
 
 export const stackScreensAt = (stage) =>

@@ -62,7 +62,7 @@ export const fonts = {
 // Inter has a family for each weight, but a browser needs the number too, for the scripts that Inter lacks.
 const face = (fontFamily, fontWeight) => ({
   fontFamily,
-  ...Platform.select({ web: { fontWeight, fontSynthesis: 'style' } }),
+  ...Platform.select({ web: { fontWeight } }),
 });
 export const faces = {
   regular: face(fonts.regular, '400'),

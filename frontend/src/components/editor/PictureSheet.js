@@ -28,7 +28,14 @@ export default function PictureSheet({ file, description = '', onFinish, onClose
 
   return (
     <Sheet title={t('editor.tools.picture')} onClose={onClose}>
-      {file && <Image source={file.uri} alt="" contentFit="contain" style={styles.preview} />}
+      {file && (
+        <Image
+          source={file.uri}
+          accessibilityLabel=""
+          contentFit="contain"
+          style={styles.preview}
+        />
+      )}
       <TextField
         form={form}
         name="description"

@@ -76,14 +76,15 @@ export default function Toolbar({ editor, withEmbeds, isSlim }) {
             return (
               <Touchable
                 key={format}
-                label={t(`editor.tools.${format}`)}
                 aria-pressed={active}
                 accessibilityState={{ selected: active }}
                 disabled={!editor.ready}
                 onPress={() => press(format)}
                 style={[styles.tool, active && styles.active]}
               >
-                <FormatIcon format={format} tone={active ? 'primary' : 'text'} />
+                <View role="img" aria-label={t(`editor.tools.${format}`)} style={styles.icon}>
+                  <FormatIcon format={format} tone={active ? 'primary' : 'text'} />
+                </View>
               </Touchable>
             );
           })}
@@ -129,5 +130,6 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
+  icon: { alignItems: 'center' },
   active: { backgroundColor: colors.tint },
 }));

@@ -1,4 +1,6 @@
+import { Platform, StyleSheet } from 'react-native';
 import useField from '../../hooks/useField';
+import { typography } from '../../styles/tokens';
 import Input from '../ui/Input';
 import Field from './Field';
 
@@ -13,8 +15,17 @@ export default function TextField({ form, name, label, hint, ...props }) {
         value={String(value ?? '')}
         onChangeText={onChange}
         onBlur={onBlur}
+        style={props.multiline && styles.growing}
         {...props}
       />
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  growing: {
+    maxHeight: 288,
+    lineHeight: typography.reading.lineHeight,
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+});

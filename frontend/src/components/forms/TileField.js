@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import useField from '../../hooks/useField';
+import useRoomForText from '../../hooks/useRoomForText';
 import { radius, space } from '../../styles/tokens';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
@@ -12,6 +13,7 @@ import Field from './Field';
 /** One of a few choices that need explaining. An option is `{ value, label, detail, icon, tone? }`. */
 export default function TileField({ form, name, label, options, grid }) {
   const styles = useStyles();
+  const half = [useRoomForText(120), styles.half];
   const { value, onChange, error } = useField(form, name);
   return (
     <Field label={label} error={error}>
@@ -24,7 +26,7 @@ export default function TileField({ form, name, label, options, grid }) {
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(option.value)}
-              style={[styles.tile, grid ? styles.half : styles.row, chosen && styles.chosen]}
+              style={[styles.tile, grid ? half : styles.row, chosen && styles.chosen]}
             >
               <IconDisc name={option.icon} tone={option.tone} />
               <View style={!grid && styles.words}>
@@ -57,7 +59,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     borderRadius: radius.card,
   },
-  half: { flexGrow: 1, flexBasis: '45%' },
+  half: { minWidth: '45%' },
   row: { flexDirection: 'row', alignItems: 'center' },
   chosen: { borderColor: colors.primary, backgroundColor: colors.tint },
   words: { flex: 1 },

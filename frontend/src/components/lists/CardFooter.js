@@ -6,12 +6,12 @@ import Avatar from '../ui/Avatar';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-export default function CardFooter({ person, mark, time, note = timeAgo(time) }) {
+export default function CardFooter({ person, picture, mark, time, note = timeAgo(time) }) {
   const styles = useStyles();
   return (
     <Row spread style={styles.footer}>
       <Row grow>
-        <Avatar person={person} size={24} />
+        {picture ?? <Avatar person={person} size={24} />}
         <Text variant="meta" tone="secondary" numberOfLines={1}>
           {personName(person)}
         </Text>

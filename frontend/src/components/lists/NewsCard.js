@@ -4,6 +4,7 @@ import EventFacts from '../news/EventFacts';
 import NewsHeading from '../news/NewsHeading';
 import Badge from '../ui/Badge';
 import Card from '../ui/Card';
+import Logo from '../ui/Logo';
 import Passage from '../ui/Passage';
 import Text from '../ui/Text';
 import CardFooter from './CardFooter';
@@ -23,7 +24,11 @@ export default function NewsCard({ item, withStatus }) {
       {passage && <Passage passage={passage} numberOfLines={3} />}
       {kind === 'news' && !passage && <Text numberOfLines={2}>{item.excerpt}</Text>}
       {item.following && <Badge tone="success" icon="checkmark" label={t('news.following')} />}
-      <CardFooter person={item.organiser ?? EDITORS} time={item.publishedAt ?? item.createdAt} />
+      <CardFooter
+        person={item.organiser ?? EDITORS}
+        picture={item.organiser ? undefined : <Logo size={24} />}
+        time={item.publishedAt ?? item.createdAt}
+      />
     </Card>
   );
 }

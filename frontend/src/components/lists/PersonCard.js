@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import useRoomForText from '../../hooks/useRoomForText';
 import { languageName, roleAndCountry } from '../../utils/names';
 import PersonLink from '../profile/PersonLink';
 import Card from '../ui/Card';
@@ -15,7 +16,7 @@ export default function PersonCard({ person, note, action, children }) {
   return (
     <Card>
       <Row wrap>
-        <View style={styles.person}>
+        <View style={useRoomForText(170)}>
           <PersonLink person={person} size={50} detail={roleAndCountry(person)} />
         </View>
         {action}
@@ -30,6 +31,3 @@ export default function PersonCard({ person, note, action, children }) {
     </Card>
   );
 }
-
-// With large text, the action moves under the name instead of squeezing it.
-const styles = StyleSheet.create({ person: { flexGrow: 1, flexShrink: 1, flexBasis: 170 } });

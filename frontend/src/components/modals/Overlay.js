@@ -32,6 +32,9 @@ function WindowOverlay({ onClose, children }) {
 }
 
 function ModalOverlay({ label, onClose, children }) {
+  // In a browser, a Modal forgets what opened it when one of its fields takes the focus at once.
+  const [opener] = useState(globalThis.document?.activeElement);
+  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
   return (
     <Modal
       transparent

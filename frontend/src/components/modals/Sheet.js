@@ -21,7 +21,6 @@ export default function Sheet({ title, onClose, footer, children }) {
         behavior="padding"
         style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + space.xl }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.panel, isWide && styles.floating, { paddingBottom: insets.bottom }]}>
           <Row spread style={styles.heading}>
             <Heading variant="header">{title}</Heading>
@@ -32,6 +31,7 @@ export default function Sheet({ title, onClose, footer, children }) {
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
     </Overlay>
   );
@@ -45,7 +45,9 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.scrim,
   },
   centred: { justifyContent: 'center' },
+  // It comes before what dims the screen, so that the keyboard starts in it.
   panel: {
+    zIndex: 1,
     width: '100%',
     maxWidth: 520,
     flexShrink: 1,

@@ -16,7 +16,9 @@ export default function PreviewPage({ page: { number, drawing, html }, sharp }) 
       alt={`${t('previews.page', { number })}. ${drawing.text}`}
       style={styles.page}
     >
-      {sharp && <SignedImage url={drawing.zoomUrl} alt="" style={StyleSheet.absoluteFill} />}
+      {sharp && (
+        <SignedImage url={drawing.zoomUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      )}
     </Picture>
   );
 }

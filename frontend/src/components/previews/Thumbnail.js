@@ -9,7 +9,7 @@ export default function Thumbnail({ url, fallback }) {
   return (
     <SignedImage
       url={url}
-      alt=""
+      accessibilityLabel=""
       contentFit="contain"
       renderFailure={() => fallback}
       style={styles.page}

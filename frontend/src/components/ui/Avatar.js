@@ -32,7 +32,7 @@ export default function Avatar({ person, size = 50, square }) {
         <Icon name="person-outline" size={size * 0.5} />
       )}
       {person?.photoUrl && (
-        <SignedImage url={person.photoUrl} alt="" style={StyleSheet.absoluteFill} />
+        <SignedImage url={person.photoUrl} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       )}
     </View>
   );

@@ -3,11 +3,11 @@ import { themedStyles } from '../../context/ThemeContext';
 import { radius, space } from '../../styles/tokens';
 import Text from './Text';
 
-export default function CountBadge({ count, style }) {
+export default function CountBadge({ count, label, style }) {
   const styles = useStyles();
   if (!count) return null;
   return (
-    <View style={[styles.badge, style]}>
+    <View role={label && 'img'} aria-label={label} style={[styles.badge, style]}>
       <Text variant="metaStrong" tone="onPrimary" maxFontSizeMultiplier={1.3} numberOfLines={1}>
         {count > 99 ? '99+' : count}
       </Text>

@@ -1,4 +1,4 @@
-import { Text as NativeText, Platform, StyleSheet } from 'react-native';
+import { Text as NativeText, PixelRatio, Platform, StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { typography } from '../../styles/tokens';
 import { isRightToLeft } from '../../utils/scripts';
@@ -12,6 +12,10 @@ const wordsIn = (children) =>
         .filter((child) => typeof child === 'string')
         .join('');
 
+// Large text gets more lines, so that a title says as much as it does at the usual size.
+const linesAtThisSize = (lines) =>
+  lines > 1 ? Math.round(lines * PixelRatio.getFontScale()) : lines;
+
 /** A phone would align Arabic or Hebrew as it does the app's own language. */
 export const directionOf = (words) => isRightToLeft(words) && styles.rightToLeft;
 
@@ -20,6 +24,7 @@ export default function Text({
   variant = 'body',
   tone = 'text',
   centred,
+  numberOfLines,
   style,
   children,
   ...props
@@ -37,6 +42,7 @@ export default function Text({
         centred && styles.centred,
         style,
       ]}
+      numberOfLines={linesAtThisSize(numberOfLines)}
       {...props}
     >
       {HAN_RUN.test(words) ? <HanRuns words={words}>{children}</HanRuns> : children}
@@ -47,7 +53,7 @@ export default function Text({
 const styles = StyleSheet.create({
   ...typography,
   // A browser would not otherwise shrink text below its longest word, such as an e-mail address.
-  wraps: { flexShrink: 1, minWidth: 0 },
+  wraps: { flexShrink: 1, minWidth: 0, ...Platform.select({ web: { maxWidth: '100%' } }) },
   rightToLeft: Platform.select({
     web: {},
     default: { textAlign: 'right', writingDirection: 'rtl' },

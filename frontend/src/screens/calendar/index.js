@@ -3,6 +3,7 @@ export default [
     name: 'MyCalendar',
     path: 'calendar',
     title: 'calendar.title',
+    railIcon: 'calendar',
     load: () => import('./MyCalendarScreen'),
   },
 ];

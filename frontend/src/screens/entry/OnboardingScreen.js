@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import SubmitButton from '../../components/forms/SubmitButton';
 import {
   IntroductionFields,
@@ -71,17 +70,15 @@ export default function OnboardingScreen({ navigation }) {
         )}
       </StepCard>
       <Row spread wrap>
-        <View>
-          {index > 0 && (
-            <Button
-              variant="plain"
-              size="small"
-              icon="arrow-back"
-              title={t('common.back')}
-              onPress={back}
-            />
-          )}
-        </View>
+        {index > 0 && (
+          <Button
+            variant="plain"
+            size="small"
+            icon="arrow-back"
+            title={t('common.back')}
+            onPress={back}
+          />
+        )}
         <Button variant="plain" size="small" title={t('settings.signOut')} onPress={signOut} />
         <Button
           variant="plain"

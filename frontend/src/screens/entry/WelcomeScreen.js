@@ -9,6 +9,7 @@ import Row from '../../components/ui/Row';
 import Segments from '../../components/ui/Segments';
 import StepCard from '../../components/ui/StepCard';
 import Text from '../../components/ui/Text';
+import useWideScreen from '../../hooks/useWideScreen';
 import { space } from '../../styles/tokens';
 import LoginForm from './LoginForm';
 
@@ -16,7 +17,7 @@ export default function WelcomeScreen() {
   const { t } = useTranslation();
   const [purpose, setPurpose] = useState('signIn');
   return (
-    <NarrowScreen>
+    <NarrowScreen style={useWideScreen() && styles.lowered}>
       <Card tinted style={styles.hero}>
         <Row gap="m">
           <Logo size={52} />
@@ -48,6 +49,7 @@ export default function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
+  lowered: { paddingTop: 4 * space.xl },
   hero: { alignItems: 'center', gap: space.m, paddingVertical: space.xl },
   locale: { alignSelf: 'center', minWidth: 220 },
 });

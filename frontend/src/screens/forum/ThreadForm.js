@@ -9,6 +9,7 @@ import TagsField from '../../components/forms/TagsField';
 import TextField from '../../components/forms/TextField';
 import VoiceField from '../../components/forms/VoiceField';
 import Column from '../../components/ui/Column';
+import StepCard from '../../components/ui/StepCard';
 import { languageOptions, levelOptions, optionsOf } from '../../utils/names';
 import SimilarThreads from './SimilarThreads';
 import usePostForm from './usePostForm';
@@ -26,43 +27,45 @@ export default function ThreadForm({ thread, draft, submitTitle, onSubmit }) {
   });
 
   return (
-    <Column gap="l">
-      <TextField
-        form={form}
-        name="title"
-        label={t('forum.threadTitle')}
-        placeholder={t('forum.titlePrompt')}
-      />
-      {!thread.id && <SimilarThreads form={form} />}
-      <RichTextField
-        form={form}
-        name="bodyHtml"
-        label={t('forum.body')}
-        placeholder={t('forum.bodyPrompt')}
-        withEmbeds
-      />
-      <VoiceField form={form} name="voice" />
-      <PickerField
-        form={form}
-        name="language"
-        label={t('common.language')}
-        hint={t('forum.languageHint')}
-        options={languageOptions()}
-      />
-      <PickerField
-        form={form}
-        name="topic"
-        label={t('forum.topic')}
-        options={optionsOf(TOPICS, 'forum.topics')}
-      />
-      <PickerField
-        form={form}
-        name="level"
-        label={t('common.level')}
-        blank={t('forum.everyLevel')}
-        options={levelOptions()}
-      />
-      <TagsField form={form} name="tags" />
+    <Column gap="m">
+      <StepCard>
+        <TextField
+          form={form}
+          name="title"
+          label={t('forum.threadTitle')}
+          placeholder={t('forum.titlePrompt')}
+        />
+        {!thread.id && <SimilarThreads form={form} />}
+        <RichTextField
+          form={form}
+          name="bodyHtml"
+          label={t('forum.body')}
+          placeholder={t('forum.bodyPrompt')}
+          withEmbeds
+        />
+        <VoiceField form={form} name="voice" />
+        <PickerField
+          form={form}
+          name="language"
+          label={t('common.language')}
+          hint={t('forum.languageHint')}
+          options={languageOptions()}
+        />
+        <PickerField
+          form={form}
+          name="topic"
+          label={t('forum.topic')}
+          options={optionsOf(TOPICS, 'forum.topics')}
+        />
+        <PickerField
+          form={form}
+          name="level"
+          label={t('common.level')}
+          blank={t('forum.everyLevel')}
+          options={levelOptions()}
+        />
+        <TagsField form={form} name="tags" />
+      </StepCard>{' '}
       <Column>
         <SubmitButton form={form} title={submitTitle} />
         <DiscardDraftButton draft={draft} onDiscarded={navigation.goBack} />

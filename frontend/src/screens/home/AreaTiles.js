@@ -5,16 +5,18 @@ import Card from '../../components/ui/Card';
 import IconDisc from '../../components/ui/IconDisc';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
+import useRoomForText from '../../hooks/useRoomForText';
 import { space } from '../../styles/tokens';
 
 export default function AreaTiles({ areas }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const room = useRoomForText(80);
 
   return (
     <Row wrap style={styles.tiles}>
       {areas.map(({ screen, tile }) => (
-        <Card key={screen} onPress={() => navigation.navigate(screen)} style={styles.tile}>
+        <Card key={screen} onPress={() => navigation.navigate(screen)} style={[styles.tile, room]}>
           <IconDisc name={tile.icon} tone={tile.tone} />
           <Text variant="label" centred>
             {t(tile.title)}
@@ -28,8 +30,6 @@ export default function AreaTiles({ areas }) {
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
-    flexGrow: 1,
-    flexBasis: 90,
     alignItems: 'center',
     paddingHorizontal: space.s,
     paddingVertical: space.m,

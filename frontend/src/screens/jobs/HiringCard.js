@@ -23,7 +23,7 @@ function ReopenForm({ job: { id, deadlinePassed } }) {
       {deadlinePassed && <DeadlineField form={form} label={t('jobs.newDeadline')} />}
       <SubmitButton
         form={form}
-        variant="outline"
+        variant="tinted"
         icon="lock-open-outline"
         title={t('jobs.reopen')}
       />

@@ -33,7 +33,7 @@ export default function NoteForm({ application: { id, note } }) {
         multiline
       />
       {isChanged && (
-        <SubmitButton form={form} variant="outline" title={t('applications.saveNote')} />
+        <SubmitButton form={form} variant="tinted" title={t('applications.saveNote')} />
       )}
     </Card>
   );

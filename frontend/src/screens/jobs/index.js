@@ -1,5 +1,11 @@
 export default [
-  { name: 'Jobs', path: 'jobs', title: 'jobs.title', load: () => import('./JobsScreen') },
+  {
+    name: 'Jobs',
+    path: 'jobs',
+    title: 'jobs.title',
+    railIcon: 'briefcase',
+    load: () => import('./JobsScreen'),
+  },
   { name: 'NewJob', path: 'jobs/new', title: 'jobs.post', load: () => import('./NewJobScreen') },
   { name: 'Job', path: 'jobs/:id', title: 'jobs.job', load: () => import('./JobScreen') },
   {

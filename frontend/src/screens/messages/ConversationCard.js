@@ -9,7 +9,7 @@ import Text from '../../components/ui/Text';
 import { themedStyles } from '../../context/ThemeContext';
 import { selectOutbox } from '../../store/chat/slice';
 import { space } from '../../styles/tokens';
-import { dotted, personName } from '../../utils/names';
+import { personName } from '../../utils/names';
 import { shortMoment } from './moments';
 import { summaryOf } from './summary';
 import useMessageDraft from './useMessageDraft';
@@ -41,14 +41,8 @@ export default function ConversationCard({ conversation, isOpen, onPress }) {
   const { line, tone = isUnread ? 'text' : 'secondary' } = useLastLine(conversation);
   const job = title && t('chat.aboutJob', { title });
   const moment = lastMessageAt && shortMoment(lastMessageAt);
-  const unread = isUnread && t('chat.unread', { count: unreadCount });
   return (
-    <Card
-      onPress={onPress}
-      aria-current={isOpen}
-      label={dotted(personName(partner), job, unread, line, moment)}
-      style={[styles.card, isOpen && styles.open]}
-    >
+    <Card onPress={onPress} aria-current={isOpen} style={[styles.card, isOpen && styles.open]}>
       <Avatar person={partner} />
       <View style={styles.words}>
         <Row spread>
@@ -68,7 +62,7 @@ export default function ConversationCard({ conversation, isOpen, onPress }) {
           <Text variant={isUnread ? 'label' : 'body'} tone={tone} numberOfLines={1}>
             {line}
           </Text>
-          <CountBadge count={unreadCount} />
+          <CountBadge count={unreadCount} label={t('chat.unread', { count: unreadCount })} />
         </Row>
       </View>
     </Card>

@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import Avatar from '../../components/ui/Avatar';
-import { iconButtonStyles } from '../../components/ui/IconButton';
-import Touchable from '../../components/ui/Touchable';
+import AvatarButton from '../../components/ui/AvatarButton';
 import useWideScreen from '../../hooks/useWideScreen';
 import { personName } from '../../utils/names';
 import ConversationMenu from './ConversationMenu';
@@ -21,14 +19,12 @@ export default function ConversationScreen({ navigation, route }) {
     const buttons = () => (
       <>
         {!partner.nameHidden && (
-          <Touchable
+          <AvatarButton
+            person={partner}
             role="link"
             label={t('chat.profileOf', { name: partner.displayName })}
-            style={iconButtonStyles.button}
             onPress={() => navigation.navigate('Profile', { id: partner.userId })}
-          >
-            <Avatar person={partner} size={32} />
-          </Touchable>
+          />
         )}
         <ConversationMenu partner={partner} />
       </>

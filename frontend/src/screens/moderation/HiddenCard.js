@@ -28,7 +28,7 @@ export default function HiddenCard({ item, fetchLink }) {
         {dotted(t('moderation.logged.hide', { name: personName(moderator) }), timeAgo(createdAt))}
       </Text>
       <WriteButton
-        variant="outline"
+        variant="tinted"
         size="small"
         title={t('moderation.actions.restore')}
         onPress={restore}

@@ -40,7 +40,7 @@ export default function QuotedContent({ content, fetchLink }) {
       {file?.mimeType.startsWith('image/') && (
         <Image
           source={toServer(file.url)}
-          alt={file.fileName}
+          accessibilityLabel={file.fileName}
           contentFit="contain"
           cachePolicy="memory"
           style={styles.picture}

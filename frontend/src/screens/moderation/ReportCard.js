@@ -38,10 +38,10 @@ export default function ReportCard({ item: report, fetchLink }) {
 
   const verdicts = [
     canHide && { name: 'hide', variant: 'primary', onPress: () => settle('hide') },
-    { name: 'dismiss', variant: 'outline', onPress: dismiss },
+    { name: 'dismiss', variant: 'tinted', onPress: dismiss },
     ['active', 'suspended'].includes(authorStanding) && {
       name: 'suspend',
-      variant: 'outline',
+      variant: 'tinted',
       onPress: () => setSuspending(true),
     },
   ];

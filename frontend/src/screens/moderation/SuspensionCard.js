@@ -22,7 +22,7 @@ export default function SuspensionCard({ item: { userId, member, reason, until }
       <PersonLink person={member} detail={describeEnd(until)} />
       {Boolean(reason) && <Text>{t('suspension.reason', { reason })}</Text>}
       <WriteButton
-        variant="outline"
+        variant="tinted"
         size="small"
         title={t('moderation.actions.lift')}
         onPress={lift}

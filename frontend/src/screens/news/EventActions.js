@@ -33,7 +33,7 @@ export default function EventActions({ event }) {
           format="ics"
           title={t('news.addToCalendar')}
           icon="calendar-outline"
-          variant="outline"
+          variant="tinted"
         />
       )}
     </Column>

@@ -13,6 +13,7 @@ import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import Column from '../../components/ui/Column';
 import Notice from '../../components/ui/Notice';
+import StepCard from '../../components/ui/StepCard';
 import useForm from '../../hooks/useForm';
 import useMember from '../../hooks/useMember';
 import { optionsOf } from '../../utils/names';
@@ -66,25 +67,27 @@ export default function NewsForm({ item, draft, submitTitle, onSubmit }) {
   );
 
   return (
-    <Column gap="l">
-      {!canReword(member, item) && <OnlyTimesNotice />}
-      {canReword(member, item) && !isModerator(member) && (
-        <Notice message={t('news.reviewedFirst')} />
-      )}
-      {isModerator(member) && !item.id && (
-        <ChoiceField {...fieldOf('kind')} options={optionsOf(NEWS_KINDS, 'news.kinds')} />
-      )}
-      {canReword(member, item) ? (
-        <>
-          <TextField {...fieldOf('title')} />
-          {times}
-          {times && <TextField {...fieldOf('location')} hint={t('news.hints.location')} />}
-          <RichTextField {...fieldOf('bodyHtml')} hint={t(`news.hints.body.${kind}`)} />
-          <LanguagesField {...fieldOf('languages')} hint={t('news.hints.languages')} />
-        </>
-      ) : (
-        times
-      )}
+    <Column gap="m">
+      <StepCard>
+        {!canReword(member, item) && <OnlyTimesNotice />}
+        {canReword(member, item) && !isModerator(member) && (
+          <Notice message={t('news.reviewedFirst')} />
+        )}
+        {isModerator(member) && !item.id && (
+          <ChoiceField {...fieldOf('kind')} options={optionsOf(NEWS_KINDS, 'news.kinds')} />
+        )}
+        {canReword(member, item) ? (
+          <>
+            <TextField {...fieldOf('title')} />
+            {times}
+            {times && <TextField {...fieldOf('location')} hint={t('news.hints.location')} />}
+            <RichTextField {...fieldOf('bodyHtml')} hint={t(`news.hints.body.${kind}`)} />
+            <LanguagesField {...fieldOf('languages')} hint={t('news.hints.languages')} />
+          </>
+        ) : (
+          times
+        )}
+      </StepCard>{' '}
       <Column>
         <SubmitButton form={form} title={submitTitle} />
         <DiscardDraftButton draft={draft} onDiscarded={navigation.goBack} />

@@ -39,7 +39,7 @@ export default function ReviewCard({ event: { id, revision } }) {
       <Card title={t('news.review.title')}>
         <WriteButton title={t('news.publish')} onPress={publish} />
         <Button
-          variant="outline"
+          variant="tinted"
           title={t('news.review.decline')}
           onPress={() => setIsDeclining(true)}
         />

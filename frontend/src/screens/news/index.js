@@ -1,5 +1,11 @@
 export default [
-  { name: 'News', path: 'news', title: 'news.title', load: () => import('./NewsScreen') },
+  {
+    name: 'News',
+    path: 'news',
+    title: 'news.title',
+    railIcon: 'newspaper',
+    load: () => import('./NewsScreen'),
+  },
   {
     name: 'NewNewsItem',
     path: 'news/new',

@@ -56,7 +56,7 @@ export default function ProfileActions({ profile }) {
         <Button
           title={t('network.message')}
           icon="chatbubble-ellipses-outline"
-          variant={isConnected ? 'primary' : 'outline'}
+          variant={isConnected ? 'primary' : 'tinted'}
           disabled={!isConnected || !conversationId}
           onPress={() => navigation.navigate('Conversation', { id: conversationId })}
           style={styles.action}

@@ -36,6 +36,7 @@ export default function ReaderScreen({ route }) {
     keyOf: numberOf,
     initialNumToRender: 2,
     windowSize: 3,
+    tabIndex: 0,
     empty: preview && <NoPreview preview={preview} />,
     footer: pageCount < totalPages && !query.hasNextPage && (
       <Notice message={t('previews.endsHere')} />

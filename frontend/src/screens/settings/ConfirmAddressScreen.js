@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useAskToConfirmAddressMutation, useConfirmAddressMutation } from '../../api/identity';
 import ResendCodeButton from '../../components/account/ResendCodeButton';
 import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
 import NarrowScreen from '../../components/ui/NarrowScreen';
-import Notice from '../../components/ui/Notice';
 import useMember from '../../hooks/useMember';
 import AddressCodeForm from './AddressCodeForm';
 
@@ -16,7 +16,11 @@ export default function ConfirmAddressScreen({ navigation }) {
   if (emailConfirmed) {
     return (
       <NarrowScreen>
-        <Notice tone="success" message={t('settings.addressConfirmed', { email })} />
+        <EmptyState
+          icon="checkmark-circle-outline"
+          message={t('settings.addressConfirmed', { email })}
+          action={{ title: t('common.done'), onPress: navigation.goBack }}
+        />
       </NarrowScreen>
     );
   }

@@ -20,14 +20,14 @@ export default function JoinButtons({ workshop: { id, title, joinUrl } }) {
       ) : (
         <>
           <Button {...join} onPress={() => navigation.navigate('Meeting', { id })} />
-          <OpenOutsideButton url={joinUrl} variant="outline" />
+          <OpenOutsideButton url={joinUrl} variant="tinted" />
         </>
       )}
       <SaveAnswerButton
         url={`/workshops/${id}/calendar.ics`}
         name={title}
         format="ics"
-        variant="outline"
+        variant="tinted"
         icon="calendar-outline"
         title={t('workshops.addToCalendar')}
       />

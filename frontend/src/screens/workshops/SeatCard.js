@@ -74,7 +74,7 @@ function PlaceInLine({ id, position }) {
     <Card>
       <Text role="status">{t('workshops.position', { position })}</Text>
       <WriteButton
-        variant="outline"
+        variant="tinted"
         title={t('workshops.stopWaiting')}
         onPress={() => leaveWaitlist({ id }).unwrap()}
       />

@@ -11,6 +11,7 @@ import TextField from '../../components/forms/TextField';
 import Column from '../../components/ui/Column';
 import Notice from '../../components/ui/Notice';
 import Row from '../../components/ui/Row';
+import StepCard from '../../components/ui/StepCard';
 import useForm from '../../hooks/useForm';
 import { zoneAt } from '../../utils/workshopFacts';
 
@@ -59,32 +60,34 @@ export default function WorkshopForm({ workshop = {}, draft, submitTitle, onSubm
   const field = (name) => ({ form, name, label: t(`workshops.form.${name}`) });
 
   return (
-    <Column gap="l">
-      <TextField {...field('title')} />
-      <TextField {...field('description')} multiline />
-      {workshop.registeredCount > 0 && <Notice message={t('workshops.form.moveWarning')} />}
-      <DateField
-        {...field('startsAt')}
-        withTime
-        min={now}
-        hint={t('workshops.form.startsHint', { zone: zoneAt(startsAt || now) })}
-      />
-      <Row top gap="m">
-        {['durationMin', 'capacity'].map((name) => (
-          <Column key={name} grow>
-            <TextField {...field(name)} inputMode="numeric" />
-          </Column>
-        ))}
-      </Row>
-      <TextField
-        {...field('joinUrl')}
-        hint={t('workshops.form.joinUrlHint')}
-        placeholder="https://"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <LanguagesField {...field('languages')} hint={t('workshops.form.languagesHint')} />
+    <Column gap="m">
+      <StepCard>
+        <TextField {...field('title')} />
+        <TextField {...field('description')} multiline />
+        {workshop.registeredCount > 0 && <Notice message={t('workshops.form.moveWarning')} />}
+        <DateField
+          {...field('startsAt')}
+          withTime
+          min={now}
+          hint={t('workshops.form.startsHint', { zone: zoneAt(startsAt || now) })}
+        />
+        <Row top gap="m">
+          {['durationMin', 'capacity'].map((name) => (
+            <Column key={name} grow>
+              <TextField {...field(name)} inputMode="numeric" />
+            </Column>
+          ))}
+        </Row>
+        <TextField
+          {...field('joinUrl')}
+          hint={t('workshops.form.joinUrlHint')}
+          placeholder="https://"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <LanguagesField {...field('languages')} hint={t('workshops.form.languagesHint')} />
+      </StepCard>{' '}
       <Column>
         <SubmitButton form={form} title={submitTitle} />
         <DiscardDraftButton draft={draft} onDiscarded={navigation.goBack} />

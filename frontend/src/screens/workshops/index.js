@@ -3,6 +3,7 @@ export default [
     name: 'Workshops',
     path: 'workshops',
     title: 'workshops.title',
+    railIcon: 'easel',
     load: () => import('./WorkshopsScreen'),
   },
   {

@@ -74,7 +74,7 @@ export default function CollectSheet({ resourceId, onClose }) {
         />
       )}
       <Button
-        variant="outline"
+        variant="tinted"
         icon="add"
         title={t('collections.create')}
         onPress={() => setCreating(true)}

@@ -9,7 +9,7 @@ export default function WriteCommentButton({ resourceId }) {
   return (
     <>
       <Button
-        variant="outline"
+        variant="tinted"
         size="small"
         icon="create-outline"
         title={t('comments.write')}
