@@ -282,7 +282,14 @@ test('when the sender of unread messages deletes their account, the badge falls 
 });
 
 test('a message that was stored but never announced is announced when it is repeated', async () => {
-  const { lan, minh, hers, his, conversationId, textsFor } = await startTalking();
+  const { lan, minh, conversationId } = await addColleagues(server);
+  const hers = await joinChat(server, lan, conversationId);
+  await hers.say('Chào anh');
+  const his = await joinChat(server, minh, conversationId);
+  // Connecting marks whatever is stored as delivered, so that has to be over first.
+  await hers.hear('message:delivered');
+  await his.signal('message:read');
+
   const message = { uuid: randomUUID(), conversationId, text: 'Still there?' };
   await insertMessages(server.db, [{ ...message, senderId: lan.id }], {
     now: new Date(Date.now() - 5000),
@@ -290,7 +297,11 @@ test('a message that was stored but never announced is announced when it is repe
   await times(2, () => hers.say(message.text, message));
   assert.equal((await his.hear('message:new')).id, message.uuid);
   assert.equal((await notificationsOf(minh)).length, 1);
-  assert.deepEqual(await textsFor(minh), [message.text]);
+  const { items } = await minh.get(`/conversations/${conversationId}/messages?after=1`);
+  assert.deepEqual(
+    items.map(({ text }) => text),
+    [message.text],
+  );
 });
 
 test('a conversation has the time of the last message that its reader can see', async () => {
