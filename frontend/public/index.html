@@ -23,6 +23,12 @@
       #root {
         display: flex;
       }
+      /* A field that is scrolled to brings its label and its error with it. */
+      input,
+      textarea,
+      select {
+        scroll-margin-block: 40px;
+      }
       /* The splash, while the scripts are on their way. */
       #root:empty {
         background: url('/app/logo.svg') center / 88px no-repeat;

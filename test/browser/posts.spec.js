@@ -37,8 +37,14 @@ test('readings, underlining and a picture go from the editor, through a draft, t
     'board.jpg',
     await makePicture({ width: 600, height: 400 }),
   );
-  await field(page, 'Description').fill('Stroke order');
+  await field(page, 'Description').fill('Strokes');
   await button(page, 'Add picture').click();
+  await body.locator('figure').click();
+  await field(page, 'Description').fill('Stroke order');
+  await button(page, 'Done').click();
+  await expect(body.locator('figcaption')).toHaveText('Stroke order');
+  await page.keyboard.type('From the top');
+  await expect(body.locator('figure + p')).toHaveText('From the top');
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('Stroke order'));
   await page.reload();
   await expect(body.locator('figure img')).toHaveJSProperty('naturalWidth', 600);

@@ -18,7 +18,11 @@ export const {
   useLazyMessageQuery,
 } = chatApi;
 
-export const useUnreadMessageCount = () => chatApi.useUnreadMessagesQuery().data?.unreadCount;
+/** The list is kept fresh with the count, so that a badge leads somewhere once the signal has gone. */
+export function useUnreadMessageCount() {
+  useConversationsInfiniteQuery();
+  return chatApi.useUnreadMessagesQuery().data?.unreadCount;
+}
 
 const selectList = chatApi.endpoints.conversations.select();
 

@@ -6,6 +6,7 @@ export const en = {
     summary_other:
       '{{count}} files, {{size}}. They open with no signal, and are removed when you sign out.',
     empty: 'Download a resource before class, and it opens here with no signal.',
+    empty_web: 'Choose “Keep for offline use” on a resource, and it opens here with no signal.',
     kept: 'On this phone. It opens with no signal.',
     kept_web: 'In Downloads. It opens with no signal.',
     keep: 'Keep for offline use',
@@ -35,6 +36,7 @@ export const vi = {
     title: 'Đã tải về',
     summary: '{{count}} tệp, {{size}}. Mở được khi không có mạng và sẽ bị xóa khi bạn đăng xuất.',
     empty: 'Tải tài liệu về trước giờ lên lớp để mở được ở đây khi không có mạng.',
+    empty_web: 'Hãy mở một tài liệu rồi chọn “Giữ để dùng khi không có mạng”.',
     kept: 'Đã có trên máy, mở được khi không có mạng.',
     kept_web: 'Đã có trong mục Đã tải về, mở được khi không có mạng.',
     keep: 'Giữ để dùng khi không có mạng',

@@ -117,7 +117,7 @@ export const vi = {
     solved: 'Đã giải đáp',
     bestAnswer: 'Câu trả lời hay nhất',
     markAnswer: 'Chọn là hay nhất',
-    unmarkAnswer: 'Bỏ chọn',
+    unmarkAnswer: 'Bỏ chọn hay nhất',
     upvoteReply: 'Bình chọn câu trả lời này',
     follow: 'Theo dõi',
     following: 'Đang theo dõi',

@@ -174,7 +174,7 @@ export const vi = {
     allowAndJoin: 'Cho phép và vào phòng',
     notOpened: 'Không mở được phòng học tại đây.',
     noLink: 'Liên kết chỉ dành cho bên tổ chức và người đã đăng ký.',
-    addToCalendar: 'Thêm vào lịch',
+    addToCalendar: 'Thêm vào lịch trên máy',
     cancel: 'Hủy buổi tập huấn',
     cancelQuestion: 'Hủy buổi tập huấn này?',
     cancelWarning: 'Những người đã đăng ký hoặc đang chờ sẽ được báo. Không thể hoàn tác.',

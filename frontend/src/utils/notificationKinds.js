@@ -30,7 +30,10 @@ const aboutApplication = ({ refId, subject: { status } }) => ({
  */
 const KINDS = {
   comment: ({ refId }) => ({ icon: 'chatbubble', opens: ['ResourceComments', { id: refId }] }),
-  connectionRequest: () => ({ icon: 'person-add', opens: ['Requests'] }),
+  connectionRequest: ({ actor }) => ({
+    icon: 'person-add',
+    opens: ['Profile', { id: actor.userId }],
+  }),
   connectionAccepted: ({ actor }) => ({ icon: 'people', opens: ['Profile', { id: actor.userId }] }),
   message: ({ refId }) => ({ icon: 'mail', opens: ['Conversation', { id: refId }] }),
   reply: aboutPost('chatbubble'),

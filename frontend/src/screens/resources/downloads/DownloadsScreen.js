@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, Platform } from 'react-native';
 import { screenStyles } from '../../../components/ui/Screen';
 import Text from '../../../components/ui/Text';
 import useKeptFiles from '../../../hooks/useKeptFiles';
@@ -23,7 +23,10 @@ export default function DownloadsScreen() {
         )
       }
       ListEmptyComponent={
-        <NothingGathered icon="download-outline" message={t('downloads.empty')} />
+        <NothingGathered
+          icon="download-outline"
+          message={t('downloads.empty', { context: Platform.OS })}
+        />
       }
       contentContainerStyle={screenStyles.content}
     />
