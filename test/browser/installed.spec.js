@@ -69,7 +69,7 @@ test('the installed app opens with no network, and a new release spares an open 
 
   await network.turnOn(page);
   await page.goto('/app/forum');
-  server.release = await serveNextRelease(test.info().outputPath('next'));
+  server.release = await serveNextRelease(server.settings, test.info().outputPath('next'));
   await takeNextRelease(page);
   await button(page, 'New thread').first().click();
   await field(page, 'Title').fill('Typed during a release');
