@@ -23,7 +23,7 @@ export const PRIVACY_NOTICE = {
       },
       {
         heading: 'On your device',
-        text: 'The app keeps your sign-in, your settings, a copy of recent lists, your drafts and unsent messages. Signing out clears all but the settings. In a browser it sets one cookie, which keeps you signed in.',
+        text: 'The app keeps your sign-in, your settings, a copy of recent lists and conversations, your drafts, unsent messages and the files in its Downloads. Signing out clears all but the settings. In a browser it sets one cookie, which keeps you signed in.',
       },
       {
         heading: 'Other services',
@@ -66,7 +66,7 @@ export const PRIVACY_NOTICE = {
       },
       {
         heading: 'Trên thiết bị của bạn',
-        text: 'Ứng dụng lưu phiên đăng nhập, cài đặt, bản sao các danh sách gần đây, bản nháp và tin nhắn chưa gửi. Khi bạn đăng xuất, tất cả sẽ bị xóa, trừ cài đặt. Trên trình duyệt, ứng dụng chỉ dùng một cookie để giữ đăng nhập.',
+        text: 'Ứng dụng lưu phiên đăng nhập, cài đặt, bản sao các danh sách và cuộc trò chuyện gần đây, bản nháp, tin nhắn chưa gửi và các tệp giữ trong ứng dụng để dùng khi không có mạng. Khi bạn đăng xuất, tất cả sẽ bị xóa, trừ cài đặt. Trên trình duyệt, ứng dụng chỉ dùng một cookie để giữ đăng nhập.',
       },
       {
         heading: 'Dịch vụ khác',
