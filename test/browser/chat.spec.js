@@ -29,8 +29,12 @@ test('acceptance 6: connected members message each other and read marks appear',
   const minh = await server.addMember({ displayName: 'Trần Quang Minh' });
   const hers = await open(`people/${minh.id}`, lan);
   await hers.getByRole('button', { name: /^Connect/ }).click();
-  const his = await open(`people/${lan.id}`, minh);
+  const his = await open('notifications', minh);
+  await shown(his, 'would like to connect').click();
   await his.getByRole('button', { name: /^Accept/ }).click();
+  await expect(button(his, 'Message')).toBeEnabled();
+  await button(his, 'Back').click();
+  await expect(his.getByRole('heading', { name: 'Notifications' })).toBeVisible();
   await button(his, 'Back').click();
 
   await button(hers, 'Message').click();

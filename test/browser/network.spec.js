@@ -105,7 +105,7 @@ test('a save that ends after the member has moved on leaves them where they are'
   await expect(button(page, 'Sign out')).toBeVisible();
 
   release();
-  await expect(shown(page, 'Your profile is saved.')).toBeVisible();
+  await expect(shown(page, 'Profile saved.')).toBeVisible();
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toBeVisible();
 });

@@ -122,7 +122,7 @@ export const vi = {
     following: 'Đang theo dõi',
     followed: 'Đã thêm vào Sự kiện của tôi.',
     unfollowed: 'Đã bỏ khỏi Sự kiện của tôi.',
-    addToCalendar: 'Thêm vào lịch',
+    addToCalendar: 'Thêm vào lịch trên máy',
     editor: 'Soạn tin',
     write: 'Soạn tin hoặc sự kiện',
     submitEvent: 'Gửi sự kiện',
