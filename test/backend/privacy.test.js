@@ -14,6 +14,8 @@ import { announceUpload, download, sendBytes, upload } from '../support/uploads.
 const THREAD = { title: 'Large classes', bodyHtml: '<p>What works?</p>', language: 'en' };
 const REPLY = { bodyHtml: '<p>Pair work</p>' };
 const MB = 1024 * 1024;
+// Nothing but the zip reads such a file, so a replaced reader reaches nothing else.
+const UNPREVIEWED = { purpose: 'resume' };
 
 const logged = [];
 let server, moderator, lan, minh;
@@ -161,12 +163,11 @@ test("the zip holds all of a member's own records and files, even while suspende
 });
 
 test('a zip of any size is read only as fast as it is taken, and no further once dropped', async (t) => {
-  await upload(lan);
+  await upload(lan, UNPREVIEWED);
   let megabytesRead = 0;
   const endless = new Readable({
     read: () => endless.push(Buffer.alloc(MB, (megabytesRead += 1))),
   });
-  await server.finishTasks();
   t.mock.method(server.services.files, 'read', async () => endless);
 
   let received = 0;
@@ -177,8 +178,7 @@ test('a zip of any size is read only as fast as it is taken, and no further once
 });
 
 test('a zip whose file cannot be read fails instead of looking whole', async (t) => {
-  await upload(lan);
-  await server.finishTasks();
+  await upload(lan, UNPREVIEWED);
   t.mock.method(server.services.files, 'read', () => Promise.reject(new Error('The disk failed.')));
   await assert.rejects(download(await archiveLink(lan)));
   await eventually(() => logged.join().includes('The disk failed.'));
