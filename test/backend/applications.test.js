@@ -126,6 +126,19 @@ test('applying opens a conversation that follows the job’s title, and withdraw
   assert.partialDeepStrictEqual(await conversations(), [{ title: 'TOEIC', locked: true }]);
 });
 
+test('applicants who have not written do not bury an organisation’s other conversations', async () => {
+  const [agency, colleague] = await Promise.all([addOrganisation(server), server.addMember()]);
+  const request = await agency.post('/connections', { addresseeId: colleague.id });
+  await colleague.post(`/connections/${request.id}/accept`);
+  const [first, second] = [await newApplication(agency), await newApplication(agency)];
+  const page = await agency.get('/conversations?limit=2');
+  const rest = await agency.get(`/conversations?cursor=${page.nextCursor}`);
+  assert.deepEqual(
+    [...page.items, ...rest.items].map(({ partner }) => partner.userId),
+    [colleague.id, second.teacher.id, first.teacher.id],
+  );
+});
+
 test('a resume can be replaced until it is viewed, and goes once no application has it', async () => {
   const { teacher, application } = await newApplication();
   const second = await applyFor(teacher, await postJob(school), {

@@ -16,22 +16,27 @@ const scrollTo = (page, text) =>
     await expect(shown(page, text)).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [50] });
 
-test('a list loads its next page, filters, and says when nothing matches', async ({
+test('a list loads its next pages, keeps its place, filters, and says when nothing matches', async ({
   server,
   open,
 }) => {
   const lan = await server.addMember();
   await ask(lan, 'The oldest question', 'ja');
-  for (let number = 1; number <= 24; number += 1) await ask(lan, `Question ${number}`);
+  for (let number = 1; number <= 64; number += 1) await ask(lan, `Question ${number}`);
   const page = await open('forum', lan);
 
-  await shown(page, 'Question 24').hover();
+  await shown(page, 'Question 64').hover();
   await scrollTo(page, 'The oldest question');
+  const oldest = page.getByRole('button', { name: /The oldest question/ });
+  await oldest.click();
+  await expect(page.getByRole('article')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(oldest).toBeInViewport();
 
   await field(page, 'Language').selectOption({ label: 'Korean' });
   await expect(shown(page, 'Nothing matches')).toBeVisible();
   await button(page, 'Clear filters').click();
-  await expect(shown(page, 'Question 24')).toBeVisible();
+  await expect(shown(page, 'Question 64')).toBeVisible();
 });
 
 test('with the server out of reach, a restart shows the saved list marked offline, then catches up', async ({

@@ -67,10 +67,10 @@ export const findPartner = (db, member, id) =>
   db.row(sql`
     select c.partner_id, ${IS_LOCKED} as locked from ${conversationsOf(member)} and c.id = ${id}`);
 
-const insertion = ([one, other], applicationId, title) => sql`
+const insertion = ([one, other], applicationId, title, activeAt = new Date()) => sql`
   insert into conversations (first_id, second_id, application_id, title, active_at)
   values (least(${one}::bigint, ${other}::bigint), greatest(${one}::bigint, ${other}::bigint),
-    ${applicationId}, ${title}, ${new Date()})`;
+    ${applicationId}, ${title}, ${activeAt})`;
 
 export const openForPair = (db, ...memberIds) =>
   db.rows(sql`
@@ -78,8 +78,9 @@ export const openForPair = (db, ...memberIds) =>
     on conflict (first_id, second_id) where application_id is null do update set locked = false
     returning ${CHANGED}`);
 
+// It is listed last until someone writes, or eighty applicants would bury an organisation's messages.
 export const openForApplication = (db, { memberIds, applicationId, title }) =>
-  db.rows(sql`${insertion(memberIds, applicationId, title)} returning ${CHANGED}`);
+  db.rows(sql`${insertion(memberIds, applicationId, title, new Date(0))} returning ${CHANGED}`);
 
 const change = (db, changes, condition) =>
   db.rows(sql`update conversations set ${changes} where ${condition} returning ${CHANGED}`);

@@ -1,6 +1,6 @@
 import i18n from '../locales';
 import { eventNotifications } from './eventNotifications';
-import { personName } from './names';
+import { dotted, personName } from './names';
 import { formatDateTime } from './time';
 import { placeOf } from './placeOf';
 
@@ -62,8 +62,10 @@ const KINDS = {
     icon: 'shield',
     opens: placeOf(subject),
     values: { context: subject.action },
-    detail:
-      subject.reason ?? (subject.targetType && i18n.t(`moderation.kinds.${subject.targetType}`)),
+    detail: dotted(
+      subject.targetType && i18n.t(`moderation.kinds.${subject.targetType}`),
+      subject.reason,
+    ),
   }),
 };
 

@@ -1,3 +1,4 @@
+import { hasStarted } from '@chalkbridge/rules/workshops';
 import i18n from '../locales';
 import { languageNames } from './names';
 import { formatAs, formatTime } from './time';
@@ -11,3 +12,10 @@ export const hoursOf = ({ startsAt, endsAt }) => `${formatTime(startsAt)}–${fo
 
 export const languagesOf = ({ languages }) =>
   languageNames(languages) || i18n.t('workshops.allLanguages');
+
+/** Nothing once the waiting list can no longer move. */
+export const queueOf = (workshop) =>
+  workshop.waitingCount > 0 &&
+  workshop.status === 'scheduled' &&
+  !hasStarted(workshop) &&
+  i18n.t('workshops.waiting', { count: workshop.waitingCount });

@@ -5,6 +5,7 @@ import useRefresh from '../../hooks/useRefresh';
 import { readableWidth, space } from '../../styles/tokens';
 import { itemsOf } from '../../utils/pages';
 import Spinner from '../ui/Spinner';
+import ListCell from './ListCell';
 import { AwaitingData, StaleNotice, usableData } from './queryState';
 import SteadyCard from './SteadyCard';
 
@@ -56,6 +57,7 @@ export default function PagedList({
             <SteadyCard>{renderItem(item)}</SteadyCard>
           </View>
         )}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={
           <View style={[styles.part, header && styles.item]}>
             {header}

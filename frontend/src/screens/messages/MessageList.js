@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'react-redux';
+import ListCell from '../../components/lists/ListCell';
 import { AwaitingData, StaleNotice } from '../../components/lists/queryState';
 import EmptyState from '../../components/ui/EmptyState';
 import IconButton from '../../components/ui/IconButton';
@@ -55,6 +56,7 @@ export default function MessageList({ conversationId, history }) {
         aria-label={t('chat.conversation')}
         data={rows}
         keyExtractor={({ message }) => message.id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <MessageRow {...item} />}
         ListFooterComponent={
           <View>

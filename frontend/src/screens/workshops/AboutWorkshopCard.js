@@ -10,7 +10,7 @@ import Text from '../../components/ui/Text';
 import StandingBadge from '../../components/workshops/StandingBadge';
 import { dotted } from '../../utils/names';
 import { formatDate } from '../../utils/time';
-import { hoursOf, languagesOf, weekdayOf, zoneAt } from '../../utils/workshopFacts';
+import { hoursOf, languagesOf, queueOf, weekdayOf, zoneAt } from '../../utils/workshopFacts';
 import WorkshopMenu from './WorkshopMenu';
 
 function Highlight({ icon, text, detail }) {
@@ -29,7 +29,7 @@ function Highlight({ icon, text, detail }) {
 
 export default function AboutWorkshopCard({ workshop }) {
   const { t } = useTranslation();
-  const { startsAt, durationMin, registeredCount, capacity, waitingCount } = workshop;
+  const { startsAt, durationMin, registeredCount, capacity } = workshop;
   return (
     <Card>
       {workshop.hidden && <HiddenLabel explained />}
@@ -55,10 +55,7 @@ export default function AboutWorkshopCard({ workshop }) {
         <Highlight
           icon="people-outline"
           text={t('workshops.seatsTaken', { registeredCount, capacity })}
-          detail={dotted(
-            languagesOf(workshop),
-            waitingCount > 0 && t('workshops.waiting', { count: waitingCount }),
-          )}
+          detail={dotted(languagesOf(workshop), queueOf(workshop))}
         />
       </Column>
     </Card>

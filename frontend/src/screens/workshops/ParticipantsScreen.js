@@ -1,4 +1,3 @@
-import { dotted } from '../../utils/names';
 import { statusNow } from '@chalkbridge/rules/workshops';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,19 +15,19 @@ import Text from '../../components/ui/Text';
 import { useFeedback } from '../../context/FeedbackContext';
 import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
+import { dotted } from '../../utils/names';
+import { queueOf } from '../../utils/workshopFacts';
 import ParticipantCard from './ParticipantCard';
 import useAttendanceForm from './useAttendanceForm';
 import useRedrawAt from './useRedrawAt';
 
-function Heading({ workshop: { title, registeredCount, capacity, waitingCount }, attendance }) {
+function Heading({ workshop, attendance }) {
+  const { title, registeredCount, capacity } = workshop;
   const { t } = useTranslation();
   return (
     <Card title={title}>
       <Text tone="secondary">
-        {dotted(
-          t('workshops.seatsTaken', { registeredCount, capacity }),
-          waitingCount > 0 && t('workshops.waiting', { count: waitingCount }),
-        )}
+        {dotted(t('workshops.seatsTaken', { registeredCount, capacity }), queueOf(workshop))}
       </Text>
       {attendance && (
         <>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform } from 'react-native';
+import ListCell from '../../../components/lists/ListCell';
 import { screenStyles } from '../../../components/ui/Screen';
 import Text from '../../../components/ui/Text';
 import useKeptFiles from '../../../hooks/useKeptFiles';
@@ -16,6 +17,7 @@ export default function DownloadsScreen() {
     <FlatList
       data={files}
       keyExtractor={(file) => file.fileKey}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => <KeptFileCard file={item} {...actions} />}
       ListHeaderComponent={
         files.length > 0 && (
