@@ -2,7 +2,6 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
-import { sql } from '../backend/platform/database/sql.js';
 import { settled } from '../test/browser/tour/moves.js';
 import { launchOptions } from '../test/support/chromium.js';
 import { startTestServer } from '../test/support/testServer.js';
@@ -29,7 +28,9 @@ const framed = (picture, { width, height }) => {
 };
 
 async function photograph({ address, locale = 'en', colorScheme = 'light' }, size) {
-  await server.db.run(sql`update users set locale = ${locale}`);
+  await page.evaluate((chosen) => localStorage.setItem('preferences', JSON.stringify(chosen)), {
+    locale,
+  });
   await page.setViewportSize(size);
   await page.emulateMedia({ colorScheme });
   await page.goto(`${server.url}/app/${address}`, { waitUntil: 'networkidle' });
