@@ -54,6 +54,7 @@ test('every screen is accessible, translated and no wider than a small phone', a
       await page.emulateMedia({ colorScheme: index % 2 ? 'dark' : 'light' });
       await moveTo(page, address);
       expect.soft(page.url(), name).toContain(`/app/${address}`);
+      expect.soft(await button(page, wordsFor('common.retry', locale)).count(), name).toBe(0);
       expect.soft(await faultsOn(page), name).toEqual([]);
       for (const key of SHEETS[name] ?? []) await checkSheet(page, wordsFor(key, locale));
     }
