@@ -6,6 +6,6 @@ export default {
   request_pending: [409, 'A request to this member is already waiting.'],
   request_answered: [409, 'This request has already been answered.'],
   declined_recently: [409, 'After a decline, the requester waits 30 days.'],
-  too_many_entries: [409, 'A profile lists at most 30 posts and 30 certifications.'],
+  too_many_entries: [409, 'A profile lists at most 30 positions and 30 certifications.'],
   too_many_connection_requests: [429, 'A member may send 100 connection requests a day.'],
 };
