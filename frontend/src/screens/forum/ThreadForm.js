@@ -65,7 +65,7 @@ export default function ThreadForm({ thread, draft, submitTitle, onSubmit }) {
           options={levelOptions()}
         />
         <TagsField form={form} name="tags" />
-      </StepCard>{' '}
+      </StepCard>
       <Column>
         <SubmitButton form={form} title={submitTitle} />
         <DiscardDraftButton draft={draft} onDiscarded={navigation.goBack} />

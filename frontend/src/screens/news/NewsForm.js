@@ -87,7 +87,7 @@ export default function NewsForm({ item, draft, submitTitle, onSubmit }) {
         ) : (
           times
         )}
-      </StepCard>{' '}
+      </StepCard>
       <Column>
         <SubmitButton form={form} title={submitTitle} />
         <DiscardDraftButton draft={draft} onDiscarded={navigation.goBack} />

@@ -87,7 +87,7 @@ export default function WorkshopForm({ workshop = {}, draft, submitTitle, onSubm
           autoCorrect={false}
         />
         <LanguagesField {...field('languages')} hint={t('workshops.form.languagesHint')} />
-      </StepCard>{' '}
+      </StepCard>
       <Column>
         <SubmitButton form={form} title={submitTitle} />
         <DiscardDraftButton draft={draft} onDiscarded={navigation.goBack} />
