@@ -14,6 +14,17 @@ async function signIn(page, { email, password }) {
   await button(page, 'Sign in').click();
 }
 
+async function onboard(page) {
+  await page.getByRole('radio', { name: /^Teacher/ }).click();
+  await button(page, 'Continue').click();
+  await field(page, 'Your name').fill('Nguyễn Thị Lan');
+  await field(page, 'Country').selectOption({ label: 'Vietnam' });
+  await button(page, 'Continue').click();
+  await page.getByRole('checkbox', { name: 'English' }).click();
+  await button(page, 'Continue').click();
+  await button(page, 'Finish').click();
+}
+
 test("Home offers to complete the profile, then shows what is new in the member's languages", async ({
   server,
   open,
@@ -116,9 +127,8 @@ test('a link waits for sign-in and onboarding, outlasts an expired sign-in, and 
   const page = await open('settings');
   await signIn(page, lan);
   await expect(page).toHaveURL(/\/app\/onboarding$/);
-  await page.context().setOffline(true);
-  await lan.put('/profiles/me', lan.profile);
-  await page.context().setOffline(false);
+  await onboard(page);
+  await expect(page).toHaveTitle('Settings · Chalkbridge');
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await signIn(page, minh);

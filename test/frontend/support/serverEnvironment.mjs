@@ -50,7 +50,7 @@ export default class ServerEnvironment extends PhoneEnvironment {
   }
 
   /** A phone ends an app's timers with its process. Here they would keep jest from exiting. */
-  handleTestEvent({ name, test }) {
+  handleTestEvent({ name }) {
     if (name !== 'run_finish') return;
     this.timers.forEach(clearTimeout);
     this.global.setTimeout = () => {};
