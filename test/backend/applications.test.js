@@ -238,6 +238,7 @@ test('a hidden job leaves the board and its applicants’ lists, and editing doe
   await moderator.post(`/reports/${report.id}/hide`);
   assert.equal((await centre.patch(`/jobs/${job.id}`, { title: 'zebra42' })).hidden, true);
   assert.equal(await tryApplying(await server.addMember(), job), '404 not_found');
+  assert.equal(await tryApplying(moderator, job), '409 job_unavailable');
   for (const path of [
     '/jobs',
     '/jobs?q=zebra42',

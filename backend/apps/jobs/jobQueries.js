@@ -48,7 +48,8 @@ export const searchSource = (viewer, { q, cursor, limit, status = 'open', ...fac
 
 const selectJob = (viewer, jobId, columns) => sql`
   select ${columns},
-    ${isSuspendedNow('j.org_id')} or ${blockedEitherWay(sql`j.org_id`, viewer.id)} as unavailable
+    j.hidden or ${isSuspendedNow('j.org_id')}
+      or ${blockedEitherWay(sql`j.org_id`, viewer.id)} as unavailable
   from jobs j where j.id = ${jobId} and ${visibleTo(viewer, 'j.org_id')}`;
 
 export const findJob = (db, viewer, jobId) =>
