@@ -13,7 +13,39 @@ if (!executablePath)
 
 const FAKE_MICROPHONE = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
 
+// Every test window would spend over a second of processor time on an address bar that nobody sees.
+const BROWSER_INTERFACE = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
+
+// Chromium reads only the last --disable-features, so ours repeats what Playwright turns off.
+const OFF_IN_PLAYWRIGHT = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
+
 export const launchOptions = {
   executablePath,
-  args: ['--disable-gpu', '--disable-quic', ...FAKE_MICROPHONE],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    `--disable-features=${[...OFF_IN_PLAYWRIGHT, ...BROWSER_INTERFACE]}`,
+    ...FAKE_MICROPHONE,
+  ],
 };
