@@ -48,6 +48,7 @@ export default function DrawnPages({ total, ...list }) {
               <PagedList
                 {...list}
                 {...down}
+                style={styles.list}
                 getItemLayout={layoutOf}
                 viewabilityConfig={MOSTLY_IN_VIEW}
                 onViewableItemsChanged={notePage}
@@ -69,5 +70,7 @@ export default function DrawnPages({ total, ...list }) {
 
 const useStyles = themedStyles((colors) => ({
   desk: { flex: 1, overflow: 'hidden', backgroundColor: colors.chip },
+  // A browser would add its own scrolling to ours whenever pages change size.
+  list: { overflowAnchor: 'none' },
   pages: { alignSelf: 'center', padding: space.s },
 }));

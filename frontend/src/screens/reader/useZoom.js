@@ -9,15 +9,16 @@ export default function useZoom() {
 
   function zoomTo(wanted) {
     const next = limitZoom(wanted);
-    if (next !== zoom) place.kept = { x: (place.x * next) / zoom, share: place.y / place.height };
+    // Not a share of the list's height, which also grows when further pages arrive.
+    if (next !== zoom) place.kept = { x: (place.x * next) / zoom, y: (place.y * next) / zoom };
     setZoom(next);
   }
 
-  function returnToPlace(_width, height) {
-    const { x, share } = place.kept;
-    Object.assign(place, { height, kept: {} });
-    if (share === undefined) return;
-    list.current.scrollToOffset({ offset: share * height, animated: false });
+  function returnToPlace() {
+    const { x, y } = place.kept;
+    place.kept = {};
+    if (y === undefined) return;
+    list.current.scrollToOffset({ offset: y, animated: false });
     scroller.current.scrollTo({ x, animated: false });
   }
 
