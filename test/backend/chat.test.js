@@ -139,6 +139,8 @@ test('a conversation is only for its two members, and takes only sound messages'
 
   for (const text of [' \n', undefined, 'a'.repeat(4001), 'a\0', 7])
     assert.equal((await hers.offer(text)).code, 'invalid_input');
+  assert.equal((await hers.offer('Một cuốn sách. '.repeat(80_000))).code, 'event_too_large');
+  assert.equal((await hers.say('The socket is still open')).seq, 2);
 });
 
 test('removing a connection locks the conversation, and connecting again unlocks it', async () => {

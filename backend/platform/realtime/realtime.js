@@ -4,15 +4,27 @@ import { watchArrivals } from './arrivals.js';
 import { createCluster } from './cluster.js';
 
 const MAX_EVENT_BYTES = 64 * 1024;
+// Past this the socket closes unanswered, so it leaves room to refuse a whole pasted book in words.
+const MAX_FRAME_BYTES = 2 * 1024 * 1024;
 // Room for a minute's messages sent all at once.
 const MAX_WAITING_EVENTS = 350;
 const BUSY = { ok: false, code: 'too_many_events', retryAfterSeconds: 1 };
+const TOO_LARGE = { ok: false, code: 'event_too_large' };
+
+function isTooLarge(parts) {
+  try {
+    return Buffer.byteLength(JSON.stringify(parts)) > MAX_EVENT_BYTES;
+  } catch {
+    // Nested too deeply to be measured.
+    return true;
+  }
+}
 
 const memberRoom = (memberId) => `member:${memberId}`;
 const sessionRoom = (sessionId) => `session:${sessionId}`;
 
 export function createRealtime({ settings, db, log, admit }) {
-  const io = new Server({ maxHttpBufferSize: MAX_EVENT_BYTES, serveClient: false });
+  const io = new Server({ maxHttpBufferSize: MAX_FRAME_BYTES, serveClient: false });
   const cluster = createCluster({ settings, log }, io);
   const declared = [];
   const arrivals = new Map();
@@ -56,6 +68,8 @@ export function createRealtime({ settings, db, log, admit }) {
       if (!event || isDraining) return;
       const acknowledge = typeof parts.at(-1) === 'function' ? parts.pop() : () => {};
       if (waiting === MAX_WAITING_EVENTS) return acknowledge(BUSY);
+      // Refused out of turn, so that it is not held in memory while it waits.
+      if (isTooLarge(parts)) return acknowledge(TOO_LARGE);
       waiting += 1;
       const answered = turn.then(async () => {
         acknowledge(await answer(socket, event, parts[0]));

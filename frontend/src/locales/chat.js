@@ -51,6 +51,7 @@ export const en = {
   errors: {
     conversation_locked: 'This conversation is read-only.',
     message_id_taken: 'Copy the text and send it as a new message.',
+    event_too_large: 'A message can have 4,000 characters at most.',
     too_many_messages: 'You can send 300 messages a minute. Wait a moment.',
     too_many_events: 'Too much was sent at once. Wait a moment.',
   },
@@ -108,6 +109,7 @@ export const vi = {
   errors: {
     conversation_locked: 'Cuộc trò chuyện này đã đóng.',
     message_id_taken: 'Hãy sao chép nội dung và gửi thành tin nhắn mới.',
+    event_too_large: 'Mỗi tin nhắn dài tối đa 4.000 ký tự.',
     too_many_messages: 'Mỗi phút chỉ gửi được 300 tin nhắn. Hãy chờ một lát.',
     too_many_events: 'Bạn đã gửi quá nhiều cùng lúc. Hãy chờ một lát.',
   },
