@@ -1,10 +1,20 @@
-/** A phone build talks to the server at PUBLIC_URL, and opens that server's links under /app/. */
-export default function withServer({ config }) {
-  if (!process.env.PUBLIC_URL) return config;
-  const { origin, protocol, hostname } = new URL(process.env.PUBLIC_URL);
-  const served = { ...config, extra: { ...config.extra, serverUrl: origin } };
-  if (protocol !== 'https:') return served;
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 
+/**
+ * A phone build talks to the server at PUBLIC_URL, and opens that server's links under /app/.
+ * The web app needs no address. Expo does not say which of them it is building, but a phone build
+ * has a native project: prebuild, Gradle and Xcode each read this file once that exists.
+ */
+export default function withServer({ config, projectRoot }) {
+  if (!process.env.PUBLIC_URL?.startsWith('https://')) {
+    if (!['android', 'ios'].some((name) => existsSync(path.join(projectRoot, name)))) return config;
+    throw new Error(
+      'A phone build needs its server. Put PUBLIC_URL=https://YOUR-SERVER in frontend/.env',
+    );
+  }
+
+  const { origin, hostname } = new URL(process.env.PUBLIC_URL);
   const appLinks = {
     action: 'VIEW',
     autoVerify: true,
@@ -12,7 +22,8 @@ export default function withServer({ config }) {
     data: [{ scheme: 'https', host: hostname, pathPrefix: '/app/' }],
   };
   return {
-    ...served,
+    ...config,
+    extra: { ...config.extra, serverUrl: origin },
     ios: { ...config.ios, associatedDomains: [`applinks:${hostname}`] },
     android: { ...config.android, intentFilters: [appLinks] },
   };

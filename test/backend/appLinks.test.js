@@ -1,8 +1,24 @@
 import assert from 'node:assert/strict';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { test } from 'node:test';
 import withServer from '../../frontend/app.config.js';
 import appJson from '../../frontend/app.json' with { type: 'json' };
 import { startTestServer } from '../support/testServer.js';
+
+test('a phone build is refused without an https server, which the web does not need', async (t) => {
+  const projectRoot = await mkdtemp(path.join(tmpdir(), 'chalkbridge-'));
+  t.after(() => rm(projectRoot, { recursive: true }));
+  const configure = () => withServer({ config: appJson.expo, projectRoot });
+  delete process.env.PUBLIC_URL;
+  assert.equal(configure(), appJson.expo);
+
+  await mkdir(path.join(projectRoot, 'android'));
+  assert.throws(configure, /PUBLIC_URL=https/);
+  process.env.PUBLIC_URL = 'http://chalkbridge.example';
+  assert.throws(configure, /PUBLIC_URL=https/);
+});
 
 test('a phone build and its server name each other, for links under /app/ only', async (t) => {
   const fingerprint = Array(32).fill('AB').join(':');
