@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, rmSync } from 'node:fs';
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -10,10 +10,13 @@ const PUBLIC_FOLDER = '.expo/public';
 const inDev = (path) => new URL(path, import.meta.url);
 
 /** Expo reads the page's template only from inside its project, and the page links to /app. */
-function copyPublicFiles() {
+export function copyPublicFiles() {
   for (const folder of [PUBLIC_FOLDER, `${PUBLIC_FOLDER}/app`])
     cpSync(inDev('../frontend/public'), inDev(folder), { recursive: true });
   rmSync(inDev(`${PUBLIC_FOLDER}/app/index.html`));
+  // A page with a manifest asks for the service worker, which only an export has.
+  const page = inDev(`${PUBLIC_FOLDER}/index.html`);
+  writeFileSync(page, readFileSync(page, 'utf8').replace(/<link rel="manifest".*>/, ''));
 }
 
 /** Runs Expo's development server on this folder, whose index.js hands the app its stand-ins. */

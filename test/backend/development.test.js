@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { promisify } from 'node:util';
 import mammoth from 'mammoth';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { addDemoData } from '../../dev/demo/index.js';
 import { loginOf } from '../../dev/demo/members.js';
+import { copyPublicFiles } from '../../dev/expo.js';
 import { openMailbox } from '../../dev/mailbox.js';
 import { createApiClient } from '../support/apiClient.js';
 import { freePort } from '../support/freePort.js';
@@ -102,6 +104,13 @@ test('a busy port or a missing database server stops development with one line',
     startDevelopment({ PORT: port, DATABASE_URL: `postgres://lan@127.0.0.1:${port}/any` }),
     { code: 1, stderr: /^.*PostgreSQL at \S+ does not answer.*DATABASE_URL=.*\n$/ },
   );
+});
+
+test('the development page has no manifest, and so asks for no service worker', async () => {
+  copyPublicFiles();
+  const page = await readFile('dev/.expo/public/index.html', 'utf8');
+  assert.match(page, /id="root"/);
+  assert.doesNotMatch(page, /manifest/);
 });
 
 test('the mailbox shows a letter as text, in the terminal and on its page', async (t) => {
