@@ -64,6 +64,7 @@ export default [
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'import/named': 'error',
       'import/no-duplicates': 'error',
+      'import/no-extraneous-dependencies': 'error',
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
     },
   },
@@ -73,7 +74,6 @@ export default [
     files: ['backend/**', 'rules/**'],
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-extraneous-dependencies': 'error',
       'no-restricted-properties': [
         'error',
         ...['withResolvers', 'groupBy', 'fromAsync'].map((property) => ({
