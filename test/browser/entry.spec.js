@@ -39,7 +39,7 @@ test('acceptance 1: a teacher signs up, reaches Home, and her profile shows her 
   await page.getByRole('radio', { name: /^Teacher/ }).click();
   await button(page, 'Continue').click();
   await field(page, 'Your name').fill('Nguyễn Thị Lan');
-  await field(page, 'Country').selectOption({ label: 'Vietnam' });
+  await expect(field(page, 'Country')).toHaveValue('VN');
   await button(page, 'Continue').click();
   await expect(shown(page, 'Step 3 of 4')).toBeVisible();
   await button(page, 'Continue').click();

@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import SubmitButton from '../../components/forms/SubmitButton';
 import {
@@ -15,6 +16,8 @@ import StepCard from '../../components/ui/StepCard';
 import Text from '../../components/ui/Text';
 import useProfileForm from '../../hooks/useProfileForm';
 import useSignOut from '../../hooks/useSignOut';
+import { deviceTimeZone } from '../../utils/deviceTimeZone';
+import { likelyCountry } from '../../utils/likelyCountry';
 import AccountTypeTiles from './AccountTypeTiles';
 import StepProgress from './StepProgress';
 import useSteps from './useSteps';
@@ -36,7 +39,7 @@ const PERSON_STEPS = [
 const BLANK = {
   accountType: 'teacher',
   displayName: '',
-  country: null,
+  country: likelyCountry(deviceTimeZone(), getLocales()),
   studyProgramme: null,
   languages: [],
   levels: [],
