@@ -63,6 +63,18 @@ export async function keepFile({ url, ...file }, { onProgress, signal }) {
   changed();
 }
 
+/** Keeps a file of the member's own that has yet to be uploaded. It is not listed. */
+export async function keepUnsentFile(kept, { uri }) {
+  fileOf(kept).parentDirectory.create({ intermediates: true });
+  await new File(uri).copy(fileOf(kept));
+}
+
+export async function readUnsentFile(kept) {
+  const { exists, uri } = fileOf(kept);
+  if (!exists) throw new Error('The kept file is gone.');
+  return { uri };
+}
+
 export const shareKeptFile = (kept) =>
   shareAsync(fileOf(kept).uri, { mimeType: kept.mimeType, dialogTitle: kept.fileName });
 

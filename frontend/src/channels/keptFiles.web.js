@@ -59,6 +59,16 @@ async function read(kept) {
   return new File([await stored.blob()], kept.fileName, { type: kept.mimeType });
 }
 
+/** Keeps a file of the member's own that has yet to be uploaded. It is not listed. */
+export async function keepUnsentFile(kept, { blob }) {
+  await (await openShelf(kept)).put(addressOf(kept), new Response(blob));
+}
+
+export async function readUnsentFile(kept) {
+  const blob = await read(kept);
+  return { blob, uri: URL.createObjectURL(blob) };
+}
+
 /** The browser passes the copy to whichever app opens its type. */
 export async function openKeptFile(kept) {
   await saveBytes(await read(kept), kept);

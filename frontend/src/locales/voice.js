@@ -10,7 +10,7 @@ export const en = {
     discardQuestion: 'Discard this voice clip?',
     discardWarning: 'What you recorded will be lost.',
     confirmDiscard: 'Discard',
-    waiting: 'This clip will be uploaded when you are back online. Stay on this screen to keep it.',
+    waiting: 'You can send this clip when you are back online.',
     play: 'Play the voice clip',
     pause: 'Pause the voice clip',
     position: 'Position in the voice clip',
@@ -27,6 +27,7 @@ export const en = {
     microphone_needs_https: 'Browsers only allow recording on a secure (https) address.',
     microphone_unavailable:
       'The microphone could not be used. Check that one is connected and that no other app is using it.',
+    recording_gone: 'The clip in this draft is no longer on this device. Record it again.',
     recording_unfinished: 'Stop the recording and let it upload first, or discard it.',
   },
 };
@@ -43,7 +44,7 @@ export const vi = {
     discardQuestion: 'Xóa bản ghi âm này?',
     discardWarning: 'Nội dung bạn đã ghi sẽ bị mất.',
     confirmDiscard: 'Xóa',
-    waiting: 'Bản ghi âm sẽ được tải lên khi có mạng. Hãy ở lại trang này để không bị mất.',
+    waiting: 'Bạn có thể gửi bản ghi âm này khi có mạng trở lại.',
     play: 'Nghe bản ghi âm',
     pause: 'Tạm dừng bản ghi âm',
     position: 'Vị trí trong bản ghi âm',
@@ -60,6 +61,7 @@ export const vi = {
     microphone_needs_https: 'Trình duyệt chỉ cho ghi âm ở địa chỉ bảo mật (https).',
     microphone_unavailable:
       'Không dùng được micrô. Hãy kiểm tra xem micrô đã kết nối chưa và có ứng dụng nào đang dùng không.',
+    recording_gone: 'Bản ghi âm trong bản nháp này không còn trên thiết bị. Hãy ghi âm lại.',
     recording_unfinished: 'Hãy dừng ghi âm và chờ tải lên xong, hoặc xóa bản ghi âm.',
   },
 };

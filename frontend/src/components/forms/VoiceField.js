@@ -12,7 +12,7 @@ const UNFINISHED = { isUnfinished: true, toJSON: () => null };
 
 /** The key to submit. It refuses while a recording is under way, which would be left behind. */
 export function voiceKeyOf(clip) {
-  if (clip?.isUnfinished) throw { code: 'recording_unfinished' };
+  if (clip && !clip.fileKey) throw { code: 'recording_unfinished' };
   return clip?.fileKey ?? null;
 }
 
@@ -20,12 +20,13 @@ export function voiceKeyOf(clip) {
 export default function VoiceField({ form, name }) {
   const { t } = useTranslation();
   const { value, onChange, error } = useField(form, name);
-  const recorder = useVoiceRecorder(onChange);
+  const recorder = useVoiceRecorder(value, onChange);
   const clip = value?.fileKey ? value : undefined;
 
   const mark = useEffectEvent((isBusy) => {
-    if (isBusy) onChange(UNFINISHED);
-    else if (form.getValues(name)?.isUnfinished) onChange(null);
+    const held = form.getValues(name);
+    if (isBusy && !held) onChange(UNFINISHED);
+    if (!isBusy && held?.isUnfinished) onChange(null);
   });
   useEffect(() => mark(recorder.isBusy), [recorder.isBusy]);
 

@@ -38,7 +38,7 @@ export default function Composer({ conversationId }) {
   const { text, attachment, card } = draft;
   const attach = (file) => change({ attachment: file });
   const { choose, upload, problem } = useAttaching(attach);
-  const recorder = useVoiceRecorder(attach);
+  const recorder = useVoiceRecorder(attachment, attach);
   const input = useRef();
   const typingToldAt = useRef(0);
 
