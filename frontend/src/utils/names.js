@@ -52,6 +52,15 @@ export function personName(person) {
   return nameHidden ? i18n.t('common.hiddenMember', { number: displayName }) : displayName;
 }
 
+const fold = (text) =>
+  text.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '').replaceAll('đ', 'd');
+
+/** Whether each typed word is in the name, with or without its accents. */
+export const isNamed = ({ displayName }, typed) =>
+  fold(typed)
+    .split(' ')
+    .every((word) => fold(displayName).includes(word));
+
 /** "Japanese · Secondary", leaving out what is missing. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 

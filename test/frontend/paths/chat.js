@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { act, waitFor } from '@testing-library/react-native';
 import { requestRecordingPermissionsAsync, speaker } from 'expo-audio';
+import { Paths } from 'expo-file-system';
 import {
   fill,
   launchAndSignIn,
@@ -24,6 +25,14 @@ async function openConversation() {
 test('a message written with no signal outlasts a restart, and its answer arrives live', async () => {
   const { address, colleague } = await openConversation();
   signal.cut();
+  await openLink('messages');
+  await see(/Offline/);
+  await press('New message');
+  await press(/Trần Quang Minh$/);
+  const book = 'Một cuốn sách. '.repeat(5000);
+  await fill('Write a message', book);
+  await see('Use at most 4,000 characters.');
+  expect(screen.getByLabelText('Write a message')).toHaveProp('value', book);
   await fill('Write a message', 'Chào anh Minh');
   await press('Send');
   await see(/Pending/);
@@ -37,15 +46,24 @@ test('a message written with no signal outlasts a restart, and its answer arrive
   await see('Chào chị Lan');
 });
 
-test('a voice clip is recorded once the microphone is allowed, sent, and played slowly', async () => {
-  const { colleague } = await openConversation();
+test('a voice clip is recorded once the microphone is allowed, outlasts a restart, and plays slowly', async () => {
+  const { address, colleague } = await openConversation();
   requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await press('Record a voice clip');
   await see(/no access to your microphone/);
 
   await press('Record a voice clip');
   await see('Recording');
+  signal.cut();
   await press('Stop recording');
+  await see(/when you are back online/);
+
+  await restartApp(() => {
+    for (const cached of Paths.cache.list()) cached.delete();
+    signal.mend();
+  });
+  await screen.findByRole('tab', { name: /Home/ });
+  await openLink(address);
   await press('Send');
   const { attachment } = await colleague.hear('message:new');
   expect(attachment).toMatchObject({ mimeType: 'audio/mp4', durationMs: 4000 });

@@ -5,6 +5,7 @@ import { themedStyles } from '../../context/ThemeContext';
 import useMember from '../../hooks/useMember';
 import usePausedValue from '../../hooks/usePausedValue';
 import { space, TOUCH_SIZE } from '../../styles/tokens';
+import { isNamed } from '../../utils/names';
 import Avatar from '../ui/Avatar';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
@@ -13,8 +14,6 @@ import { keepFocus } from './keepFocus';
 const MOST_CHOICES = 8;
 const PAUSE_MS = 250;
 
-const fold = (text) =>
-  text.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '').replaceAll('đ', 'd');
 const firstPage = ({ data }) => data?.pages[0].items ?? [];
 
 /** Many teachers share a name, so those `nearby` come first, then connections, then anyone. */
@@ -26,15 +25,11 @@ export default function MentionChoices({ typed, nearby = [], onChoose }) {
   const connections = useConnectionsInfiniteQuery({ q, status: 'accepted', limit: MOST_CHOICES });
   const anyone = usePeopleInfiniteQuery({ q, limit: MOST_CHOICES }, { skip: !q });
 
-  const words = fold(typed).split(' ');
   const fitting = [
     ...nearby,
     ...firstPage(connections).map(({ person }) => person),
     ...firstPage(anyone),
-  ].filter(
-    ({ userId, displayName }) =>
-      userId !== member.id && words.every((word) => fold(displayName).includes(word)),
-  );
+  ].filter((person) => person.userId !== member.id && isNamed(person, typed));
   const choices = [...new Map(fitting.map((person) => [person.userId, person])).values()];
 
   if (choices.length === 0 && typed) return null;

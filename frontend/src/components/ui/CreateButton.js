@@ -5,9 +5,9 @@ import { radius, shadow, space } from '../../styles/tokens';
 import IconButton from './IconButton';
 
 /** The floating plus. When the member cannot write it turns grey, and a tap says why. */
-export default function CreateButton({ label, onPress }) {
+export default function CreateButton({ label, whileOffline, onPress }) {
   const styles = useStyles();
-  const block = useWriteBlock();
+  const block = useWriteBlock({ whileOffline });
   const { toast } = useFeedback();
   return (
     <IconButton

@@ -26,6 +26,7 @@ export default function ConversationList({ openId, onOpen }) {
       {conversations.data?.pages[0].items.length > 0 && (
         <CreateButton
           label={t('chat.newMessage')}
+          whileOffline
           onPress={() => navigation.navigate('NewMessage')}
         />
       )}

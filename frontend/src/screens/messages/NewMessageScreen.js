@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { selectListedConversationWith, useLazyConversationWithQuery } from '../../api/chat';
-import { useConnectionsInfiniteQuery } from '../../api/network';
 import PagedList from '../../components/lists/PagedList';
 import Avatar from '../../components/ui/Avatar';
 import Card from '../../components/ui/Card';
@@ -15,6 +14,7 @@ import { useFeedback } from '../../context/FeedbackContext';
 import useExit from '../../hooks/useExit';
 import { describeError } from '../../utils/describeError';
 import NoColleagues from './NoColleagues';
+import useAddressees from './useAddressees';
 import { changeMessageDraft } from './useMessageDraft';
 
 /** Chooses whom to write to. With a card's `kind` and `id`, the card goes into that draft. */
@@ -24,7 +24,7 @@ export default function NewMessageScreen({ route }) {
   const exit = useExit();
   const { toast } = useFeedback();
   const [q, setQ] = useState('');
-  const connections = useConnectionsInfiniteQuery({ status: 'accepted', q });
+  const connections = useAddressees(q);
   const [findConversationWith] = useLazyConversationWithQuery();
 
   async function writeTo({ userId }) {
