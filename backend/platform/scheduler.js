@@ -7,6 +7,9 @@ import { watchForAbandonedTasks } from './schedulerTakeover.js';
 const memberFlag = (userId) => sql`('member:' || (${userId})::text)`;
 const flagsFor = (userId) => sql`array_remove(array[${memberFlag(userId)}], null)`;
 
+// Tasks that are added by the crowd let others pass, so a reset code never waits behind job alerts.
+const CROWD = 10;
+
 /** Slow tasks take turns in a lane of their own, so mail never waits for one. A stop aborts them. */
 export const slowTask = (task) => Object.assign(task, { isSlow: true });
 
@@ -34,7 +37,8 @@ export function createScheduler({ settings, log, db }) {
     enqueueEach: (task, payloads, { runAt = new Date() } = {}) =>
       db.send(sql`
         select from graphile_worker.add_jobs(array(
-          select (${task}::text, given.payload, null, ${runAt}::timestamptz, null, null, null,
+          select (${task}::text, given.payload, null, ${runAt}::timestamptz, null, null,
+            ${payloads.length < CROWD ? 0 : 1}::integer,
             ${flagsFor(sql`given.payload ->> 'userId'`)})::graphile_worker.job_spec
           from json_array_elements(${JSON.stringify(payloads)}::json) as given (payload)))`),
 

@@ -70,6 +70,17 @@ test('the queue groups reports by target, oldest first, and keeps what each repo
   assert.deepEqual(await actionsToldTo(minh), []);
 });
 
+test('a wave of reports rings three times, and again once those are read', async () => {
+  const reportAnother = async () => report(lan, 'thread', (await minh.post('/threads', THREAD)).id);
+  for (let count = 0; count < 5; count += 1) await reportAnother();
+  assert.deepEqual(await moderator.get('/notifications/unread'), { unreadCount: 3 });
+  assert.equal((await itemsAt(moderator, '/reports')).length, 5);
+
+  await moderator.post('/notifications/read');
+  await reportAnother();
+  assert.deepEqual(await moderator.get('/notifications/unread'), { unreadCount: 1 });
+});
+
 test('a member reports only what they can see, and only a moderator acts', async () => {
   const thread = await minh.post('/threads', THREAD);
   const { id } = await hide(moderator, 'thread', thread.id);

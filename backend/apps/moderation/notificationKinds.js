@@ -5,6 +5,8 @@ export const notificationKinds = {
   report: {
     toggle: 'moderation',
     burst: true,
+    // A wave of spam must not bury a moderator's bell and mailbox.
+    mostUnread: 3,
     subject: () => sql`
       select json_build_object('targetType', report.target_type)
       from reports report, users reader

@@ -1,10 +1,12 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { empty, matching, opaque, sql, tableOf } from '../../platform/database/sql.js';
+import { empty, matching, opaque, raw, sql, tableOf } from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
 import { blockedEitherWay } from '../visibility/index.js';
 
 const NEWEST = ordering('desc', ['n.user_id', 'userId', 'bigint'], ['n.id', 'id', 'bigint']);
-const COLUMNS = sql`n.id, n.user_id, n.type, n.ref_id, n.read, n.created_at, ${person('n.actor_id')} as actor`;
+const FACTS = sql`n.type, n.ref_id, n.read, n.created_at`;
+const ACTOR = sql`${person('n.actor_id')} as actor`;
+const COLUMNS = sql`n.id, n.user_id, ${FACTS}, ${ACTOR}`;
 
 const anyOf = (ids) => sql`any(array(select unnest(${ids}::bigint[])))`;
 
@@ -44,12 +46,19 @@ const WANTED_TYPES = {
   detail: 'text',
 };
 
+const hasRoom = (type, mostUnread) => sql`not exists (
+  select from notifications where user_id = wanted.user_id and type = ${type} and not read
+  offset ${raw(String(mostUnread - 1))})`;
+
+/** Gives those that their recipients can see. Recipients who see the same share a row. */
 export function insertNotifications(db, { type, ...kind }, subject, notifications) {
   return db.rows(sql`
     with n as (
       insert into notifications (user_id, ref_id, source_id, actor_id, detail, type, burst)
       select wanted.*, ${type}, ${Boolean(kind.burst)}
-      from ${tableOf('wanted', WANTED_TYPES, notifications)}
+      from (
+        select * from ${tableOf('wanted', WANTED_TYPES, notifications)}
+        ${kind.mostUnread ? sql`where ${hasRoom(type, kind.mostUnread)} offset 0` : empty}) wanted
       where exists (
         select from users u where u.id = wanted.user_id and u.status <> 'deleted'
           ${kind.toggle ? sql`and ${kind.toggle} <> all(u.muted_toggles)` : empty}
@@ -58,7 +67,11 @@ export function insertNotifications(db, { type, ...kind }, subject, notification
       order by wanted.user_id, wanted.ref_id
       on conflict do nothing
       returning *)
-    select ${COLUMNS}, ${subject} as subject from n`);
+    select ${FACTS}, ${ACTOR}, n.subject::json,
+      json_agg(json_build_object('id', n.id::text, 'userId', n.user_id::text)) as copies
+    from (select n.*, (${subject})::text as subject from n offset 0) n
+    where n.subject is not null
+    group by ${FACTS}, n.actor_id, n.subject`);
 }
 
 const concerning = ({ type, refId, sourceId, userIds }) => sql`

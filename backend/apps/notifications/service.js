@@ -9,6 +9,7 @@ import * as queries from './queries.js';
  * - `toggle`, unless it cannot be switched off.
  * - `despiteBlocks`, for news of one's own seat or application.
  * - `burst`: while one is unread, no second is made with the same `refId`.
+ * - `mostUnread`: no more are made for a member who has this many unread.
  * - `mail`: `{ en, vi, afterMinutes?, onlyIf?(subject) }`. With a delay, it goes only if still unread.
  */
 export function createNotificationService(context, subjects) {
@@ -22,7 +23,7 @@ export function createNotificationService(context, subjects) {
     );
 
   function queueMail(made, { afterMinutes, onlyIf = () => true }) {
-    const rows = made.filter(({ subject }) => onlyIf(subject));
+    const rows = made.flatMap(({ subject, copies }) => (onlyIf(subject) ? copies : []));
     if (rows.length === 0) return undefined;
     if (!afterMinutes) return mailNow(rows);
     const runAt = new Date(Date.now() + afterMinutes * 60_000);
@@ -42,10 +43,10 @@ export function createNotificationService(context, subjects) {
     const wanted = notifications.filter(({ userId, actorId }) => userId && userId !== actorId);
     if (wanted.length === 0) return;
     const kind = { type, ...declared('notificationKinds')[type] };
-    const rows = await queries.insertNotifications(db, kind, subjects.of(type), wanted);
-    const visible = rows.filter((row) => row.subject);
-    for (const row of visible) realtime.tell([row.userId], 'notification:new', present(row));
-    if (kind.mail) await queueMail(visible, kind.mail);
+    const made = await queries.insertNotifications(db, kind, subjects.of(type), wanted);
+    for (const { copies, ...shared } of made)
+      realtime.tellEach(copies, 'notification:new', present(shared));
+    if (kind.mail) await queueMail(made, kind.mail);
   }
 
   const notify = (userIds, { type, ...notification }) =>

@@ -16,7 +16,13 @@ export function createCluster({ settings, log }, io) {
   let gathered = [];
   let isClosed = false;
 
-  const emitHere = ([rooms, event, payload]) => io.local.to(rooms).emit(event, payload);
+  function emitHere([rooms, event, payload, addedByRoom]) {
+    if (!addedByRoom) return io.local.to(rooms).emit(event, payload);
+    rooms.forEach((room, at) => {
+      if (io.sockets.adapter.rooms.has(room))
+        emitHere([room, event, { ...payload, ...addedByRoom[at] }]);
+    });
+  }
   io.on('gathered', (events) => events.forEach(emitHere));
 
   function passOn() {

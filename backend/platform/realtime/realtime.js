@@ -122,6 +122,12 @@ export function createRealtime({ settings, db, log, admit }) {
         db.afterCommit(() => cluster.emit(memberIds.map(memberRoom), event, payload));
     },
 
+    /** As `tell`, where each of `copies` has a `userId` and is added to that member's payload. */
+    tellEach(copies, event, payload) {
+      const rooms = copies.map(({ userId }) => memberRoom(userId));
+      db.afterCommit(() => cluster.emit(rooms, event, payload, copies));
+    },
+
     endSessions(sessionIds) {
       if (sessionIds.length > 0)
         db.afterCommit(() => io.in(sessionIds.map(sessionRoom)).disconnectSockets(true));
