@@ -10,6 +10,11 @@ const COUNTS = {
   'resources.download_count': 'count(*) from downloads where resource_id = own.id',
   'textbooks.resource_count': `count(*) from resources
     where (language, textbook_key, textbook) = (own.language, own.key, own.name) and ready and not hidden`,
+  'reaction_tallies.count': `count(*) from resources r, lateral (
+      select 'ratings' as reaction, created_at from ratings where resource_id = r.id
+      union all select 'downloads', created_at from downloads where resource_id = r.id) given
+    where (r.owner_id, given.reaction, month_slot(given.created_at))
+      = (own.owner_id, own.reaction, own.slot) and not r.hidden`,
   'workshops.registered_count': 'count(*) from registrations where workshop_id = own.id',
   'workshops.waiting_count': 'count(*) from waitlist where workshop_id = own.id',
 };
@@ -23,7 +28,9 @@ export async function wrongCounts(db) {
       select own.*, own.${column} as stored, actual
       from ${table} own, lateral (select ${raw(recount)}) fresh (actual) where own.${column} <> actual`);
     for (const row of rows)
-      lines.push(`${name} of ${row.id ?? row.name}: ${row.stored}, not ${row.actual}`);
+      lines.push(
+        `${name} of ${row.id ?? row.name ?? row.ownerId}: ${row.stored}, not ${row.actual}`,
+      );
   }
   return lines;
 }

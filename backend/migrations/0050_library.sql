@@ -91,6 +91,63 @@ create table downloads (
 );
 create index on downloads (user_id);
 
+-- The ratings and downloads of each owner's unhidden resources, so that a popular member's impact
+-- is read from few rows.
+create table reaction_tallies (
+  owner_id bigint not null,
+  reaction text not null,
+  slot timestamptz not null,
+  count integer not null,
+  primary key (owner_id, reaction, slot)
+);
+
+-- A time that is in the same month as `at` in every zone. Only the hours round the turn of a month
+-- need telling apart, and there months end on a quarter hour.
+create function month_slot(at timestamptz) returns timestamptz stable
+return case
+  when date_trunc('month', at - interval '12 hours', 'UTC') < date_trunc('month', at + interval '14 hours', 'UTC')
+  then date_bin('15 minutes', at, 'epoch')
+  else date_trunc('month', at, 'UTC') + interval '24 hours' end;
+
+-- The argument is 1 for added rows, and -1 for removed ones.
+create function tally_reactions() returns trigger language plpgsql as $$
+begin
+  insert into reaction_tallies as t
+  select r.owner_id, tg_table_name, month_slot(changed.created_at), count(*) * tg_argv[0]::integer
+  from changed join resources r on r.id = changed.resource_id and not r.hidden
+  group by 1, 3 order by 1, 3
+  on conflict (owner_id, reaction, slot) do update set count = t.count + excluded.count;
+  return null;
+end $$;
+
+create trigger tally_added after insert on ratings
+  referencing new table as changed execute function tally_reactions('1');
+create trigger tally_removed after delete on ratings
+  referencing old table as changed execute function tally_reactions('-1');
+create trigger tally_added after insert on downloads
+  referencing new table as changed execute function tally_reactions('1');
+create trigger tally_removed after delete on downloads
+  referencing old table as changed execute function tally_reactions('-1');
+
+create function tally_resource() returns trigger language plpgsql as $$
+declare
+  change integer := (new.hidden is false)::integer - (not old.hidden)::integer;
+begin
+  insert into reaction_tallies as t
+  select old.owner_id, reaction, month_slot(created_at), count(*) * change from (
+    select 'downloads' as reaction, created_at from downloads where resource_id = old.id
+    union all select 'ratings', created_at from ratings where resource_id = old.id) given
+  group by 2, 3 order by 2, 3
+  on conflict (owner_id, reaction, slot) do update set count = t.count + excluded.count;
+  delete from reaction_tallies where owner_id = old.owner_id and count = 0;
+  return old;
+end $$;
+
+create trigger tally_hiding after update of hidden on resources
+  for each row execute function tally_resource();
+create trigger tally_deletion before delete on resources
+  for each row execute function tally_resource();
+
 create table saves (
   resource_id bigint not null references resources on delete cascade,
   user_id bigint not null references users,

@@ -115,10 +115,11 @@ test('impact is counted by month in the member’s own zone, and follows hiding 
     const reader = await server.addMember();
     await reader.put(`/resources/${id}/download`);
     await reader.put(`/resources/${id}/rating`, { stars: 5 });
-    for (const table of ['downloads', 'ratings'])
-      await server.db.run(
-        sql`update ${raw(table)} set created_at = ${at} where user_id = ${reader.id}`,
-      );
+    for (const table of [raw('downloads'), raw('ratings')])
+      await server.db.run(sql`
+        with given as (delete from ${table} where user_id = ${reader.id} returning ${table} as own)
+        insert into ${table} select dated.*
+        from given, json_populate_record(own, ${JSON.stringify({ created_at: at })}) dated`);
     readers.push(reader);
   }
 
@@ -132,8 +133,15 @@ test('impact is counted by month in the member’s own zone, and follows hiding 
 
   await readers[0].delete('/me', { password: readers[0].password });
   assert.equal((await lan.get('/me/impact')).totals.ratings, 2);
-  await hide(await server.addMember({ role: 'moderator' }), 'resource', id);
-  assert.equal((await lan.get('/me/impact')).totals.downloads, 0);
+  const downloads = async () => (await lan.get('/me/impact')).totals.downloads;
+  const moderator = await server.addMember({ role: 'moderator' });
+  await hide(moderator, 'resource', id);
+  assert.equal(await downloads(), 0);
+  await readers[1].delete('/me', { password: readers[1].password });
+  await moderator.delete(`/hidden/resource/${id}`);
+  assert.equal(await downloads(), 1);
+  await lan.delete(`/resources/${id}`);
+  assert.equal(await downloads(), 0);
 });
 
 test('a best answer counts this month, until the asker picks another', async () => {

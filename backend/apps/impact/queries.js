@@ -5,7 +5,7 @@ export function countByPeriod(db, measures, memberId, starts) {
   const selects = Object.entries(measures).map(
     ([measure, select]) => sql`
       select ${measure}::text as measure, width_bucket(at, ${starts}::timestamptz[]) - 1 as period,
-        count(*)::int
+        sum(count)::int as count
       from (${select(memberId)}) event group by 2`,
   );
   return db.rows(join(selects, ' union all '));

@@ -17,7 +17,7 @@ function tally(rows) {
   return counts;
 }
 
-/** Domains declare `impactMeasures`. Each is `(memberId) => sql`, with a row and its time `at` for each event. */
+/** Domains declare `impactMeasures`. Each is `(memberId) => sql`, whose rows give a `count` of events `at` a time. */
 export const createImpactService = ({ db, declared }) => ({
   async read(member) {
     const months = recentMonths((await findPreferences(db, member)).timeZone);

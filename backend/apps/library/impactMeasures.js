@@ -1,10 +1,7 @@
-import { raw, sql } from '../../platform/database/sql.js';
+import { sql } from '../../platform/database/sql.js';
 
-const onOwnResources = (table) => (memberId) => sql`
-  select given.created_at as at from resources r join ${raw(table)} given on given.resource_id = r.id
-  where r.owner_id = ${memberId} and not r.hidden`;
+const tallyOf = (reaction) => (memberId) => sql`
+  select slot as at, count from reaction_tallies
+  where owner_id = ${memberId} and reaction = ${reaction}`;
 
-export const impactMeasures = {
-  downloads: onOwnResources('downloads'),
-  ratings: onOwnResources('ratings'),
-};
+export const impactMeasures = { downloads: tallyOf('downloads'), ratings: tallyOf('ratings') };
