@@ -247,7 +247,7 @@ test('the matching passage comes in its original spelling, with what to highligh
   const filler = 'Lorem 😀 ipsum dolor. '.repeat(400);
   await author.ask(
     'Notes',
-    `${filler} Đây là Giáo Án mẫu. ${filler} 𠮷田のﾋﾞｼﾞﾈｽ敬語です ${filler}`,
+    `${filler} Đây là Giáo Án mẫu. ${filler} 𠮷田のﾋﾞｼﾞﾈｽ敬語です ทำคำศัพท์น้ำดี ${filler}`,
   );
   const passageFor = async (q) => (await author.find(q))[0].passage;
 
@@ -256,6 +256,7 @@ test('the matching passage comes in its original spelling, with what to highligh
   assert.deepEqual(marked(passage), ['Giáo', 'Án']);
   assert.deepEqual(marked(await passageFor('ビジネス')), ['ﾋﾞｼﾞﾈｽ']);
   assert.deepEqual(marked(await passageFor('𠮷 敬語')), ['𠮷', '敬語']);
+  assert.deepEqual(marked(await passageFor('คำศัพท์')), ['คำศัพท์']);
   assert.equal(await passageFor('notes'), null);
 });
 

@@ -21,23 +21,35 @@ function isMatch(folded, { stem, prefix }) {
   return folded.startsWith(stem.slice(0, -2)) && stemOf(folded) === stem;
 }
 
-// A character with its marks, half-width ones included, which is the unit that normalising changes.
-const CLUSTER = /.\p{Grapheme_Extend}*/gu;
+// A character with its marks, half-width ones included, if normalising may change any of them.
+const CHANGING = String.raw`\p{Changes_When_NFKC_Casefolded}`;
+const MARK = String.raw`\p{Grapheme_Extend}`;
+const CHANGING_CLUSTER = new RegExp(
+  `(?:${CHANGING}|.${MARK}*[${MARK}&&${CHANGING}])${MARK}*`,
+  'gv',
+);
 
-/** For each offset in a run's normal form, the offset in the run as written. */
-const writtenOffsets = (written) =>
-  [...written.matchAll(CLUSTER)].flatMap(({ 0: cluster, index }) =>
-    Array(readRun(cluster).length).fill(index),
-  );
+const changesIn = (written) =>
+  Array.from(written.matchAll(CHANGING_CLUSTER), ({ 0: cluster, index }) => ({
+    index,
+    length: cluster.length,
+    normalLength: readRun(cluster).length,
+  }));
+
+/** Turns an offset in a run's normal form into one in the run as written. */
+function writtenOffset(changes, normalOffset) {
+  let offset = normalOffset;
+  for (const { index, length, normalLength } of changes) {
+    if (offset < index + normalLength) return Math.min(offset, index);
+    offset += length - normalLength;
+  }
+  return offset;
+}
 
 function* matchesInRun({ written, start }, keywords) {
   const normal = readRun(written);
-  let offsets;
-  function at(offset) {
-    if (normal === written) return start + offset;
-    offsets ??= writtenOffsets(written);
-    return start + (offsets[offset] ?? written.length);
-  }
+  let changes = normal === written ? [] : undefined;
+  const at = (offset) => start + writtenOffset((changes ??= changesIn(written)), offset);
   for (const { stem } of keywords)
     for (let from = normal.indexOf(stem); from >= 0; from = normal.indexOf(stem, from + 1))
       yield { start: at(from), end: at(from + stem.length), merits: [stem] };
