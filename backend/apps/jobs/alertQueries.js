@@ -1,5 +1,7 @@
 import { sql } from '../../platform/database/sql.js';
 
+const ANY = '';
+
 export const listAlerts = (db, userId) =>
   db.rows(
     sql`select id, filters, created_at from job_alerts where user_id = ${userId} order by id desc`,
@@ -16,18 +18,10 @@ export const deleteAlert = (db, userId, id) =>
 
 /** The members whose alerts fit a job in all but their keywords, grouped by those keywords. */
 export function findWatchers(db, { language, levels, country, remote, openToNewTeachers }) {
-  const facts = JSON.stringify({ language, country, remote, openToNewTeachers });
+  const facts = JSON.stringify({ country, remote, openToNewTeachers });
   return db.rows(sql`
-    select filters->>'q' as q, array_agg(user_id::text) as user_ids from job_alerts
-    where filters - 'q' - 'level' <@ ${facts}::jsonb
-      and (filters->>'level' is null or filters->>'level' = any(${levels}))
-    group by 1`);
+    select q, json_agg(user_id::text) as user_ids from job_alerts
+    where language = any(${[language, ANY]}) and level = any(${[...levels, ANY]})
+      and other_filters <@ ${facts}::jsonb
+    group by q`);
 }
-
-export const oneJobSource = ({ id, orgId }) => ({
-  kind: 'job',
-  idColumn: 'j.id',
-  select: sql`select j.id from jobs j where j.id = ${id}`,
-  facets: { orgId },
-  order: 'newest',
-});

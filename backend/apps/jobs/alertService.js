@@ -22,21 +22,25 @@ export function createAlertService({ db, search, notifications }) {
 
   const remove = async (member, id) => found(await queries.deleteAlert(db, member.id, id));
 
-  // Asking the search itself makes an alert match exactly what the board would have found.
-  const isFoundBy = async (job, q) =>
-    (await search.page({ q, limit: 1 }, queries.oneJobSource(job))).items.length > 0;
+  async function findMatching(job) {
+    const watchers = await queries.findWatchers(db, job);
+    // Asking the search itself makes an alert match exactly what the board would have found.
+    const finding = await search.whichFind(
+      'job',
+      job.id,
+      watchers.flatMap(({ q }) => q ?? []),
+    );
+    return watchers.flatMap(({ q, userIds }) => (!q || finding.has(q) ? userIds : []));
+  }
 
   /** Tells each member once, however many of their alerts match and however often the job reopens. */
   const announce = ({ jobId }) =>
     db.transaction(async (tx) => {
       const job = await markAnnounced(tx, jobId);
       if (!job) return;
-      const groups = [];
-      for (const { q, userIds } of await queries.findWatchers(tx, job))
-        if (!q || (await isFoundBy(job, q))) groups.push(userIds);
       const alert = { type: 'jobAlert', refId: jobId };
       const told = new Set(await notifications.recipientsOf(alert));
-      const untold = groups.flat().filter((userId) => !told.has(userId));
+      const untold = (await findMatching(job)).filter((userId) => !told.has(userId));
       await notifications.notify(untold, { ...alert, actorId: job.orgId });
     });
 

@@ -1,4 +1,4 @@
-import { columnValues, empty, opaque, raw, sql } from '../../platform/database/sql.js';
+import { columnValues, empty, opaque, raw, sql, tableOf } from '../../platform/database/sql.js';
 import { STRETCH } from './documents.js';
 import { PASSAGE_LENGTH } from './passages.js';
 
@@ -62,6 +62,13 @@ export const selectEveryMatch = (source, conditions) => sql`
   ${source.select} and ${raw(source.idColumn)} = any(array(
     select d.ref_id from ${hitsAfter(source, conditions, START, EVERY_HIT)}
     where ${isVisible(source)}))`;
+
+export const whichFind = (db, kind, id, searches) =>
+  db.rows(sql`
+    select search.text from ${tableOf('search', { text: 'text', condition: 'tsquery' }, searches)},
+      search_documents d
+    where d.kind = ${kind} and d.ref_id = ${id} and d.part_id = 0
+      and ts_match_vq(d.terms, search.condition)`);
 
 /** One matching document of a thing. A long thread's later replies are found through the index. */
 function matchingDocument(source, { anywhere }, idColumn) {

@@ -62,8 +62,20 @@ export function createSearchService({ db, scheduler }) {
     return withPassages(matches, source, keywords, conditions);
   }
 
+  /** The set of those `texts` by which a search finds this one thing. */
+  async function whichFind(kind, id, texts) {
+    const searches = texts.flatMap((text) => {
+      const keywords = readKeywords(text);
+      if (keywords.length === 0) return [];
+      return { text, condition: conditionsFor(text, keywords, { kind }).inThing };
+    });
+    const finding = searches.length > 0 ? await queries.whichFind(db, kind, id, searches) : [];
+    return new Set(finding.map(({ text }) => text));
+  }
+
   return {
     page,
+    whichFind,
     index: (kind, id, document) => save(documentRow(kind, id, document)),
     /** For a `documentRow` that was made elsewhere, because its text is long. */
     indexRow: save,
