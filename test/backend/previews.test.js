@@ -34,6 +34,19 @@ const find = async (q) => (await minh.get(`/resources?${new URLSearchParams({ q 
 const idsFoundBy = async (q) => (await find(q)).map(({ id }) => id);
 const statusOf = async (url) => (await download(url)).status;
 const pictureAt = async (url) => sharp((await download(url)).bytes);
+
+async function thumbnailOf(id) {
+  const picture = await pictureAt((await minh.get(`/resources/${id}`)).thumbnailUrl);
+  const { data, info } = await picture.raw().toBuffer({ resolveWithObject: true });
+  const has = (matches) =>
+    data.some((red, index) => index % info.channels === 0 && matches(red, data[index + 1]));
+  return {
+    size: [info.width, info.height],
+    hasInk: has((red, green) => red < 150 && Math.abs(red - green) < 8),
+    hasTeal: has((red, green) => red < 40 && green > 100),
+  };
+}
+
 const run = (text, style = '') => `<w:r><w:rPr>${style}</w:rPr><w:t>${text}</w:t></w:r>`;
 const row = (text) => `<w:tr><w:tc><w:p>${run(text)}</w:p></w:tc></w:tr>`;
 
@@ -92,6 +105,7 @@ test('a Word file keeps its tables, pictures, underlining and split words, but n
     '<p>Pronun<u>ci</u>ation</p><p>敬語</p><table><tr><td><p>Khởi động</p></td></tr></table><p>&lt;img src="original"&gt;</p>',
   );
   assert.equal(await statusOf(link.replaceAll('&amp;', '&')), 200);
+  assert.deepEqual(await thumbnailOf(id), { size: [160, 226], hasInk: true, hasTeal: true });
   for (const q of ['pronunciation 敬語', 'khoi dong']) assert.deepEqual(await idsFoundBy(q), [id]);
 });
 
@@ -145,6 +159,7 @@ test('slides come in order, and those past the preview are still searched', asyn
     slides.slice(0, 20).map((text) => `<p>${text}</p>`),
   );
   assert.deepEqual([pageCount, totalPages, await idsFoundBy('drill300')], [300, 301, [id]]);
+  assert.deepEqual(await thumbnailOf(id), { size: [160, 120], hasInk: true, hasTeal: false });
 });
 
 test('a file that cannot be read is still shared, and says why it has no preview', async () => {

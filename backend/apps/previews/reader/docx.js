@@ -2,6 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { DomUtils, parseDocument } from 'htmlparser2';
 import mammoth from 'mammoth';
 import { cleanDocument, readingOf } from './html.js';
+import { miniatureOf, PAPER } from './miniature.js';
 import { addPicture } from './pictures.js';
 import { withLabelsWrittenOut } from './wordNumbering.js';
 
@@ -64,5 +65,6 @@ export async function read(bytes) {
     },
   );
   const blocks = parseDocument(cleanDocument(value, pictures)).children;
-  return readingOf(inStretches(blocks.flatMap(piecesOf)), pictures);
+  const stretches = inStretches(blocks.flatMap(piecesOf));
+  return readingOf(stretches, pictures, await miniatureOf(stretches[0], pictures, PAPER));
 }

@@ -1,6 +1,7 @@
 import { MAX_RICH_TEXT } from '@chalkbridge/rules/fields';
 import { WORDS_ONLY } from '../../../platform/embeds.js';
 import { plainTextOf, sanitise } from '../../../platform/richText.js';
+import { THUMBNAIL } from '../parts.js';
 import { storable } from './text.js';
 
 const MAX_PAGES = 300;
@@ -17,7 +18,7 @@ export const cleanDocument = (html, pictures) =>
   });
 
 /** The preview ends before a page that is too much for a phone. Its words are still searched. */
-export function readingOf(htmlPages, pictures) {
+export function readingOf(htmlPages, pictures, thumbnail) {
   const end = htmlPages.findIndex(
     (html, index) => index === MAX_PAGES || html.length > MAX_RICH_TEXT,
   );
@@ -25,6 +26,6 @@ export function readingOf(htmlPages, pictures) {
     contents: storable(htmlPages.map(plainTextOf).join('\n')),
     totalPages: htmlPages.length,
     pages: htmlPages.slice(0, end < 0 ? undefined : end).map((html) => ({ html: storable(html) })),
-    pictures,
+    pictures: { ...pictures, ...(thumbnail && { [THUMBNAIL]: thumbnail }) },
   };
 }

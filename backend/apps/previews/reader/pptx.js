@@ -1,8 +1,8 @@
 import { posix } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import { parseDocument } from 'htmlparser2';
-import { THUMBNAIL } from '../parts.js';
 import { cleanDocument, readingOf } from './html.js';
+import { miniatureOf, SLIDE } from './miniature.js';
 import { addPicture, thumbnailOf } from './pictures.js';
 import { all, outlineOf } from './slideOutline.js';
 
@@ -52,7 +52,8 @@ export async function read(bytes) {
   for (const { attribs } of all('p:sldId', xmlAt(deck)))
     slides.push(await readSlide(slidePaths.get(attribs['r:id'])));
 
+  // PowerPoint saves a picture of the first slide, but not every program does.
   const cover = bytesAt(root.get('thumbnail'));
   const thumbnail = cover?.length && (await thumbnailOf(cover).catch(() => undefined));
-  return readingOf(slides, { ...pictures, ...(thumbnail && { [THUMBNAIL]: thumbnail }) });
+  return readingOf(slides, pictures, thumbnail || (await miniatureOf(slides[0], pictures, SLIDE)));
 }

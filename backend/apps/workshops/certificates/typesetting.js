@@ -1,34 +1,10 @@
+import { measurePieces, wrap } from '../../../platform/lineBreaking.js';
 import { familiesFor } from '../../../platform/typefaces.js';
 
 // Leaves room for Vietnamese's stacked marks.
 const LINE_HEIGHT = 1.4;
 const SHRINK = 0.93;
 const EMOJI = /\p{RGI_Emoji}/gv;
-const CLOSING = /^[\s\p{Pe}\p{Pf}\p{Po}\p{Pd}]/u;
-const OPENING = /[\p{Ps}\p{Pi}]$/u;
-
-const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
-
-/** The pieces between which a line may break: words, each with its punctuation. */
-function piecesOf(text) {
-  const pieces = [];
-  for (const { segment } of wordSegmenter.segment(text)) {
-    const clings = pieces.length > 0 && (CLOSING.test(segment) || OPENING.test(pieces.at(-1)));
-    pieces.push(clings ? pieces.pop() + segment : segment);
-  }
-  return pieces;
-}
-
-function wrap(pieces, width) {
-  const lines = [];
-  for (const piece of pieces) {
-    const line = lines.at(-1);
-    if (line && line.width + piece.width <= width)
-      Object.assign(line, { text: line.text + piece.text, width: line.width + piece.width });
-    else lines.push({ ...piece });
-  }
-  return lines;
-}
 
 /** The narrowest wrapping with no more lines, so that no word is left alone on the last. */
 function wrapEvenly(pieces, width) {
@@ -51,10 +27,7 @@ export function write(
 
   // Any spacing turns ligatures off, which would be lost when the text is copied or searched.
   Object.assign(pen, { font: fontAt(1), letterSpacing: '0.1px' });
-  const pieces = piecesOf(printable).map((piece) => ({
-    text: piece,
-    width: pen.measureText(piece).width,
-  }));
+  const pieces = measurePieces(pen, printable);
   let scale = 1;
   while (wrap(pieces, width / scale).length * size * LINE_HEIGHT * scale > height) scale *= SHRINK;
 
