@@ -5,6 +5,8 @@ import PreviewPage from '../../components/previews/PreviewPage';
 import { themedStyles } from '../../context/ThemeContext';
 import { readableWidth, shadow, space } from '../../styles/tokens';
 import Pinchable from '../../components/ui/Pinchable';
+import { itemsOf } from '../../utils/pages';
+import { pageLayout } from './pageLayout';
 import useZoom from './useZoom';
 import ZoomBar from './ZoomBar';
 
@@ -17,16 +19,13 @@ export default function DrawnPages({ total, ...list }) {
   const styles = useStyles();
   const [room, setRoom] = useState(0);
   const [number, setNumber] = useState(1);
-  const { zoom, zoomTo, across, down } = useZoom();
+  const { zoom, zoomTo, across, down } = useZoom((place, ratio) =>
+    layout.afterZoom(itemsOf(list.query.data), place, ratio),
+  );
   const pageWidth = (Math.min(room, readableWidth.maxWidth) - 2 * space.s) * zoom;
   const width = pageWidth + 2 * space.s;
+  const layout = pageLayout({ pageWidth, margin: space.s, gap: space.m });
 
-  const lengthOf = ({ drawing }) => (pageWidth * drawing.height) / drawing.width + space.m;
-  const layoutOf = (pages, index) => ({
-    index,
-    length: lengthOf(pages[index]),
-    offset: pages.slice(0, index).reduce((sum, page) => sum + lengthOf(page), space.s),
-  });
   const notePage = useCallback(
     ({ viewableItems: [first] }) => first && setNumber(first.item.number),
     [],
@@ -49,7 +48,7 @@ export default function DrawnPages({ total, ...list }) {
                 {...list}
                 {...down}
                 style={styles.list}
-                getItemLayout={layoutOf}
+                getItemLayout={layout.ofPage}
                 viewabilityConfig={MOSTLY_IN_VIEW}
                 onViewableItemsChanged={notePage}
                 contentContainerStyle={[styles.pages, { width }]}
