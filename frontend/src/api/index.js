@@ -5,7 +5,12 @@ const HOUR_SECONDS = 3600;
 
 export const savedListsRestored = createAction('savedLists/restored');
 
-async function baseQuery(request, { extra }) {
+const tagsFrom = (tags = [], ...outcome) => (Array.isArray(tags) ? tags : tags(...outcome));
+
+async function baseQuery(request, { extra, getState, queryCacheKey }, { providesTags } = {}) {
+  const query = getState().api.queries[queryCacheKey];
+  if (query)
+    await extra.linkWait.before(tagsFrom(providesTags, undefined, undefined, query.originalArgs));
   try {
     return {
       data: await extra.client.request(typeof request === 'string' ? { url: request } : request),
@@ -38,15 +43,17 @@ export const api = createApi({
 const mayHaveChanged = (error) =>
   !error || error.code === 'timeout' || [404, 409].includes(error.status);
 
+const tellingTags = (define) => (definition) =>
+  define({ ...definition, extraOptions: { providesTags: definition.providesTags } });
+
 const sparingly = (build) => ({
-  ...build,
-  mutation: ({ invalidatesTags: tags = [], ...definition }) =>
+  query: tellingTags(build.query),
+  infiniteQuery: tellingTags(build.infiniteQuery),
+  mutation: ({ invalidatesTags: tags, ...definition }) =>
     build.mutation({
       ...definition,
-      invalidatesTags(result, error, ...rest) {
-        if (!mayHaveChanged(error)) return [];
-        return Array.isArray(tags) ? tags : tags(result, error, ...rest);
-      },
+      invalidatesTags: (result, error, ...rest) =>
+        mayHaveChanged(error) ? tagsFrom(tags, result, error, ...rest) : [],
     }),
 });
 

@@ -2,11 +2,13 @@ import { io } from 'socket.io-client';
 
 const ACKNOWLEDGEMENT_MS = 15_000;
 const REFUSED_RETRY_MS = 2000;
+const OPENING_MS = 3000;
 
 /**
  * The live link to the server: `open()`, `close()`, `isOpen()`, `on(event, handler)`, which gives
  * a function that stops listening, and `send(event, payload)`, which gives the acknowledgement.
  * `signal(event, payload)` wants no answer, and is dropped while the link is down.
+ * `untilTried()` waits while the link is opening, but only a moment.
  * `connect` fires each time that the link comes up. `onAny(handler)` hears it and every event.
  */
 export function createChatChannel({ serverUrl, accessToken, renewToken }) {
@@ -44,6 +46,17 @@ export function createChatChannel({ serverUrl, accessToken, renewToken }) {
       socket.disconnect();
     },
     isOpen: () => socket.connected,
+    untilTried: () =>
+      new Promise((resolve) => {
+        if (socket.connected || !socket.active) return resolve();
+        const patience = setTimeout(end, OPENING_MS);
+        function end() {
+          clearTimeout(patience);
+          socket.off('connect', end).off('connect_error', end);
+          resolve();
+        }
+        socket.on('connect', end).on('connect_error', end);
+      }),
     on(event, handler) {
       socket.on(event, handler);
       return () => socket.off(event, handler);

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useMemo, useRef, useState } from 'react';
+import { createContext, use, useMemo, useRef, useState } from 'react';
 
 const AT_MOST_EVERY_MS = 60_000;
 
@@ -8,24 +8,22 @@ const LinkRenewalContext = createContext({ renew() {} });
 export function LinkRenewal({ query: { refetch, isFetching, isUninitialized }, children }) {
   const askedAt = useRef(0);
   const [stage, setStage] = useState();
-
-  // A refetch is dropped while another fetch is under way, such as that of the next page.
-  useEffect(() => {
-    if (stage !== 'wanted' || isFetching || isUninitialized) return;
-    setStage('fetching');
-    refetch().then(() => setStage(undefined));
-  }, [stage, isFetching, isUninitialized, refetch]);
+  // Asked while the next page is on its way, the renewal follows that page.
+  const isRenewing = stage === 'asking' || (stage === 'asked' && isFetching);
 
   const renewal = useMemo(
     () => ({
-      isRenewing: Boolean(stage),
-      renew({ insist = false } = {}) {
+      isRenewing,
+      async renew({ insist = false } = {}) {
+        if (isUninitialized) return;
         if (!insist && Date.now() - askedAt.current < AT_MOST_EVERY_MS) return;
         askedAt.current = Date.now();
-        setStage('wanted');
+        setStage('asking');
+        await refetch();
+        setStage('asked');
       },
     }),
-    [stage],
+    [isRenewing, isUninitialized, refetch],
   );
   return <LinkRenewalContext value={renewal}>{children}</LinkRenewalContext>;
 }

@@ -7,11 +7,14 @@ import { watch } from './watch';
 
 const RETRY_SIGN_OUT_MS = 30_000;
 
-const openAccount = (user) => async (dispatch) => {
-  const { kept, savedLists } = await loadAccountData(user.id);
-  dispatch(api.util.resetApiState());
-  dispatch(signedIn({ user, kept, savedLists }));
-};
+const openAccount =
+  (user) =>
+  async (dispatch, getState, { linkWait }) => {
+    const { kept, savedLists } = await loadAccountData(user.id);
+    dispatch(api.util.resetApiState());
+    linkWait.restart();
+    dispatch(signedIn({ user, kept, savedLists }));
+  };
 
 const closeAccount =
   (options) =>

@@ -1,7 +1,8 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { api } from '../api';
 import { createClient } from '../api/client';
-import { deliverLiveEvents } from '../api/live';
+import { repeatJoinedFetches } from '../api/joinedFetches';
+import { createLinkWait, deliverLiveEvents } from '../api/live';
 import { createChatChannel } from '../channels/chat';
 import { expireSession, finishSignOuts, restoreAccount } from './account';
 import { accountSlices, keepAccountData } from './accountData';
@@ -61,11 +62,13 @@ export async function openStore({ serverUrl, pushChannel }) {
       user.id === selectUser(store.getState())?.id && store.dispatch(accountChanged(user)),
     onExpired: () => store.dispatch(expireSession()),
   });
+  const link = createChatChannel({ serverUrl, ...client });
   const services = {
     serverUrl,
     pushChannel,
     client,
-    chat: createChatChannel({ serverUrl, ...client }),
+    chat: link,
+    linkWait: createLinkWait(link),
   };
 
   const store = configureStore({
@@ -77,7 +80,7 @@ export async function openStore({ serverUrl, pushChannel }) {
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      }).concat(repeatJoinedFetches(api), api.middleware),
   });
   await store.dispatch(restoreAccount());
 

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useRepliesInfiniteQuery, useThreadQuery } from '../../api/forum';
+import { freshAnswer } from '../../api/joinedFetches';
 import { AwaitingData, usableData } from '../../components/lists/queryState';
 import { SubjectLanguage } from '../../components/ui/HanRuns';
 import { itemsOf } from '../../utils/pages';
@@ -24,7 +25,7 @@ export default function ThreadScreen({ navigation, route }) {
 
   const fetchClipLink = useCallback(
     async (voiceKey) => {
-      const renewed = await Promise.all([refetchThread().unwrap(), refetchReplies().unwrap()]);
+      const renewed = await Promise.all([refetchThread, refetchReplies].map(freshAnswer));
       const post = postsOf(...renewed).find((one) => one.voiceKey === voiceKey);
       if (!post) throw { code: 'not_found' };
       return post.voice.url;

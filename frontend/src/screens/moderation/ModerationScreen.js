@@ -1,6 +1,7 @@
 import { isModerator } from '@chalkbridge/rules/permissions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { freshAnswer } from '../../api/joinedFetches';
 import { useModerationListInfiniteQuery } from '../../api/moderation';
 import PagedList from '../../components/lists/PagedList';
 import Button from '../../components/ui/Button';
@@ -36,7 +37,7 @@ export default function ModerationScreen({ navigation }) {
   const { Item, icon } = LISTS[list];
 
   async function fetchLink({ id }) {
-    const renewed = itemsOf(await query.refetch().unwrap());
+    const renewed = itemsOf(await freshAnswer(query.refetch));
     const file = renewed.find((item) => item.id === id)?.content.file;
     return file?.url ?? Promise.reject({ code: 'not_found' });
   }
