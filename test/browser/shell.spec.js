@@ -166,7 +166,7 @@ test('Welcome is light, and once signed in a screen not yet visited opens with n
   await expect(field(page, 'E-mail')).toBeVisible();
   expect(await bytesFetched(page, '.js')).toBeLessThan(450_000);
 
-  const preloaded = page.waitForResponse('**/NotFoundScreen-*.js');
+  const preloaded = page.waitForResponse('**/QrCodeScreen-*.js');
   await signIn(page, await server.addMember());
   await preloaded;
   await page.context().setOffline(true);

@@ -38,17 +38,20 @@ const AREAS = [
   privacy,
 ];
 
+const codeOf = async ({ name }) => (await import('./screenCode')).default[name]();
+
 /**
- * An area lists its screens as `{ name, path, title, load }`, where `title` is a string's key.
+ * An area lists its screens as `{ name, path, title }`, where `title` is a string's key.
  * It may add `tabIcon` and `useTabCount`; `railIcon`, for a place in the side rail alone;
  * `headerShown: false`; or a `stage` other than `member`: `signedOut`, `onboarding` or `any`.
+ * One that must not wait for `screenCode` has a `load` of its own.
  */
 export const screens = AREAS.flatMap((area) =>
   area.map((screen) => ({
     stage: 'member',
     area: area[0].name,
     ...screen,
-    ...lazyScreen(screen.load),
+    ...lazyScreen(screen.load ?? (() => codeOf(screen))),
   })),
 );
 

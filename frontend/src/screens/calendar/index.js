@@ -1,9 +1,3 @@
 export default [
-  {
-    name: 'MyCalendar',
-    path: 'calendar',
-    title: 'calendar.title',
-    railIcon: 'calendar',
-    load: () => import('./MyCalendarScreen'),
-  },
+  { name: 'MyCalendar', path: 'calendar', title: 'calendar.title', railIcon: 'calendar' },
 ];

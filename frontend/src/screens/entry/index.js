@@ -10,25 +10,7 @@ export default [
     // Never split off, because signing out with no network leads here.
     load: async () => welcome,
   },
-  {
-    name: 'ResetPassword',
-    path: 'reset',
-    title: 'entry.reset',
-    stage: 'signedOut',
-    load: () => import('./ResetPasswordScreen'),
-  },
-  {
-    name: 'Onboarding',
-    path: 'onboarding',
-    title: 'onboarding.title',
-    stage: 'onboarding',
-    load: () => import('./OnboardingScreen'),
-  },
-  {
-    name: 'CommunityRules',
-    path: 'rules',
-    title: 'entry.rules',
-    stage: 'any',
-    load: () => import('./CommunityRulesScreen'),
-  },
+  { name: 'ResetPassword', path: 'reset', title: 'entry.reset', stage: 'signedOut' },
+  { name: 'Onboarding', path: 'onboarding', title: 'onboarding.title', stage: 'onboarding' },
+  { name: 'CommunityRules', path: 'rules', title: 'entry.rules', stage: 'any' },
 ];

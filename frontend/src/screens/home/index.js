@@ -6,11 +6,5 @@ export default [
     tabIcon: 'home',
     load: () => import('./HomeScreen'),
   },
-  {
-    name: 'NotFound',
-    path: '*',
-    title: 'shell.notFound',
-    stage: 'any',
-    load: () => import('./NotFoundScreen'),
-  },
+  { name: 'NotFound', path: '*', title: 'shell.notFound', stage: 'any' },
 ];

@@ -1,14 +1,4 @@
 export default [
-  {
-    name: 'Report',
-    path: 'report/:targetType/:id',
-    title: 'report.title',
-    load: () => import('./ReportScreen'),
-  },
-  {
-    name: 'Moderation',
-    path: 'moderation',
-    title: 'moderation.title',
-    load: () => import('./ModerationScreen'),
-  },
+  { name: 'Report', path: 'report/:targetType/:id', title: 'report.title' },
+  { name: 'Moderation', path: 'moderation', title: 'moderation.title' },
 ];

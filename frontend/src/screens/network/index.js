@@ -7,24 +7,8 @@ export default [
     title: 'network.title',
     tabIcon: 'people',
     useTabCount: () => useNetworkSummaryQuery().data?.incomingCount,
-    load: () => import('./NetworkScreen'),
   },
-  {
-    name: 'Requests',
-    path: 'network/requests',
-    title: 'network.requests',
-    load: () => import('./RequestsScreen'),
-  },
-  {
-    name: 'Connections',
-    path: 'network/connections',
-    title: 'network.mine',
-    load: () => import('./ConnectionsScreen'),
-  },
-  {
-    name: 'BlockedMembers',
-    path: 'settings/blocked',
-    title: 'blocking.title',
-    load: () => import('./BlockedMembersScreen'),
-  },
+  { name: 'Requests', path: 'network/requests', title: 'network.requests' },
+  { name: 'Connections', path: 'network/connections', title: 'network.mine' },
+  { name: 'BlockedMembers', path: 'settings/blocked', title: 'blocking.title' },
 ];

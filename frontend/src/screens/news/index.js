@@ -1,33 +1,7 @@
 export default [
-  {
-    name: 'News',
-    path: 'news',
-    title: 'news.title',
-    railIcon: 'newspaper',
-    load: () => import('./NewsScreen'),
-  },
-  {
-    name: 'NewNewsItem',
-    path: 'news/new',
-    title: 'news.editor',
-    load: () => import('./NewNewsItemScreen'),
-  },
-  {
-    name: 'EventSubmissions',
-    path: 'news/submissions',
-    title: 'news.submissions',
-    load: () => import('./EventSubmissionsScreen'),
-  },
-  {
-    name: 'NewsItem',
-    path: 'news/:id',
-    title: 'news.title',
-    load: () => import('./NewsItemScreen'),
-  },
-  {
-    name: 'EditNewsItem',
-    path: 'news/:id/edit',
-    title: 'common.edit',
-    load: () => import('./EditNewsItemScreen'),
-  },
+  { name: 'News', path: 'news', title: 'news.title', railIcon: 'newspaper' },
+  { name: 'NewNewsItem', path: 'news/new', title: 'news.editor' },
+  { name: 'EventSubmissions', path: 'news/submissions', title: 'news.submissions' },
+  { name: 'NewsItem', path: 'news/:id', title: 'news.title' },
+  { name: 'EditNewsItem', path: 'news/:id/edit', title: 'common.edit' },
 ];

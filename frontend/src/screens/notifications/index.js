@@ -1,8 +1,1 @@
-export default [
-  {
-    name: 'Notifications',
-    path: 'notifications',
-    title: 'notifications.title',
-    load: () => import('./NotificationsScreen'),
-  },
-];
+export default [{ name: 'Notifications', path: 'notifications', title: 'notifications.title' }];

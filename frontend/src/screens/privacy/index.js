@@ -1,19 +1,8 @@
-const deletion = { title: 'deletion.title', load: () => import('./DeleteAccountScreen') };
+const deletion = { title: 'deletion.title' };
 
 export default [
-  {
-    name: 'PrivacyNotice',
-    path: 'privacy',
-    title: 'privacy.notice',
-    stage: 'any',
-    load: () => import('./PrivacyNoticeScreen'),
-  },
-  {
-    name: 'DownloadData',
-    path: 'settings/my-data',
-    title: 'archive.title',
-    load: () => import('./DownloadDataScreen'),
-  },
+  { name: 'PrivacyNotice', path: 'privacy', title: 'privacy.notice', stage: 'any' },
+  { name: 'DownloadData', path: 'settings/my-data', title: 'archive.title' },
   { ...deletion, name: 'DeleteAccount', path: 'settings/delete-account' },
   { ...deletion, name: 'DeleteNewAccount', path: 'onboarding/delete-account', stage: 'onboarding' },
 ];

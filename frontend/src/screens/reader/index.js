@@ -1,8 +1,1 @@
-export default [
-  {
-    name: 'Reader',
-    path: 'resources/:id/preview',
-    title: 'previews.title',
-    load: () => import('./ReaderScreen'),
-  },
-];
+export default [{ name: 'Reader', path: 'resources/:id/preview', title: 'previews.title' }];

@@ -1,3 +1,1 @@
-export default [
-  { name: 'Search', path: 'search', title: 'search.title', load: () => import('./SearchScreen') },
-];
+export default [{ name: 'Search', path: 'search', title: 'search.title' }];
