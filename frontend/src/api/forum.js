@@ -1,6 +1,7 @@
 import { itemsOf } from '../utils/pages';
 import { addEndpoints, inTurn, paged, patch, post, put, remove } from '.';
 import { renewOnNotification } from './live';
+import { showGuesses } from './showing';
 
 // Fewer than a list draws at first, so the reply that was asked for is there to scroll to.
 const REPLIES_AT_LANDING = 8;
@@ -38,17 +39,14 @@ const guessVote = (shown, { upvoted }) => ({
 function showAtOnce(updatesFor, guess) {
   let latest;
   return (input, { dispatch, getState, queryFulfilled, requestId }) => {
-    const show = (fieldsFor) =>
-      updatesFor(
-        input,
-        (shown) => void Object.assign(shown, fieldsFor(shown, input)),
-        getState(),
-      ).map((update) => dispatch(update));
-    const guesses = show(guess);
+    const setting = (fieldsFor) =>
+      updatesFor(input, (shown) => void Object.assign(shown, fieldsFor(shown, input)), getState());
+    const takeBack = dispatch(showGuesses(setting(guess)));
     latest = requestId;
     queryFulfilled.then(
-      ({ data }) => latest === requestId && show(() => data),
-      () => guesses.forEach(({ undo }) => undo()),
+      ({ data }) =>
+        latest === requestId && setting(() => data).forEach((update) => dispatch(update)),
+      takeBack,
     );
   };
 }

@@ -5,10 +5,12 @@ import IconButton from '../components/ui/IconButton';
 import useMember from '../hooks/useMember';
 import { space } from '../styles/tokens';
 
+const countOnly = ({ data }) => ({ count: data?.unreadCount });
+
 export default function TabHeaderButtons({ navigation }) {
   const { t } = useTranslation();
   const { profile } = useMember();
-  const count = useUnreadNotificationsQuery().data?.unreadCount;
+  const { count } = useUnreadNotificationsQuery(undefined, { selectFromResult: countOnly });
   return (
     <>
       <IconButton

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
@@ -10,12 +10,26 @@ import Touchable from './Touchable';
 
 const IS_ANDROID = Platform.OS === 'android';
 
+const choicesOf = (options, blank) => (blank ? [{ value: '', label: blank }, ...options] : options);
+
 /** Opens the platform's picker when its children are tapped. `blank` labels the choice of nothing. */
 export default function Select({ label, value, options, blank, onChange, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [active, setActive] = useState(false);
-  const choices = blank ? [{ value: '', label: blank }, ...options] : options;
+  // There are hundreds of languages and countries, too many to draw again with their screen.
+  const items = useMemo(
+    () =>
+      choicesOf(options, blank).map((choice) => (
+        <Picker.Item
+          key={choice.value}
+          value={choice.value}
+          label={choice.label}
+          style={IS_ANDROID ? styles.choice : undefined}
+        />
+      )),
+    [blank, options, styles],
+  );
 
   const picker = (props) => (
     <Picker
@@ -25,20 +39,13 @@ export default function Select({ label, value, options, blank, onChange, childre
       onValueChange={(chosen) => onChange(chosen || null)}
       {...props}
     >
-      {choices.map((choice) => (
-        <Picker.Item
-          key={choice.value}
-          value={choice.value}
-          label={choice.label}
-          style={IS_ANDROID ? styles.choice : undefined}
-        />
-      ))}
+      {items}
     </Picker>
   );
 
   // On iOS the picker is a wheel that needs a place to stand. Elsewhere it opens its own list.
   if (Platform.OS === 'ios') {
-    const chosen = choices.find((choice) => choice.value === (value ?? ''));
+    const chosen = choicesOf(options, blank).find((choice) => choice.value === (value ?? ''));
     return (
       <>
         <Touchable label={label} aria-valuetext={chosen?.label} onPress={() => setActive(true)}>
@@ -71,6 +78,13 @@ const useStyles = themedStyles((colors) => ({
   frame: { maxWidth: '100%', borderRadius: radius.control },
   focused: { boxShadow: `0 0 0 2px ${colors.primary}` },
   // TalkBack skips a view that is wholly transparent.
-  cover: { position: 'absolute', width: '100%', height: '100%', opacity: IS_ANDROID ? 0.01 : 0 },
+  cover: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: IS_ANDROID ? 0.01 : 0,
+    // A browser would otherwise measure every choice.
+    ...Platform.select({ web: { contain: 'size' } }),
+  },
   choice: { color: colors.text, backgroundColor: colors.card, fontSize: 16 },
 }));

@@ -18,7 +18,9 @@ import useMessageDraft from './useMessageDraft';
 function useLastLine({ id, lastMessage, partner, locked, unreadCount }) {
   const { t } = useTranslation();
   const [draft] = useMessageDraft(id);
-  const unsent = useSelector(selectOutbox).findLast(({ conversationId }) => conversationId === id);
+  const unsent = useSelector((state) =>
+    selectOutbox(state).findLast(({ conversationId }) => conversationId === id),
+  );
 
   if (unsent) {
     const text = summaryOf({ ...unsent, ...unsent.preview });

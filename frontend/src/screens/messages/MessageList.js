@@ -17,6 +17,9 @@ import useTimeline from './useTimeline';
 const NEAR_THE_END = 200;
 const HOLD_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_THE_END };
 
+const keyOfRow = ({ message }) => message.id;
+const renderRow = ({ item }) => <MessageRow {...item} />;
+
 export default function MessageList({ conversationId, history }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -55,9 +58,9 @@ export default function MessageList({ conversationId, history }) {
         role="log"
         aria-label={t('chat.conversation')}
         data={rows}
-        keyExtractor={({ message }) => message.id}
+        keyExtractor={keyOfRow}
         CellRendererComponent={ListCell}
-        renderItem={({ item }) => <MessageRow {...item} />}
+        renderItem={renderRow}
         ListFooterComponent={
           <View>
             {earlier.isFetching && <Spinner size="small" />}

@@ -10,11 +10,20 @@ const isPlaced = ({ place }) => place !== UNPLACED;
 export function openShelf({ storage, prefix, onChange }) {
   const unsaved = new Map();
   let saved = [];
+  let told;
   let lastTurn = Promise.resolve();
 
   function entries() {
     const latest = new Map([...saved.map((entry) => [entry.uuid, entry]), ...unsaved]);
     return [...latest.values()].filter(Boolean).sort(inOrder);
+  }
+
+  // Each reading of the storage makes new objects, which would redraw the screen for nothing.
+  function tellIfChanged() {
+    const now = JSON.stringify(entries().map(({ place, ...shown }) => shown));
+    if (now === told) return;
+    told = now;
+    onChange(entries());
   }
 
   async function read() {
@@ -23,14 +32,11 @@ export function openShelf({ storage, prefix, onChange }) {
   }
 
   const inTurn = (work) =>
-    (lastTurn = lastTurn
-      .then(work)
-      .catch(console.error)
-      .then(() => onChange(entries())));
+    (lastTurn = lastTurn.then(work).catch(console.error).then(tellIfChanged));
 
   function show(uuid, entry) {
     unsaved.set(uuid, entry);
-    onChange(entries());
+    tellIfChanged();
   }
 
   async function save(uuid, entry) {
