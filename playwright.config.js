@@ -8,6 +8,8 @@ export default defineConfig({
   workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
+  // Node runs these files as they are.
+  build: { external: ['**'] },
   reporter: 'list',
   use: {
     launchOptions,

@@ -22,6 +22,9 @@ const BROWSER_INTERFACE = [
   'WebUIReloadButton',
 ];
 
+// Processes that wait for a later page, which a test's short-lived window rarely opens.
+const STANDING_BY = ['SpareRendererForSitePerProcess'];
+
 // Chromium reads only the last --disable-features, so ours repeats what Playwright turns off.
 const OFF_IN_PLAYWRIGHT = [
   'AimEnabled',
@@ -45,7 +48,7 @@ export const launchOptions = {
   args: [
     '--disable-gpu',
     '--disable-quic',
-    `--disable-features=${[...OFF_IN_PLAYWRIGHT, ...BROWSER_INTERFACE]}`,
+    `--disable-features=${[...OFF_IN_PLAYWRIGHT, ...BROWSER_INTERFACE, ...STANDING_BY]}`,
     ...FAKE_MICROPHONE,
   ],
 };

@@ -1,13 +1,17 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import net from 'node:net';
 
-/** Gives `preferred` if nothing listens there, and otherwise a port that the system picks. */
-export async function freePort(preferred = 0, host = '127.0.0.1') {
+// Below the ports that the system hands out, one of which could be taken again before it is used.
+const anyPort = () => randomInt(11_000, 32_000);
+
+/** Gives `preferred` if nothing listens there, and otherwise another port. */
+export async function freePort(preferred = anyPort(), host = '127.0.0.1') {
   const probe = net.createServer().listen(preferred, host);
   try {
     await once(probe, 'listening');
   } catch (error) {
-    if (error.code === 'EADDRINUSE') return freePort(0, host);
+    if (error.code === 'EADDRINUSE') return freePort(anyPort(), host);
     throw error;
   }
   const { port } = probe.address();
