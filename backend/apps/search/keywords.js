@@ -3,7 +3,6 @@ import * as terms from './terms.js';
 import { gramsOf, readRun, readWord, runsOf, stemOf } from './words.js';
 
 const FEW_KEYWORDS = 2;
-const MANY_KEYWORDS = 6;
 const UNUSED_TERM = terms.quoted('~');
 
 const all = (conditions) => `(${[...new Set(conditions)].join(' & ')})`;
@@ -42,20 +41,20 @@ const asPrefix = ({ prefix }) => (prefix ? [terms.prefixTerm(prefix)] : []);
 const inFields = (fields, choices) =>
   fields.flatMap((field) => choices.map((term) => field + term));
 
-/** Each field gives its conditions from strict to loose. Its loosest takes in every earlier one. */
+/** Each field gives its `conditions` from strict to loose. Its loosest takes in every earlier one. */
 const tiersOf = (fields, among) =>
-  fields.flatMap((conditions, index) =>
-    [...new Set(conditions)].map((wanted, step, steps) => {
-      const better = [fields[index - 1]?.at(-1) ?? UNUSED_TERM, ...steps.slice(0, step)];
-      return { wanted, untaken: `!${any(better)}`, among };
+  fields.flatMap(({ conditions, share = 1 }, index) =>
+    [...new Set(conditions)].map((matching, step, steps) => {
+      const better = [fields[index - 1]?.conditions.at(-1) ?? UNUSED_TERM, ...steps.slice(0, step)];
+      return { matching, untaken: `!${any(better)}`, among, share };
     }),
   );
 
 /**
  * The tsqueries of a search: `inThing`, `anywhere` (which takes in its parts), and `tiers`, which
  * share the matches out from best to worst. A match's tier depends on nothing but its own text,
- * so a cursor keeps its meaning while others write. A tier is sought among things, unless `among`
- * says `'parts'` or `'both'`, and in one pass over all of them if its matches should be `rare`.
+ * so a cursor keeps its meaning while others write. A tier is sought `among` things, parts or both.
+ * `places` are the terms that can show where in a body the keywords are.
  */
 export function conditionsFor(text, keywords, { kind, facets, order = 'relevance', visiblePart }) {
   const { title, summary, contents, part } = terms.fieldsOf(kind);
@@ -75,27 +74,23 @@ export function conditionsFor(text, keywords, { kind, facets, order = 'relevance
   const isShort = keywords.length <= FEW_KEYWORDS;
   const hasAccents = keywords.some(({ spelling, folded }) => spelling !== folded);
   const closely = (field) => (isShort || hasAccents ? [exactly(asAccented, field)] : []);
+  const asTyped = isShort ? [exactly(asSpelled, title)] : [];
   const byRelevance = [
-    [wholeTitle, ...(isShort ? [exactly(asSpelled, title)] : []), ...closely(title), inTitle],
-    [...closely(summary), inSummary],
-    [...closely(contents), inThing],
+    { conditions: [wholeTitle], share: 0 },
+    { conditions: [...asTyped, ...closely(title), inTitle], share: 0.1 },
+    { conditions: [...closely(summary), inSummary], share: 0.2 },
+    { conditions: [...closely(contents), inThing] },
   ];
+  const byParts = [{ conditions: inParts }];
 
   const ranked =
     order === 'relevance'
-      ? [...tiersOf(byRelevance), ...tiersOf([inParts], 'parts')]
-      : tiersOf([[anywhere]], visiblePart && 'both');
-  const tiers = ranked.map((tier) => ({
-    ...tier,
-    wanted: filtered(tier.wanted),
-    rare: tier.wanted === wholeTitle || keywords.length >= MANY_KEYWORDS,
-  }));
-  return { inThing, anywhere, tiers };
-}
-
-/** Every term that can show where in a body the keywords are. */
-export const placeTerms = (keywords, { kind }) =>
-  inFields(
-    Object.values(terms.fieldsOf(kind)),
+      ? [...tiersOf(byRelevance, 'things'), ...tiersOf(byParts, 'parts')]
+      : tiersOf([{ conditions: [anywhere] }], visiblePart ? 'both' : 'things');
+  const tiers = ranked.map((tier) => ({ ...tier, matching: filtered(tier.matching) }));
+  const places = inFields(
+    [title, summary, contents, part],
     keywords.flatMap((word) => [word.stem, asAccented(word), ...asPrefix(word)]),
   );
+  return { inThing, anywhere, tiers, places };
+}

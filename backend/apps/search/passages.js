@@ -115,8 +115,8 @@ export function findPassage(text, keywords) {
 }
 
 /** Marks the ends at which a piece was cut out of a longer text, and drops the words cut in two. */
-export function trimPiece(piece, { cutBefore, cutAfter }) {
-  let text = piece;
+export function trimPiece({ piece, cutBefore, cutAfter }) {
+  let text = piece.toString('utf16le');
   if (cutBefore) text = text.replace(/^(\S{0,20} |.)/u, '…');
   if (cutAfter) text = text.replace(/( \S{0,20}|.)$/u, '…');
   return text.trim();

@@ -40,20 +40,29 @@ export const mergePendingEntries = (db) =>
     select gin_clean_pending_list(('search_shelf_' || shelf)::regclass)
     from generate_series(0, 3) shelf`);
 
-function hitsAfter({ kind }, { tiers }, [tier, beforeId], count) {
-  const sought = JSON.stringify(
-    tiers.map(({ wanted, ...rest }) => ({ matching: wanted, ...rest })),
-  );
-  return sql`search_hits(${kind}, ${sought}, ${tier}, ${beforeId}, ${count}) d`;
-}
+const hitsAfter = ({ kind }, { tiers }, [tier, beforeId], count) =>
+  sql`search_hits(${kind}, ${JSON.stringify(tiers)}, ${tier}, ${beforeId}, ${count}) d`;
 
 /** A hit in a part `counts` if the viewer may see the part and the thing does not match by itself. */
-export const nextHits = (db, source, conditions, position, count) =>
+const thingsHit = (source, conditions, position, count) => sql`
+  select d.tier, d.ref_id, count(*)::integer as hits, bool_or(d.part_id = 0 or (${isVisible(source)} and not (
+    select ts_match_vq(own.terms, ${conditions.inThing}::tsquery) from search_documents own
+    where own.kind = ${opaque(source.kind, 'text')} and own.ref_id = d.ref_id and own.part_id = 0))) as counts
+  from ${hitsAfter(source, conditions, position, count)}
+  group by 1, 2 order by 1, 2 desc`;
+
+export const firstThingsHit = (db, source, conditions, count) =>
+  db.rows(thingsHit(source, conditions, START, count));
+
+/** A row for each thing among the next hits. Where the viewer may not see it, it has no `id`. */
+export const nextMatches = (db, source, conditions, position, count) =>
   db.rows(sql`
-    select d.tier, d.ref_id as id, d.part_id = 0 or (${isVisible(source)} and not (
-      select ts_match_vq(own.terms, ${conditions.inThing}::tsquery) from search_documents own
-      where own.kind = ${source.kind} and own.ref_id = d.ref_id and own.part_id = 0)) as counts
-    from ${hitsAfter(source, conditions, position, count)}`);
+    select * from (
+      select hit.tier as hit_tier, hit.ref_id as hit_id, hit.hits, thing.*
+      from (${thingsHit(source, conditions, position, count)}) hit left join lateral (
+        ${source.select} and ${raw(source.idColumn)} = hit.ref_id and hit.counts offset 0) thing on true) shown
+    ${source.passages ? sql`left join ${pieceOfShown(source, conditions)} on true` : empty}
+    order by hit_tier, hit_id desc`);
 
 export const selectAmong = ({ select, idColumn }, ids) =>
   sql`${select} and ${raw(idColumn)} = any(${uncounted(ids)})`;
@@ -72,7 +81,7 @@ export const whichFind = (db, kind, id, searches) =>
 
 /** One matching document of a thing. A long thread's later replies are found through the index. */
 function matchingDocument(source, { anywhere }, idColumn) {
-  const ofThing = sql`d.kind = ${source.kind} and d.ref_id = ${raw(idColumn)}`;
+  const ofThing = sql`d.kind = ${opaque(source.kind, 'text')} and d.ref_id = ${raw(idColumn)}`;
   const inOrder = sql`from search_documents d where ${ofThing} order by d.part_id`;
   const amongLaterParts = sql`
     union all select d.terms, d.body from search_documents d
@@ -104,16 +113,20 @@ export const leadingMatches = (db, source, conditions, { cursor, limit }, known)
     limit ${opaque(limit + 1)}`);
 
 /**
- * For each thing, the piece of its body where the last of the keywords first appears: that is the
- * rarest as a rule, and no earlier place can hold them all.
+ * The piece of the body of the thing `shown` where the last of the keywords first appears: that is
+ * the rarest as a rule, and no earlier place can hold them all.
  */
-export const matchingPieces = (db, source, ids, conditions, placeTerms) =>
-  db.rows(sql`
-    select shown.id, substr(best.body, best.skipped + 1, ${PIECE_BYTES}) as piece,
-      best.skipped > 0 as cut_before, length(best.body) > best.skipped + ${PIECE_BYTES} as cut_after
-    from unnest(${uncounted(ids)}) shown (id), lateral (
-      select body, (
-        select max(greatest(positions[1] - 3, 0)) * ${bytes(STRETCH)}
-        from unnest(ts_filter(setweight(terms, 'A', ${placeTerms}::text[]), '{a}'))) as skipped
-      from ${matchingDocument(source, conditions, 'shown.id')} offset 0) best
-    where best.skipped is not null`);
+const pieceOfShown = (source, conditions) => sql`lateral (
+  select substr(body, skipped + 1, ${PIECE_BYTES}) as piece,
+    skipped > 0 as cut_before, length(body) > skipped + ${PIECE_BYTES} as cut_after
+  from (
+    select body, (
+      select max(greatest(positions[1] - 3, 0)) * ${bytes(STRETCH)}
+      from unnest(ts_filter(setweight(terms, 'A', ${conditions.places}::text[]), '{a}'))) as skipped
+    from ${matchingDocument(source, conditions, 'shown.id')} offset 0) best
+  where skipped is not null) passage`;
+
+export const matchingPieces = (db, source, conditions, ids) =>
+  db.rows(
+    sql`select * from unnest(${uncounted(ids)}) shown (id), ${pieceOfShown(source, conditions)}`,
+  );

@@ -48,9 +48,11 @@ export function conditionsLike(text, keywords, { kind }) {
   const counts = new Set(shares.map((share) => Math.max(fewest, Math.ceil(share * words.length))));
   const steps = [...counts].map((count) => atLeast(count, words.map(inTitle)));
 
-  const tiers = steps.map((wanted, step) => ({
-    wanted,
-    untaken: step === 0 ? wanted : `!${steps[step - 1]}`,
+  const tiers = steps.map((matching, step) => ({
+    matching,
+    untaken: step === 0 ? matching : `!${steps[step - 1]}`,
+    among: 'things',
+    share: step === steps.length - 1 ? 1 : 0.1,
   }));
   return { inThing: steps.at(-1), anywhere: steps.at(-1), tiers };
 }

@@ -1,6 +1,6 @@
-import { mapPage, onlyPage } from '../../platform/database/paging.js';
+import { onlyPage } from '../../platform/database/paging.js';
 import { documentRow, partRow } from './documents.js';
-import { conditionsFor, placeTerms, readKeywords } from './keywords.js';
+import { conditionsFor, readKeywords } from './keywords.js';
 import { pagerFor } from './paging.js';
 import { findPassage, trimPiece } from './passages.js';
 import * as queries from './queries.js';
@@ -18,24 +18,6 @@ export function createSearchService({ db, scheduler }) {
     if (Date.now() < mergeAt) return;
     mergeAt = Date.now() + MERGE_EVERY_MS;
     await scheduler.enqueue('mergeSearchEntries', {}, { runAt: new Date(mergeAt) });
-  }
-
-  async function withPassages(page, source, keywords, conditions) {
-    const ids = page.items.map(({ id }) => id);
-    const pieces = await queries.matchingPieces(
-      db,
-      source,
-      ids,
-      conditions,
-      placeTerms(keywords, source),
-    );
-    const passages = new Map(
-      pieces.map(({ id, piece, ...cuts }) => [
-        id,
-        findPassage(trimPiece(piece.toString('utf16le'), cuts), keywords),
-      ]),
-    );
-    return mapPage(page, (item) => ({ ...item, passage: passages.get(item.id) ?? null }));
   }
 
   /**
@@ -58,8 +40,10 @@ export function createSearchService({ db, scheduler }) {
       source,
     );
     const matches = await pagerFor(source)(db, source, conditions, query);
-    if (!source.passages || matches.items.length === 0) return matches;
-    return withPassages(matches, source, keywords, conditions);
+    if (source.passages)
+      for (const row of matches.items)
+        row.passage = row.piece ? findPassage(trimPiece(row), keywords) : null;
+    return matches;
   }
 
   /** The set of those `texts` by which a search finds this one thing. */
