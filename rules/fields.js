@@ -8,10 +8,12 @@ export const MAX_RICH_TEXT = 100_000;
 /** Counts as a reader does: 𠮷 is one character, although it takes two UTF-16 units. */
 export const countCharacters = (text) => Array.from(text).length;
 
-export const firstCharacters = (text, count) =>
-  Array.from(text.slice(0, count * 2))
-    .slice(0, count)
-    .join('');
+export function firstCharacters(text, count) {
+  let end = 0;
+  for (let taken = 0; taken < count && end < text.length; taken += 1)
+    end += text.codePointAt(end) > 0xffff ? 2 : 1;
+  return text.slice(0, end);
+}
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;

@@ -1,5 +1,12 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { assignments, columnValues, empty, matching, sql } from '../../platform/database/sql.js';
+import {
+  assignments,
+  columnValues,
+  empty,
+  holds,
+  matching,
+  sql,
+} from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
 import { blockedEitherWay, isSuspendedNow, visibleTo } from '../visibility/index.js';
 
@@ -34,7 +41,7 @@ const selectCards = (viewer, { status, level, ...filters }) => sql`
       'j.remote': filters.remote,
       'j.open_to_new_teachers': filters.openToNewTeachers,
     })}
-    ${level ? sql`and j.levels @> ${[level]}` : empty}`;
+    ${level ? sql`and ${holds('j.levels', level)}` : empty}`;
 
 export const pageJobs = (db, viewer, query) =>
   fetchPage(db, NEWEST, query, selectCards(viewer, query));

@@ -1,5 +1,12 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { assignments, columnValues, empty, matching, sql } from '../../platform/database/sql.js';
+import {
+  assignments,
+  columnValues,
+  empty,
+  holds,
+  matching,
+  sql,
+} from '../../platform/database/sql.js';
 import { newestInOwnLanguages } from '../feed/index.js';
 import { hasThumbnail } from '../previews/index.js';
 import { person } from '../profiles/index.js';
@@ -41,8 +48,8 @@ const facetsOf = ({ type, language, level, proficiency, skill, textbook, unit, o
 const selectCards = (viewer, { level, skill, ...columns }) => sql`
   select ${CARD} from resources r
   where ${matching(columns)}
-    ${level ? sql`and r.levels @> ${[level]}` : empty}
-    ${skill ? sql`and r.skills @> ${[skill]}` : empty}
+    ${level ? sql`and ${holds('r.levels', level)}` : empty}
+    ${skill ? sql`and ${holds('r.skills', skill)}` : empty}
     and ${sharedWith(viewer)}`;
 
 export const pageResources = (db, viewer, query) =>

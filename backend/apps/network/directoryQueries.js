@@ -1,5 +1,5 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { empty, join, matching, raw, sql } from '../../platform/database/sql.js';
+import { empty, holds, join, matching, raw, sql } from '../../platform/database/sql.js';
 import { IS_PUBLIC, person, PERSON_KIND, profileShownTo } from '../profiles/index.js';
 import { blockedEitherWay } from '../visibility/index.js';
 import { relation } from './pairQueries.js';
@@ -22,7 +22,7 @@ function teachingIn({ language, country }) {
 const selectPeople = (viewer, card, { level, ...place }) => sql`
   select p.user_id as id, ${card} as card, ${relation(viewer, sql`p.user_id`)} as relation
   from profiles p where ${findableBy(viewer)} ${teachingIn(place)}
-    ${level ? sql`and ${IS_PUBLIC} and p.levels @> ${[level]}` : empty}`;
+    ${level ? sql`and ${IS_PUBLIC} and ${holds('p.levels', level)}` : empty}`;
 
 export const pagePeople = (db, viewer, card, query) =>
   fetchPage(db, NEWEST_MEMBER, query, selectPeople(viewer, card, query));

@@ -50,8 +50,6 @@ export async function fetchPage(db, order, { cursor, limit }, select) {
   const fetchSize = FETCH_SIZES.find((size) => size >= limit) + 1;
   const rows = await db.rows(
     sql`${select} ${cursor ? order.after(cursor) : empty} order by ${order.clause} limit ${raw(String(fetchSize))}`,
-    // Without the value, the planner takes any `@>` for rare, and would sort all of its matches.
-    { planEachTime: select.strings.some((text) => text.endsWith('@> ')) },
   );
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? order.cursorAt(items.at(-1)) : null };

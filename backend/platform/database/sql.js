@@ -1,9 +1,17 @@
+import { escapeLiteral } from 'pg';
 import sql, { empty, join, raw } from 'sql-template-tag';
 
 export { sql, empty, join, raw };
 
 /** A value that the planner cannot see, so that PostgreSQL keeps one plan for a long statement. */
 export const opaque = (value, type = 'bigint') => sql`(select ${value}::${raw(type)})`;
+
+/**
+ * That an array column holds one of a few known choices. Given a parameter, the planner would take
+ * any choice for rare and sort all of its matches, so each has a statement of its own.
+ */
+export const holds = (arrayColumn, choice) =>
+  raw(`${arrayColumn} @> array[${escapeLiteral(choice)}]`);
 
 /** A lock for what has no row to lock. It is held until the transaction ends. */
 export const namedLock = (name) => sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`;
