@@ -114,7 +114,8 @@ function describeBody(bodyHtml) {
   if (countCharacters(bodyHtml) > MAX_RICH_TEXT)
     throw refuseBody({ code: 'too_long', limit: MAX_RICH_TEXT });
   const text = plainTextOf(bodyHtml);
-  return { bodyHtml, text, excerpt: firstCharacters(text, EXCERPT_LENGTH) };
+  const opening = firstCharacters(text, EXCERPT_LENGTH);
+  return { bodyHtml, text, excerpt: opening === text ? text : `${opening.trimEnd()}…` };
 }
 
 /** The way in for the HTML that a member writes, where it holds only text. */

@@ -100,7 +100,7 @@ test('HTML that grows past the limit when escaped is refused', () => {
 test('an excerpt is plain text with gaps between blocks and no broken character', () => {
   const html = '<h1>Q&amp;A</h1><ul><li>un<b>do</b></li><li>b</li></ul><div>c</div><div>d</div>';
   assert.equal(cleanRichText(html).excerpt, 'Q&A undo b c d');
-  assert.equal(cleanRichText(`a${'𠮷'.repeat(200)}`).excerpt, `a${'𠮷'.repeat(159)}`);
+  assert.equal(cleanRichText(`a${'𠮷'.repeat(200)}`).excerpt, `a${'𠮷'.repeat(159)}…`);
 });
 
 test('any jumble of markup leaves only allowed tags', () => {
