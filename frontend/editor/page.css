@@ -115,10 +115,11 @@ th {
   background: var(--tint);
 }
 
+/* Fixed, since the scrolling part is one line tall and would cut off a second. */
 p.is-editor-empty:only-child::before {
   content: attr(data-placeholder);
-  float: left;
-  height: 0;
+  position: fixed;
+  inset-inline: 12px;
   color: var(--secondary);
   pointer-events: none;
 }

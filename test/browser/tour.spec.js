@@ -1,7 +1,7 @@
 import { areas } from '../../frontend/src/locales/areas.js';
 import { addDemoSubjects } from '../frontend/support/demoSubjects.mjs';
 import { editor } from './editor.js';
-import { button, expect, shown, test } from './fixtures.js';
+import { button, expect, field, shown, test } from './fixtures.js';
 import { faultsOn } from './tour/faults.js';
 import { moveTo, settled } from './tour/moves.js';
 import { stopsByVisitor } from './tour/stops.js';
@@ -84,7 +84,7 @@ test('the keyboard opens a thread, and after Back goes on from its card', async 
   await expect(card).toBeFocused();
 });
 
-test('bold shows in Japanese, and the editor copes with Arabic lists and wide tables', async ({
+test('bold shows in Japanese, and the form copes with Arabic lists, wide tables and long lines', async ({
   server,
   open,
 }) => {
@@ -103,4 +103,12 @@ test('bold shows in Japanese, and the editor copes with Arabic lists and wide ta
   await moveTo(page, `threads/${id}/edit`);
   await expect(editor(page, 'Details').locator('li')).toHaveCSS('direction', 'rtl');
   expect(await faultsOn(page)).toEqual([]);
+
+  await moveTo(page, 'threads/new');
+  await field(page, 'Title').fill('How do you give thirty-six oral tests\nin only two periods?');
+  await expect(field(page, 'Title')).toHaveValue(/tests in only/);
+  const isCutOff = (box) =>
+    box.scrollWidth > box.clientWidth || box.scrollHeight > box.clientHeight;
+  for (const box of [field(page, 'Title'), editor(page, 'Details')])
+    expect(await box.evaluate(isCutOff)).toBe(false);
 });

@@ -7,6 +7,7 @@ export default function EmailField(props) {
     <TextField
       name="email"
       label={t('entry.email')}
+      icon="mail-outline"
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"

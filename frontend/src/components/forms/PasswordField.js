@@ -8,6 +8,7 @@ export default function PasswordField({ isNew, ...props }) {
   const [shown, setShown] = useState(false);
   return (
     <TextField
+      icon="lock-closed-outline"
       secureTextEntry={!shown}
       autoCapitalize="none"
       autoCorrect={false}

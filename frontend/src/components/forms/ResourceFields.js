@@ -11,7 +11,7 @@ export default function ResourceFields({ form }) {
   const { t } = useTranslation();
   return (
     <Column gap="l">
-      <TextField form={form} name="title" label={t('library.resourceTitle')} />
+      <TextField form={form} name="title" wraps label={t('library.resourceTitle')} />
       <TextField
         form={form}
         name="description"

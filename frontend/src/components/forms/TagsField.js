@@ -24,6 +24,7 @@ export default function TagsField({ form, name, ...props }) {
 
   return (
     <TextField
+      wraps
       form={form}
       name={name}
       label={t('common.tags')}

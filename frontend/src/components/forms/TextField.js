@@ -1,11 +1,15 @@
 import { Platform, StyleSheet } from 'react-native';
 import useField from '../../hooks/useField';
-import { typography } from '../../styles/tokens';
+import { TOUCH_SIZE, typography } from '../../styles/tokens';
 import Input from '../ui/Input';
 import Field from './Field';
 
-export default function TextField({ form, name, label, hint, ...props }) {
+const WRAPPING = { multiline: true, submitBehavior: 'blurAndSubmit', enterKeyHint: 'done' };
+
+/** One that `wraps` holds a single line, such as a title, and grows to show all of it. */
+export default function TextField({ form, name, label, hint, wraps, onChangeText, ...props }) {
   const { value, onChange, onBlur, ref, error } = useField(form, name);
+  const change = onChangeText ?? onChange;
   return (
     <Field label={label} hint={hint} error={error}>
       <Input
@@ -13,9 +17,10 @@ export default function TextField({ form, name, label, hint, ...props }) {
         label={label}
         invalid={error}
         value={String(value ?? '')}
-        onChangeText={onChange}
+        onChangeText={(text) => change(wraps ? text.replaceAll('\n', ' ') : text)}
         onBlur={onBlur}
-        style={props.multiline && styles.growing}
+        style={[(wraps || props.multiline) && styles.growing, wraps && styles.oneLine]}
+        {...(wraps && WRAPPING)}
         {...props}
       />
     </Field>
@@ -28,4 +33,5 @@ const styles = StyleSheet.create({
     lineHeight: typography.reading.lineHeight,
     ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
+  oneLine: { minHeight: TOUCH_SIZE, paddingVertical: 10 },
 });

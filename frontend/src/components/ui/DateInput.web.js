@@ -42,7 +42,10 @@ export default function DateInput({ label, value, onChange, withTime, min, max, 
         onFocus={({ target }) => setTyped(target.value)}
         onChange={type}
         onBlur={leave}
-        style={{ ...BARE_INPUT, color: colors.text }}
+        style={{
+          ...BARE_INPUT,
+          color: value || typed !== undefined ? colors.text : colors.secondary,
+        }}
       />
     </View>
   );

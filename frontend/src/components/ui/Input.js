@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { themedStyles, useTheme } from '../../context/ThemeContext';
 import { fonts, radius, space, TOUCH_SIZE } from '../../styles/tokens';
 import Icon from './Icon';
@@ -55,8 +55,13 @@ export const useInputStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.danger },
+  focused: {
+    borderColor: colors.primary,
+    outlineColor: colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   icon: { paddingStart: space.m },
   // The box shows the focus, so the browser's own outline is drawn at no width.
   text: {
@@ -68,6 +73,7 @@ export const useInputStyles = themedStyles((colors) => ({
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
 }));

@@ -32,6 +32,7 @@ export default function ThreadForm({ thread, draft, submitTitle, onSubmit }) {
         <TextField
           form={form}
           name="title"
+          wraps
           label={t('forum.threadTitle')}
           placeholder={t('forum.titlePrompt')}
         />

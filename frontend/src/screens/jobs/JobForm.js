@@ -48,6 +48,7 @@ export default function JobForm({ job, draft, submitTitle, onSubmit }) {
           <TextField
             form={form}
             name="title"
+            wraps
             label={t('jobs.jobTitle')}
             placeholder={t('jobs.titlePrompt')}
           />

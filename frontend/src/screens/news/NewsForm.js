@@ -78,7 +78,7 @@ export default function NewsForm({ item, draft, submitTitle, onSubmit }) {
         )}
         {canReword(member, item) ? (
           <>
-            <TextField {...fieldOf('title')} />
+            <TextField wraps {...fieldOf('title')} />
             {times}
             {times && <TextField {...fieldOf('location')} hint={t('news.hints.location')} />}
             <RichTextField {...fieldOf('bodyHtml')} hint={t(`news.hints.body.${kind}`)} />

@@ -62,7 +62,7 @@ export default function WorkshopForm({ workshop = {}, draft, submitTitle, onSubm
   return (
     <Column gap="m">
       <StepCard>
-        <TextField {...field('title')} />
+        <TextField wraps {...field('title')} />
         <TextField {...field('description')} multiline />
         {workshop.registeredCount > 0 && <Notice message={t('workshops.form.moveWarning')} />}
         <DateField

@@ -29,6 +29,7 @@ export default function CollectionSheet({ collection = {}, resourceIds, onSaved,
       <TextField
         form={form}
         name="title"
+        wraps
         label={t('collections.name')}
         placeholder={t('collections.namePrompt')}
         autoFocus={!id}
