@@ -5,8 +5,9 @@ import useRefresh from '../../hooks/useRefresh';
 import { readableWidth, space } from '../../styles/tokens';
 import { itemsOf } from '../../utils/pages';
 import Spinner from '../ui/Spinner';
+import BlankCards from './BlankCards';
 import ListCell from './ListCell';
-import { AwaitingData, StaleNotice, usableData } from './queryState';
+import { AwaitingData, isStale, StaleNotice, usableData } from './queryState';
 import SteadyCard from './SteadyCard';
 
 const CLEAR_OF_CREATE_BUTTON = 80;
@@ -59,14 +60,14 @@ export default function PagedList({
         )}
         CellRendererComponent={ListCell}
         ListHeaderComponent={
-          <View style={[styles.part, header && styles.item]}>
+          <View style={[styles.part, (header || isStale(query)) && styles.item]}>
             {header}
             {data && !query.isFetchNextPageError && (
               <StaleNotice query={query} onRetry={query.refetch} />
             )}
           </View>
         }
-        ListEmptyComponent={data ? empty : <AwaitingData query={query} />}
+        ListEmptyComponent={data ? empty : <AwaitingData query={query} Loading={BlankCards} />}
         ListFooterComponent={
           <View style={styles.part}>
             {data && query.hasNextPage && query.isFetching && <Spinner size="small" />}

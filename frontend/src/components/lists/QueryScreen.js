@@ -1,6 +1,7 @@
 import { LinkRenewal } from '../../context/LinkRenewalContext';
 import useRefresh from '../../hooks/useRefresh';
 import Screen from '../ui/Screen';
+import BlankCards from './BlankCards';
 import { AwaitingData, StaleNotice, usableData } from './queryState';
 
 /** A screen about one thing. It handles loading, failure, refresh and the saved copy, and calls `children` with the thing. */
@@ -13,7 +14,7 @@ export default function QueryScreen({ query, header, freshForMs, children, ...pr
       {data ? (
         <StaleNotice query={query} onRetry={query.refetch} />
       ) : (
-        <AwaitingData query={query} />
+        <AwaitingData query={query} Loading={BlankCards} />
       )}
       <LinkRenewal query={query}>{data && children(data)}</LinkRenewal>
     </Screen>

@@ -2,15 +2,15 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../styles/tokens';
 import Button from './Button';
 import Column from './Column';
-import Icon from './Icon';
+import IconDisc from './IconDisc';
 import Text from './Text';
 
 /** `action` holds the props of its one button. */
-export default function EmptyState({ icon, message, action }) {
+export default function EmptyState({ icon, tone, message, action }) {
   return (
     <Column gap="l" style={styles.state}>
-      <Icon name={icon} size={64} tone="border" />
-      <Text variant="reading" tone="secondary" centred>
+      <IconDisc name={icon} tone={tone} size={72} />
+      <Text variant="reading" tone="secondary" centred style={styles.message}>
         {message}
       </Text>
       {action && <Button {...action} />}
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.xl,
-    paddingVertical: 2 * space.xl,
+    padding: space.xl,
   },
+  message: { width: '100%', maxWidth: 400 },
 });

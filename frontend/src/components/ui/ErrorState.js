@@ -14,6 +14,7 @@ export default function ErrorState({ error, onRetry }) {
   return (
     <EmptyState
       icon={ICONS[error.code] ?? 'alert-circle-outline'}
+      tone="secondary"
       message={describeError(error)}
       action={error.code !== 'not_found' && retry}
     />
