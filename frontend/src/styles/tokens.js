@@ -8,6 +8,7 @@ export const palettes = {
     primary: '#006adb',
     onPrimary: '#ffffff',
     tint: '#e6f2ff',
+    chosen: '#ffffff',
     text: '#333333',
     secondary: '#666666',
     success: '#1e7e34',
@@ -26,6 +27,7 @@ export const palettes = {
     primary: '#2a91ff',
     onPrimary: '#121212',
     tint: '#14283f',
+    chosen: '#14283f',
     text: '#e6e6e6',
     secondary: '#b3b3b3',
     success: '#28a745',
@@ -37,6 +39,26 @@ export const palettes = {
     hairline: '#333333',
     scrim: '#000000b3',
   },
+};
+
+/** For members with no photo, so that a list of them can be told apart at a glance. */
+export const initialsColours = {
+  light: [
+    { disc: '#dcebff', letters: '#0057b5' },
+    { disc: '#dcf2e2', letters: '#19692c' },
+    { disc: '#fdebd0', letters: '#854d00' },
+    { disc: '#ebe3fb', letters: '#5f37b0' },
+    { disc: '#d7f0f4', letters: '#0c6472' },
+    { disc: '#fce1e8', letters: '#a82450' },
+  ],
+  dark: [
+    { disc: '#1b3a5e', letters: '#8fc4ff' },
+    { disc: '#1c3d27', letters: '#86d69b' },
+    { disc: '#483314', letters: '#f5c478' },
+    { disc: '#372b57', letters: '#c6b0f7' },
+    { disc: '#153e45', letters: '#7fd4e2' },
+    { disc: '#4d2331', letters: '#f5a3bb' },
+  ],
 };
 
 export const LETTERBOX = '#000000';

@@ -39,18 +39,17 @@ function Introduction({ profile }) {
 /** The top of anyone's profile, which may lack its private fields. `children` are the actions. */
 export default function ProfileHeader({ profile, menu, children }) {
   const styles = useStyles();
-  const hasBanner = isOrganisation(profile);
+  const isSquare = isOrganisation(profile);
   return (
     <Card style={styles.card}>
-      {hasBanner && <View style={styles.banner} />}
-      <Row gap="m">
-        <View style={hasBanner && styles.logo}>
-          <Avatar person={profile} size={PHOTO_SIZE} square={hasBanner} />
+      <View style={[styles.banner, isSquare && styles.solid]} />
+      <Row spread>
+        <View style={[styles.photo, isSquare && styles.square]}>
+          <Avatar person={profile} size={PHOTO_SIZE} square={isSquare} />
         </View>
-        <Column grow>{!hasBanner && <Introduction profile={profile} />}</Column>
-        {menu && <View style={[styles.menu, hasBanner && styles.underBanner]}>{menu}</View>}
+        {menu && <View style={styles.menu}>{menu}</View>}
       </Row>
-      {hasBanner && <Introduction profile={profile} />}
+      <Introduction profile={profile} />
       {profile.hidden && <HiddenLabel explained />}
       {children}
     </Card>
@@ -67,14 +66,16 @@ const useStyles = themedStyles((colors) => ({
     height: PHOTO_SIZE,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.tint,
   },
-  logo: {
+  solid: { backgroundColor: colors.primary },
+  photo: {
+    margin: -space.xs,
     marginTop: space.l,
     padding: space.xs,
-    borderRadius: radius.card,
+    borderRadius: radius.pill,
     backgroundColor: colors.card,
   },
-  menu: { alignSelf: 'flex-start', margin: -space.s },
-  underBanner: { alignSelf: 'flex-end' },
+  square: { borderRadius: radius.card },
+  menu: { alignSelf: 'flex-end', margin: -space.s },
 }));

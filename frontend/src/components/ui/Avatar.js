@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { themedStyles } from '../../context/ThemeContext';
-import { radius } from '../../styles/tokens';
+import { useTheme } from '../../context/ThemeContext';
+import { initialsColours, radius } from '../../styles/tokens';
 import SignedImage from '../files/SignedImage';
 import Icon from './Icon';
 import Text from './Text';
@@ -13,18 +13,34 @@ function initialsOf(name) {
   return (letters.length > 1 ? letters[0] + letters.at(-1) : letters.join('')).toUpperCase();
 }
 
+function coloursOf(person, theme) {
+  if (!person) return { disc: theme.colors.chip };
+  const choices = initialsColours[theme.name];
+  const sum = Array.from(person.displayName).reduce(
+    (total, letter) => total + letter.codePointAt(0),
+    0,
+  );
+  return choices[sum % choices.length];
+}
+
 /** The initials stay under the photo, so they show while it loads and when it cannot. */
 export default function Avatar({ person, size = 50, square }) {
-  const styles = useStyles();
+  const { disc, letters } = coloursOf(person, useTheme());
   const initials = person && initialsOf(person.displayName);
   return (
-    <View aria-hidden style={[styles.disc, square && styles.square, { width: size, height: size }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.disc,
+        square && styles.square,
+        { width: size, height: size, backgroundColor: disc },
+      ]}
+    >
       {initials ? (
         <Text
           variant="label"
-          tone="primary"
           allowFontScaling={false}
-          style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}
+          style={{ color: letters, fontSize: size * 0.38, lineHeight: size * 0.6 }}
         >
           {initials}
         </Text>
@@ -38,13 +54,12 @@ export default function Avatar({ person, size = 50, square }) {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.pill,
-    backgroundColor: colors.tint,
   },
   square: { borderRadius: radius.control },
-}));
+});

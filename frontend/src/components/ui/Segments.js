@@ -50,5 +50,5 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.s,
     borderRadius: radius.control,
   },
-  selected: { backgroundColor: colors.card, ...shadow.card },
+  selected: { backgroundColor: colors.chosen, ...shadow.card },
 }));
