@@ -1,10 +1,13 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import useMember from '../hooks/useMember';
+import useWideScreen from '../hooks/useWideScreen';
 import Header from './Header';
 import { lazyScreen, preloadInTurn } from './lazyScreen';
 import ScreenFrame from './ScreenFrame';
 import { homeScreen, stackScreensAt } from './screens';
+import TabHeaderButtons from './TabHeaderButtons';
 
 const Stack = createStackNavigator();
 const AppTabs = lazyScreen(() => {
@@ -14,9 +17,20 @@ const AppTabs = lazyScreen(() => {
   return tabs;
 }).component;
 
+/** A wide screen has room for the tabs' buttons over every screen. */
+function StackHeader(props) {
+  const isWide = useWideScreen();
+  const { profile } = useMember();
+  return (
+    <Header {...props}>
+      {isWide && profile && <TabHeaderButtons navigation={props.navigation} />}
+    </Header>
+  );
+}
+
 // Without the flex, a list inside a card does not scroll on the web.
 const SCREEN_OPTIONS = {
-  header: (props) => <Header {...props} />,
+  header: (props) => <StackHeader {...props} />,
   headerMode: 'screen',
   cardStyle: { flex: 1 },
 };

@@ -14,7 +14,7 @@ export default function TransferProgress({ transfer, label }) {
   const title = label ?? t('files.uploading');
   const percent = Math.round(transfer.progress * 100);
   return (
-    <Row gap="l">
+    <Row gap="l" style={{ width: '100%' }}>
       <Column
         grow
         gap="xs"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFollowEventMutation } from '../../api/news';
 import SaveAnswerButton from '../../components/files/SaveAnswerButton';
 import WriteButton from '../../components/forms/WriteButton';
-import Column from '../../components/ui/Column';
+import Actions from '../../components/ui/Actions';
 import { useFeedback } from '../../context/FeedbackContext';
 
 export default function EventActions({ event }) {
@@ -19,7 +19,7 @@ export default function EventActions({ event }) {
 
   if (isOver(event) && !following) return null;
   return (
-    <Column>
+    <Actions>
       <WriteButton
         title={t(following ? 'news.following' : 'news.follow')}
         icon={following ? 'checkmark' : 'star-outline'}
@@ -36,6 +36,6 @@ export default function EventActions({ event }) {
           variant="tinted"
         />
       )}
-    </Column>
+    </Actions>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import WriteButton from '../../components/forms/WriteButton';
 import AnswerButtons from '../../components/network/AnswerButtons';
+import Actions from '../../components/ui/Actions';
 import Badge from '../../components/ui/Badge';
 import Button from '../../components/ui/Button';
 import Column from '../../components/ui/Column';
@@ -50,18 +51,22 @@ export default function ProfileActions({ profile }) {
   return (
     <Column>
       <Standing profile={profile} />
-      {standing === 'incoming' && <AnswerButtons person={profile} request={relation.connection} />}
-      <Row wrap top>
-        {action && <WriteButton key={standing} style={styles.action} {...action} />}
-        <Button
-          title={t('network.message')}
-          icon="chatbubble-ellipses-outline"
-          variant={isConnected ? 'primary' : 'tinted'}
-          disabled={!isConnected || !conversationId}
-          onPress={() => navigation.navigate('Conversation', { id: conversationId })}
-          style={styles.action}
-        />
-      </Row>
+      <Actions>
+        {standing === 'incoming' && (
+          <AnswerButtons person={profile} request={relation.connection} />
+        )}
+        <Row wrap top>
+          {action && <WriteButton key={standing} style={styles.action} {...action} />}
+          <Button
+            title={t('network.message')}
+            icon="chatbubble-ellipses-outline"
+            variant={isConnected ? 'primary' : 'tinted'}
+            disabled={!isConnected || !conversationId}
+            onPress={() => navigation.navigate('Conversation', { id: conversationId })}
+            style={styles.action}
+          />
+        </Row>
+      </Actions>
       {!isConnected && !relation.blocked && (
         <Text variant="meta" tone="secondary">
           {t('network.messageNeedsConnection')}

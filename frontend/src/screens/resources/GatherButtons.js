@@ -12,7 +12,7 @@ export default function GatherButtons({ resource: { id, saved } }) {
   const { t } = useTranslation();
   const [setSaved] = useQuickWrite(useSetSavedMutation());
   const [collecting, setCollecting] = useState(false);
-  const alike = { variant: 'tinted', size: 'small', disabled: useWriteBlock(), style: styles.half };
+  const alike = { variant: 'plain', size: 'small', disabled: useWriteBlock(), style: styles.half };
   return (
     <Row wrap>
       <Button

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ResourceStats from '../../components/lists/ResourceStats';
 import Byline from '../../components/profile/Byline';
+import Actions from '../../components/ui/Actions';
 import Badge from '../../components/ui/Badge';
 import Card from '../../components/ui/Card';
-import Column from '../../components/ui/Column';
 import Heading from '../../components/ui/Heading';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
@@ -40,10 +40,10 @@ export default function ResourceHeadingCard({ resource, fetchLink }) {
         <ResourceStats resource={resource} />
       </Row>
       {resource.status !== 'uploading' && (
-        <Column style={styles.actions}>
+        <Actions style={styles.actions}>
           <ResourceDownload resource={resource} fetchLink={fetchLink} />
           <GatherButtons resource={resource} />
-        </Column>
+        </Actions>
       )}
     </Card>
   );

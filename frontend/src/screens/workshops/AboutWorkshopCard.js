@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import HiddenLabel from '../../components/moderation/HiddenLabel';
-import PersonLink from '../../components/profile/PersonLink';
+import Byline from '../../components/profile/Byline';
 import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
 import Heading from '../../components/ui/Heading';
@@ -33,17 +33,14 @@ export default function AboutWorkshopCard({ workshop }) {
   return (
     <Card>
       {workshop.hidden && <HiddenLabel explained />}
-      <Row top>
-        <Column grow>
-          <StandingBadge workshop={workshop} />
-          <Heading variant="header" selectable>
-            {workshop.title}
-          </Heading>
-        </Column>
-        <WorkshopMenu workshop={workshop} />
-      </Row>
+      <StandingBadge workshop={workshop} />
+      <Heading variant="header" selectable>
+        {workshop.title}
+      </Heading>
       <Column gap="m">
-        <PersonLink person={workshop.host} detail={t('workshops.hostRole')} />
+        <Byline person={workshop.host} detail={t('workshops.hostRole')}>
+          <WorkshopMenu workshop={workshop} />
+        </Byline>
         <Highlight
           icon="calendar-outline"
           text={`${weekdayOf(workshop)}, ${formatDate(startsAt)}, ${hoursOf(workshop)}`}

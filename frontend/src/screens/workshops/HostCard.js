@@ -14,13 +14,14 @@ export default function HostCard({ workshop }) {
   if (statusNow(workshop) === 'scheduled') {
     return (
       <Card>
-        <JoinButtons workshop={workshop} />
-        <Button
-          variant="plain"
-          icon="people-outline"
-          title={t('workshops.attendees.see')}
-          onPress={showParticipants}
-        />
+        <JoinButtons workshop={workshop}>
+          <Button
+            variant="plain"
+            icon="people-outline"
+            title={t('workshops.attendees.see')}
+            onPress={showParticipants}
+          />
+        </JoinButtons>
       </Card>
     );
   }

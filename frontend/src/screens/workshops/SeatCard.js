@@ -31,10 +31,11 @@ function HeldSeat({ workshop }) {
 
   return (
     <Card title={t('workshops.youAreIn')}>
-      <JoinButtons workshop={workshop} />
-      {!hasStarted(workshop) && (
-        <WriteButton variant="plain" title={t('workshops.unregister')} onPress={giveUp} />
-      )}
+      <JoinButtons workshop={workshop}>
+        {!hasStarted(workshop) && (
+          <WriteButton variant="plain" title={t('workshops.unregister')} onPress={giveUp} />
+        )}
+      </JoinButtons>
     </Card>
   );
 }

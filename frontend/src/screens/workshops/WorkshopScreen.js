@@ -25,6 +25,7 @@ function NextStep({ workshop }) {
 }
 
 export default function WorkshopScreen({ route }) {
+  const { t } = useTranslation();
   const query = useWorkshopQuery(route.params.id);
   useRedrawAt(query.data?.startsAt, query.data?.endsAt);
   return (
@@ -34,7 +35,7 @@ export default function WorkshopScreen({ route }) {
           <AboutWorkshopCard workshop={workshop} />
           <NextStep workshop={workshop} />
           {workshop.description !== '' && (
-            <Card>
+            <Card title={t('workshops.about')}>
               <Text variant="reading" selectable>
                 {workshop.description}
               </Text>
