@@ -12,6 +12,7 @@ import Text from '../../components/ui/Text';
 import useWideScreen from '../../hooks/useWideScreen';
 import { space } from '../../styles/tokens';
 import LoginForm from './LoginForm';
+import Offerings from './Offerings';
 
 export default function WelcomeScreen() {
   const { t } = useTranslation();
@@ -21,13 +22,14 @@ export default function WelcomeScreen() {
       <Card tinted style={styles.hero}>
         <Row gap="m">
           <Logo size={52} />
-          <Text variant="figure" role="heading">
+          <Text variant="figure" role="heading" maxFontSizeMultiplier={1.4}>
             Chalkbridge
           </Text>
         </Row>
         <Text variant="reading" centred>
           {t('entry.promise')}
         </Text>
+        <Offerings />
       </Card>
       <StepCard>
         <Segments

@@ -17,7 +17,7 @@ export default function GreetingCard() {
   const { t } = useTranslation();
   const { profile } = useMember();
   return (
-    <Card>
+    <Card tinted>
       <Row gap="m">
         <Column grow gap="xs">
           <Text tone="secondary">{t(`home.greetings.${partOfDay()}`)}</Text>

@@ -54,7 +54,10 @@ export default function DeleteAccountScreen({ navigation }) {
           />
         </StepCard>
       )}
-      <StepCard>
+      <StepCard
+        icon="trash-outline"
+        lead={!member.profile && t('deletion.warning', { email: member.email })}
+      >
         {member.profile && (
           <CheckField form={form} name="erasePosts" label={t('deletion.erasePosts')} />
         )}

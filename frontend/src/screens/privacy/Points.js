@@ -9,7 +9,7 @@ export default function Points({ points }) {
     <Column role="list" gap="m">
       {points.filter(Boolean).map(([icon, text]) => (
         <Row key={icon} role="listitem" top gap="m">
-          <Icon name={icon} />
+          <Icon inText name={icon} />
           <Text>{text}</Text>
         </Row>
       ))}
