@@ -13,7 +13,7 @@ import { parseRichText } from './parseRichText';
 import Table from './Table';
 
 const BULLETS = ['•', '◦'];
-const MARKER_WIDTH = 24;
+const MARKER_WIDTH = 28;
 // Any deeper, and a phone would have no width left for the words.
 const MAX_INDENTS = 6;
 
@@ -84,5 +84,5 @@ const useStyles = themedStyles((colors) => ({
   mirroredQuote: { paddingEnd: space.m, borderEndWidth: 3, borderEndColor: colors.border },
   item: { flexDirection: 'row' },
   mirroredItem: { flexDirection: 'row-reverse' },
-  marker: { minWidth: MARKER_WIDTH, flexShrink: 0, paddingHorizontal: space.xs },
+  marker: { minWidth: MARKER_WIDTH, flexShrink: 0, paddingHorizontal: 6 },
 }));

@@ -1,4 +1,5 @@
 import { themedStyles } from '../../context/ThemeContext';
+import useRoomForText from '../../hooks/useRoomForText';
 import { space } from '../../styles/tokens';
 import { personName } from '../../utils/names';
 import { timeAgo } from '../../utils/time';
@@ -9,8 +10,8 @@ import Text from '../ui/Text';
 export default function CardFooter({ person, picture, mark, time, note = timeAgo(time) }) {
   const styles = useStyles();
   return (
-    <Row spread style={styles.footer}>
-      <Row grow>
+    <Row spread wrap style={styles.footer}>
+      <Row style={useRoomForText(120)}>
         {picture ?? <Avatar person={person} size={24} />}
         <Text variant="meta" tone="secondary" numberOfLines={1}>
           {personName(person)}

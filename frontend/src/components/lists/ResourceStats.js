@@ -8,7 +8,7 @@ import Text from '../ui/Text';
 function Stat({ icon, tone, label, figure }) {
   return (
     <Row gap="xs" accessible role="img" aria-label={label}>
-      <Icon name={icon} size={14} tone={tone} />
+      <Icon inText name={icon} size={14} tone={tone} />
       <Text variant="metaStrong">{figure}</Text>
     </Row>
   );

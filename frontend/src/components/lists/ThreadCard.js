@@ -34,7 +34,7 @@ export default function ThreadCard({ thread }) {
             </Row>
           )}
           <Row gap="xs" role="img" aria-label={t('forum.replies', { count: thread.replyCount })}>
-            <Icon name="chatbubble-outline" size={16} />
+            <Icon inText name="chatbubble-outline" size={16} />
             <Text tone="secondary">{thread.replyCount}</Text>
           </Row>
         </Row>

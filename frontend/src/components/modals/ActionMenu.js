@@ -12,7 +12,7 @@ import Sheet from './Sheet';
  * The "more" button and its menu. An action is `{ title, icon, onPress, destructive?, readOnly? }`;
  * falsy entries are left out. If `onPress` rejects, the member is told why.
  */
-export default function ActionMenu({ label, actions }) {
+export default function ActionMenu({ label, actions, faint }) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
   const block = useWriteBlock();
@@ -34,8 +34,8 @@ export default function ActionMenu({ label, actions }) {
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        tone="secondary"
-        size={20}
+        tone={faint ? 'border' : 'secondary'}
+        size={faint ? 16 : 20}
         label={title}
         onPress={() => setOpen(true)}
       />

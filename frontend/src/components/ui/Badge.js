@@ -10,7 +10,7 @@ export default function Badge({ label, icon, tone }) {
   const { colors } = useTheme();
   return (
     <Row gap="xs" style={[styles.badge, tone ? { borderColor: colors[tone] } : styles.tag]}>
-      {icon && <Icon name={icon} size={13} tone={tone} />}
+      {icon && <Icon inText name={icon} size={13} tone={tone} />}
       <Text variant={tone ? 'metaStrong' : 'meta'} tone={tone ?? 'secondary'}>
         {label}
       </Text>

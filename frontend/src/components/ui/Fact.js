@@ -6,7 +6,7 @@ import Text from './Text';
 export default function Fact({ icon, ...props }) {
   return (
     <Row top>
-      <Icon name={icon} size={18} />
+      <Icon inText name={icon} size={18} />
       <Text tone="secondary" {...props} />
     </Row>
   );

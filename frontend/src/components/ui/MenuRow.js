@@ -32,5 +32,5 @@ export default function MenuRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.m },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.xs },
 });

@@ -23,7 +23,7 @@ export default function Notice({ message, tone = 'info', icon = ICONS[tone], act
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.notice, { borderColor: colors[tone] }]}
     >
-      <Icon name={icon} tone={tone} />
+      <Icon inText name={icon} tone={tone} />
       <Column grow>
         <Text>{message}</Text>
         {action && <Button variant="tinted" size="small" style={styles.action} {...action} />}

@@ -13,7 +13,7 @@ export default function Pill({ label, icon, selected }) {
     <View style={styles.target}>
       <Row gap="xs" style={[styles.pill, selected && styles.selected]}>
         <Text tone={tone}>{label}</Text>
-        {icon && <Icon name={icon} size={14} tone={tone} />}
+        {icon && <Icon inText name={icon} size={14} tone={tone} />}
       </Row>
     </View>
   );

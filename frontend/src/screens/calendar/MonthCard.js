@@ -36,7 +36,7 @@ export default function MonthCard({ month, entries, selectedDay, onMonthChange, 
     <Card style={styles.card}>
       <Row spread>
         <IconButton icon="chevron-back" label={t('calendar.previous')} onPress={() => turn(-1)} />
-        <Heading variant="header" aria-live="polite">
+        <Heading variant="header" centred aria-live="polite">
           {formatAs(month, t('calendar.monthPattern'))}
         </Heading>
         <IconButton icon="chevron-forward" label={t('calendar.next')} onPress={() => turn(1)} />

@@ -7,6 +7,7 @@ import TextField from '../../components/forms/TextField';
 import Column from '../../components/ui/Column';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
+import useRoomForText from '../../hooks/useRoomForText';
 import { describePay } from '../../utils/jobFacts';
 import { optionsOf } from '../../utils/names';
 
@@ -26,11 +27,12 @@ function usePayPreview({ control }) {
 export default function PayFields({ form }) {
   const { t } = useTranslation();
   const pay = usePayPreview(form);
+  const half = useRoomForText(110);
   return (
     <Column gap="l">
-      <Row top gap="m">
+      <Row top wrap gap="m">
         {AMOUNTS.map((name) => (
-          <Column key={name} grow>
+          <Column key={name} style={half}>
             <TextField form={form} name={name} label={t(`jobs.${name}`)} inputMode="decimal" />
           </Column>
         ))}

@@ -3,6 +3,7 @@ import IconButton from '../../components/ui/IconButton';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
 import { themedStyles } from '../../context/ThemeContext';
+import useRoomForText from '../../hooks/useRoomForText';
 import { space } from '../../styles/tokens';
 import SetStatusButton from './SetStatusButton';
 
@@ -10,9 +11,9 @@ export default function SelectionBar({ jobId, ids, onClear }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row style={styles.bar}>
+    <Row wrap style={styles.bar}>
       <IconButton icon="close" label={t('applications.clearSelection')} onPress={onClear} />
-      <Text variant="label" role="status" style={styles.count}>
+      <Text variant="label" role="status" style={useRoomForText(80)}>
         {t('applications.selected', { count: ids.length })}
       </Text>
       <SetStatusButton
@@ -27,11 +28,11 @@ export default function SelectionBar({ jobId, ids, onClear }) {
 
 const useStyles = themedStyles((colors) => ({
   bar: {
+    justifyContent: 'flex-end',
     padding: space.s,
     paddingEnd: space.m,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  count: { flex: 1 },
 }));

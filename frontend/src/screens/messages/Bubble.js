@@ -48,7 +48,7 @@ export default function Bubble({ message, mark }) {
             {formatTime(message.sentAt)}
             {mark && ` · ${t(`chat.marks.${mark}`)}`}
           </Text>
-          {mark && <Icon name={MARK_ICONS[mark]} size={15} tone={metaTone} />}
+          {mark && <Icon inText name={MARK_ICONS[mark]} size={15} tone={metaTone} />}
         </Row>
       </View>
     </View>

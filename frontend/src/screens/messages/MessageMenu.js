@@ -15,5 +15,5 @@ export default function MessageMenu({ message: { id, text, senderId }, isMine })
     onPress: async () =>
       toast(t((await setStringAsync(text)) ? 'chat.copied' : 'errors.unexpected')),
   };
-  return <ActionMenu label={t('chat.actions')} actions={[copy, !isMine && report]} />;
+  return <ActionMenu faint label={t('chat.actions')} actions={[copy, !isMine && report]} />;
 }

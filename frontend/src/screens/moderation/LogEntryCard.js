@@ -26,7 +26,7 @@ export default function LogEntryCard({ item }) {
     <Card role="article">
       <TargetHeading person={member} target={item} parentId={parentId} />
       <Row top>
-        <Icon {...ICONS[action]} />
+        <Icon inText {...ICONS[action]} />
         <Column grow gap="xs">
           <Text>{t(`moderation.logged.${action}`, { name: personName(moderator) })}</Text>
           {action === 'suspend' && <Text tone="secondary">{describeEnd(until)}</Text>}

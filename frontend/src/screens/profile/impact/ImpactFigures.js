@@ -5,6 +5,7 @@ import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
 import Touchable from '../../../components/ui/Touchable';
 import { themedStyles } from '../../../context/ThemeContext';
+import useRoomForText from '../../../hooks/useRoomForText';
 import { radius, space } from '../../../styles/tokens';
 import { formatNumber } from '../../../utils/numbers';
 import MonthChart from './MonthChart';
@@ -13,13 +14,14 @@ import MonthChart from './MonthChart';
 export default function ImpactFigures({ impact: { totals, months } }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const room = useRoomForText(80);
   const [chosen, choose] = useState();
   const shown = chosen ?? MEASURES.find((measure) => totals[measure] > 0);
 
   if (!shown) return <Text tone="secondary">{t('impact.empty')}</Text>;
   return (
     <>
-      <Row role="tablist" aria-label={t('impact.title')} style={styles.totals}>
+      <Row wrap role="tablist" aria-label={t('impact.title')} style={styles.totals}>
         {MEASURES.map((measure) => (
           <Touchable
             key={measure}
@@ -27,7 +29,7 @@ export default function ImpactFigures({ impact: { totals, months } }) {
             aria-selected={measure === shown}
             label={t(`impact.counts.${measure}`, { count: totals[measure] })}
             onPress={() => choose(measure)}
-            style={[styles.total, measure === shown && styles.chosen]}
+            style={[styles.total, room, measure === shown && styles.chosen]}
           >
             <Text variant="figure" tone={measure === shown ? 'primary' : 'text'} centred>
               {formatNumber(totals[measure])}
@@ -49,7 +51,6 @@ export default function ImpactFigures({ impact: { totals, months } }) {
 const useStyles = themedStyles((colors) => ({
   totals: { alignItems: 'stretch', marginBottom: space.xs },
   total: {
-    flex: 1,
     paddingVertical: space.s,
     paddingHorizontal: space.xs,
     borderWidth: 1,
