@@ -16,6 +16,7 @@ export function FeedbackProvider({ children }) {
     () => ({
       /** Asks `{ title, message, confirmLabel, destructive? }`, and resolves to the answer. */
       confirm: (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
+      withdrawQuestion: () => setQuestion(),
       toast: (message) => setToast({ message }),
     }),
     [],

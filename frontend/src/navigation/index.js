@@ -1,14 +1,16 @@
 import {
   DarkTheme,
   DefaultTheme,
+  findFocusedRoute,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'react-redux';
 import { useMeQuery } from '../api/identity';
+import { useFeedback } from '../context/FeedbackContext';
 import { themedStyles, useTheme } from '../context/ThemeContext';
 import useMember from '../hooks/useMember';
 import useWideScreen from '../hooks/useWideScreen';
@@ -54,6 +56,11 @@ export default function Navigation() {
   const visit = `${stage} ${member.id}`;
   const [launchVisit, setLaunchVisit] = useState(visit);
   if (launchVisit && launchVisit !== visit) setLaunchVisit(null);
+
+  // A question is about the screen that asked it, and must not be answered from another.
+  const { withdrawQuestion } = useFeedback();
+  const screenKey = state && findFocusedRoute(state).key;
+  useEffect(withdrawQuestion, [withdrawQuestion, screenKey]);
 
   function showScreens() {
     setState(navigation.getRootState());

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { DeviceEventEmitter, Modal, Platform, StyleSheet, TextInput, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -31,21 +32,41 @@ function WindowOverlay({ onClose, children }) {
   );
 }
 
+const { CloseWatcher } = globalThis;
+
 function ModalOverlay({ label, onClose, children }) {
   // In a browser, a Modal forgets what opened it when one of its fields takes the focus at once.
   const [opener] = useState(globalThis.document?.activeElement);
   useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
+
+  // This is how a browser passes on Android's Back, which would otherwise leave the screen. It
+  // brings Escape too, which Modal is left to hear only where there is no such thing.
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    const watcher = CloseWatcher && new CloseWatcher();
+    watcher?.addEventListener('close', () => close());
+    return () => watcher?.destroy();
+  }, []);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      onRequestClose={onClose}
+      onRequestClose={CloseWatcher ? undefined : onClose}
     >
       {children}
     </Modal>
   );
 }
 
-export default Platform.OS === 'ios' ? WindowOverlay : ModalOverlay;
+const Layer = Platform.OS === 'ios' ? WindowOverlay : ModalOverlay;
+
+/** A screen stays mounted behind the next one, so what it opened is closed when it is left. */
+export default function Overlay(props) {
+  const navigation = useContext(NavigationContext);
+  const close = useEffectEvent(props.onClose);
+  useEffect(() => navigation?.addListener('blur', () => close()), [navigation]);
+  return <Layer {...props} />;
+}
