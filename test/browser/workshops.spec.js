@@ -65,6 +65,7 @@ test('a workshop entered in London in January for July leads to a certificate in
   const host = await open('workshops', centre, { timezoneId: 'Europe/London' });
   await host.clock.setSystemTime(`${NEXT_YEAR}-01-15T09:00:00Z`);
   await button(host, 'Host a workshop').last().click();
+  await expect(host.getByRole('checkbox', { name: 'English' })).toBeChecked();
   await field(host, 'Title').fill('Dạy nói / speaking');
   await field(host, 'Starts').fill(`${NEXT_YEAR}-07-01T10:00`);
   await field(host, 'Minutes').fill('90');

@@ -35,7 +35,11 @@ export default function NewWorkshopScreen({ route }) {
   if (route.params?.likeId) return <RepeatForm id={route.params.likeId} {...form} />;
   return (
     <Screen>
-      <WorkshopForm draft="newWorkshop" {...form} />
+      <WorkshopForm
+        workshop={{ languages: member.profile.languages }}
+        draft="newWorkshop"
+        {...form}
+      />
     </Screen>
   );
 }
