@@ -26,7 +26,7 @@ test('acceptance 11: a reported thread is hidden from others, and labelled for i
   await expect(shown(reader, 'The moderators have your report')).toBeVisible();
 
   const desk = await open('', moderator);
-  await button(desk, 'Moderation').click();
+  await button(desk, 'Moderation Reports are waiting').click();
   await expect(desk.getByRole('article')).toContainText(/Pay me first.*Scam\sHe asks for <b>money/);
   await button(desk, 'Hide').click();
   await expect(shown(desk, 'No reports are waiting')).toBeVisible();

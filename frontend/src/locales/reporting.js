@@ -1,6 +1,8 @@
 export const en = {
   report: {
     action: 'Report',
+    waiting: 'Reports are waiting',
+    about: 'Reported: {{kind}}',
     title: 'Report to moderators',
     intro: 'A moderator will look at it. Only moderators see who sent a report.',
     onlyThisMessage: 'They will see this one message, never the conversation.',
@@ -40,6 +42,8 @@ export const en = {
 export const vi = {
   report: {
     action: 'Báo cáo',
+    waiting: 'Có báo cáo đang chờ xử lý',
+    about: 'Bị báo cáo: {{kind}}',
     title: 'Báo cáo vi phạm',
     intro: 'Kiểm duyệt viên sẽ xem xét. Chỉ kiểm duyệt viên biết ai đã gửi báo cáo.',
     onlyThisMessage: 'Họ chỉ thấy tin nhắn này, không thấy cả cuộc trò chuyện.',

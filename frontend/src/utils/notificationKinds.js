@@ -56,7 +56,7 @@ const KINDS = {
   report: ({ subject }) => ({
     icon: 'flag',
     opens: ['Moderation'],
-    detail: i18n.t(`moderation.kinds.${subject.targetType}`),
+    detail: i18n.t('report.about', { kind: i18n.t(`moderation.kinds.${subject.targetType}`) }),
   }),
   moderation: ({ subject }) => ({
     icon: 'shield',
