@@ -112,7 +112,7 @@ export const vi = {
     hidden: 'Đã ẩn',
     justNow: 'vừa xong',
     offline: 'Không có mạng. Nội dung có thể đã cũ.',
-    needsConnection: 'Cần có mạng để làm việc này.',
+    needsConnection: 'Đang không có mạng. Bạn làm tiếp được khi có mạng trở lại.',
     otherLanguage: 'Ngôn ngữ khác',
     checkFields: 'Hãy kiểm tra các mục được đánh dấu đỏ.',
   },

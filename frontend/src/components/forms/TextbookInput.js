@@ -24,7 +24,7 @@ export default function TextbookInput({ language, value, chosen, onChoose, noneF
           onChange={onChoose}
         />
       )}
-      {data?.items.length === 0 && noneFound && (
+      {data?.items.length === 0 && q !== '' && noneFound && (
         <Text variant="meta" tone="secondary">
           {noneFound}
         </Text>

@@ -36,7 +36,6 @@ export default function VoiceRecorder({ recorder, clip }) {
         />
       </Row>
       <TransferProgress transfer={{ ...recorder.upload, cancel: discard }} />
-      {take && block && <Notice tone="warning" message={t('voice.waiting')} />}
       {problem && !block && (
         <Notice
           tone="danger"

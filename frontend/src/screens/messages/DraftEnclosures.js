@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import FileSummary from '../../components/files/FileSummary';
 import IconButton from '../../components/ui/IconButton';
+import Notice from '../../components/ui/Notice';
 import Row from '../../components/ui/Row';
 import VoiceRecorder from '../../components/voice/VoiceRecorder';
 import SharedCard from './cards/SharedCard';
@@ -27,6 +28,7 @@ export default function DraftEnclosures({ draft: { attachment, card }, recorder,
         </Row>
       )}
       <VoiceRecorder recorder={recorder} clip={clip} />
+      {recorder.take && recorder.block && <Notice tone="warning" message={t('voice.waiting')} />}
       {attachment && !clip && (
         <FileSummary file={attachment}>
           {remover(attachment.fileName, { attachment: undefined })}
