@@ -1,12 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import FootBar from '../../components/ui/FootBar';
 import Icon from '../../components/ui/Icon';
 import Notice from '../../components/ui/Notice';
-import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
+import Touchable from '../../components/ui/Touchable';
 import { themedStyles } from '../../context/ThemeContext';
 import useMember from '../../hooks/useMember';
-import { space } from '../../styles/tokens';
+import { space, TOUCH_SIZE } from '../../styles/tokens';
 import { ResolvedCards } from './cards/ResolvedCards';
 import Composer from './Composer';
 import MessageList from './MessageList';
@@ -40,16 +41,26 @@ function ReadOnlyNotice({ conversationId, reason }) {
 export default function ConversationPane({ id }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const history = useReading(id);
   const conversation = useConversation(id);
   const reason = useReasonToOnlyRead(conversation);
   return (
     <>
       {conversation?.title && (
-        <Row style={styles.job}>
+        <Touchable
+          role="link"
+          onPress={() =>
+            navigation.navigate('Application', { id: conversation.applicationId }, { pop: true })
+          }
+          style={styles.job}
+        >
           <Icon name="briefcase-outline" size={16} tone="primary" />
-          <Text numberOfLines={2}>{t('chat.aboutJob', { title: conversation.title })}</Text>
-        </Row>
+          <Text numberOfLines={2} style={styles.jobTitle}>
+            {t('chat.aboutJob', { title: conversation.title })}
+          </Text>
+          <Icon name="chevron-forward" size={16} />
+        </Touchable>
       )}
       <ResolvedCards messages={history.messages}>
         <MessageList conversationId={id} history={history} />
@@ -69,6 +80,15 @@ export default function ConversationPane({ id }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  job: { paddingHorizontal: space.l, paddingVertical: space.s, backgroundColor: colors.tint },
+  job: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    backgroundColor: colors.tint,
+  },
+  jobTitle: { flex: 1 },
   foot: { padding: space.s },
 }));

@@ -27,6 +27,7 @@ export default function MessageInput({ onSend, ...props }) {
     <Column grow>
       <Input
         multiline
+        autoFocus={hasRealKeyboard()}
         label={t('chat.write')}
         placeholder={t('chat.write')}
         onKeyPress={sendOnEnter}
