@@ -42,6 +42,14 @@ test('a resource is catalogued at upload, found by those filters, and edited', a
   await choice(page, 'Minna no Nihongo I').click();
   await field(page, 'Unit').fill('14');
   await button(page, 'Done').click();
+  await page.reload();
+  await page.getByRole('tab', { name: 'Forum' }).click();
+  await page.getByRole('tab', { name: 'Resources' }).click();
+  await button(page, 'More filters').click();
+  await expect(field(page, 'Unit')).toHaveValue('14');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.goForward();
   await expect(shown(page, 'Te-form')).toBeInViewport();
   await expect(shown(page, 'Self-introductions')).toBeHidden();
   await button(page, 'Remove JLPT N5').click();

@@ -40,7 +40,8 @@ test('acceptance 1: a teacher signs up, reaches Home, and her profile shows her 
   await button(page, 'Continue').click();
   await field(page, 'Your name').fill('Nguyễn Thị Lan');
   await expect(field(page, 'Country')).toHaveValue('VN');
-  await button(page, 'Continue').click();
+  await page.keyboard.press('Enter');
+  await expect(page).toHaveURL(/step=teaching/);
   await expect(shown(page, 'Step 3 of 4')).toBeVisible();
   await button(page, 'Continue').click();
   await expect(shown(page, 'Choose at least 1')).toBeVisible();

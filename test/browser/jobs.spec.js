@@ -59,7 +59,7 @@ test('an organisation reviews applicants, exports them, and closes and reopens t
   });
   await upload(anh, { title: 'Writing task 2 frames' });
   await applyFor(anh, job);
-  for (const displayName of ['=1+1', 'Trần Minh'])
+  for (const displayName of ['=1+1', 'Trần Minh', 'Lê Thảo'])
     await applyFor(await server.addMember({ displayName }), job);
   const applicant = await open('jobs?view=applications', anh);
   await expect(shown(applicant, 'Submitted')).toBeVisible();
@@ -83,6 +83,8 @@ test('an organisation reviews applicants, exports them, and closes and reopens t
   await button(desk, 'Shortlisted').click();
   await expect(shown(applicant, 'Shortlisted')).toBeVisible();
 
+  await button(desk, 'Next new applicant').click();
+  await expect(desk.getByRole('link', { name: /Lê Thảo/ })).toBeVisible();
   await desk.getByRole('radio', { name: 'New 2' }).click();
   await button(desk, 'Select all').click();
   await button(desk, 'Set status of those selected').click();
@@ -105,6 +107,12 @@ test('an organisation reviews applicants, exports them, and closes and reopens t
   await button(desk, 'More actions').click();
   await button(desk, 'Close job').click();
   await expect(shown(desk, 'Close this job?')).toBeVisible();
+  await desk.goBack();
+  await expect(desk.getByRole('dialog')).toBeHidden();
+  await desk.goForward();
+  await button(desk, 'More actions').click();
+  await button(desk, 'Close job').click();
+  await expect(shown(desk, 'Close this job?')).toBeVisible();
   await button(desk, 'Close job').click();
   await expect(shown(desk, 'Closed', { exact: true })).toBeVisible();
   await button(desk, 'Reopen').click();
@@ -123,6 +131,10 @@ test('an enthusiast follows an alert, becomes a student, applies, replaces the r
   await page.getByRole('checkbox', { name: 'Remote' }).click();
   await button(page, 'Alert me to new matches').click();
   await expect(shown(page, 'Alert saved')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Remote' }).click();
+  await page.getByRole('tab', { name: 'Alerts' }).click();
+  await card(page, /See matching jobs/).click();
+  await expect(page.getByRole('checkbox', { name: 'Remote' })).toBeChecked();
 
   await postJob(organisation, { title: 'Online tutor', remote: true });
   await server.finishTasks();
@@ -134,6 +146,9 @@ test('an enthusiast follows an alert, becomes a student, applies, replaces the r
   await button(page, 'Send application').click();
   await chooseFile(button(page, 'Replace resume'), 'CV mới.pdf', await makePdf());
   await expect(shown(page, 'CV mới.pdf')).toBeVisible();
+  await button(page, 'Messages').click();
+  await expect(field(page, 'Write a message')).toBeFocused();
+  await page.getByRole('link', { name: 'Application: Online tutor' }).click();
 
   await button(page, 'More actions').click();
   await button(page, 'Withdraw application').click();

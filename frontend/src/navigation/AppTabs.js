@@ -30,7 +30,7 @@ function TabBar({ state, navigation, insets }) {
           key={screen.name}
           screen={screen}
           selected={index === state.index}
-          onPress={() => navigation.navigate(screen.name)}
+          onPress={() => navigation.navigate(screen.name, undefined, { merge: true })}
         />
       ))}
     </View>

@@ -21,7 +21,7 @@ export default function SideRail({ state, navigation }) {
   const current = state?.routes.map(placeInRail).findLast(Boolean) ?? homeScreen;
   const open = ({ name, tabIcon }) =>
     tabIcon
-      ? navigation.navigate('Tabs', { screen: name }, { pop: true })
+      ? navigation.navigate('Tabs', { screen: name, merge: true }, { pop: true })
       : navigation.navigate(name, undefined, { pop: true });
   return (
     <View style={[styles.rail, { paddingTop: useSafeAreaInsets().top }]}>

@@ -12,7 +12,7 @@ export const VISIBILITY_ICONS = { public: 'earth-outline', connections: 'lock-cl
 
 export const useAccountType = (form) => useWatch({ control: form.control, name: 'accountType' });
 
-export function IntroductionFields({ form }) {
+export function IntroductionFields({ form, onDone }) {
   const { t } = useTranslation();
   const accountType = useAccountType(form);
   return (
@@ -23,6 +23,7 @@ export function IntroductionFields({ form }) {
         label={t('profile.displayName', { context: accountType })}
         autoComplete={accountType === 'organisation' ? 'organization' : 'name'}
         autoCapitalize="words"
+        onSubmitEditing={accountType === 'student' ? () => form.setFocus('studyProgramme') : onDone}
       />
       <PickerField
         form={form}
@@ -36,6 +37,7 @@ export function IntroductionFields({ form }) {
           name="studyProgramme"
           label={t('profile.studyProgramme')}
           hint={t('profile.studyProgrammeHint')}
+          onSubmitEditing={onDone}
         />
       )}
     </>

@@ -1,11 +1,14 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import QueryScreen from '../../components/lists/QueryScreen';
 import Button from '../../components/ui/Button';
 import EmptyState from '../../components/ui/EmptyState';
 import Heading from '../../components/ui/Heading';
 import Row from '../../components/ui/Row';
+import useFilters from '../../hooks/useFilters';
 import { TOUCH_SIZE } from '../../styles/tokens';
 import { toDateValue } from '../../utils/dateValue';
 import { formatAs } from '../../utils/time';
@@ -13,10 +16,14 @@ import { ENTRY_KINDS } from './entryKinds';
 import MonthCard from './MonthCard';
 import useMonthEntries from './useMonthEntries';
 
+const isDay = (text) => /^\d{4}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
+
 export default function MyCalendarScreen({ navigation }) {
   const { t } = useTranslation();
   const thisMonth = toDateValue(startOfMonth(new Date()));
-  const [{ month, day }, show] = useState({ month: thisMonth });
+  const [wanted, show] = useFilters(['month', 'day']);
+  const month = isDay(wanted.month) ? wanted.month : thisMonth;
+  const day = isDay(wanted.day) && wanted.day;
   const query = useMonthEntries(month);
 
   const wayBack = day

@@ -65,7 +65,7 @@ export default function OnboardingScreen({ navigation }) {
           </Heading>
           <Text tone="secondary">{t(`onboarding.${name}.hint`)}</Text>
         </Column>
-        <Fields form={form} />
+        <Fields form={form} onDone={next} />
         {index === steps.length - 1 ? (
           <SubmitButton form={form} title={t('onboarding.finish')} />
         ) : (

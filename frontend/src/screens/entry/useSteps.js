@@ -1,10 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import useView from '../../hooks/useView';
 
 /** Walks one form through `steps`, checking each step's `fields` before leaving it. */
 export default function useSteps(form, steps) {
-  const [index, setIndex] = useState(0);
+  const names = steps.map(({ name }) => name);
+  const [step, showStep] = useView('step', names);
+  const index = names.indexOf(step);
+  const back = () => showStep(names[index - 1]);
   const isFocused = useIsFocused();
   const { watch, clearErrors } = form;
 
@@ -14,10 +18,11 @@ export default function useSteps(form, steps) {
     [watch, clearErrors],
   );
 
+  const onHardwareBack = useEffectEvent(back);
   useEffect(() => {
     if (Platform.OS !== 'android' || index === 0 || !isFocused) return undefined;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIndex(index - 1);
+      onHardwareBack();
       return true;
     });
     return () => listener.remove();
@@ -25,9 +30,10 @@ export default function useSteps(form, steps) {
 
   return {
     index,
-    back: () => setIndex(index - 1),
+    back,
     async next() {
-      if (await form.trigger(steps[index].fields, { shouldFocus: true })) setIndex(index + 1);
+      if (await form.trigger(steps[index].fields, { shouldFocus: true }))
+        showStep(names[index + 1]);
     },
   };
 }

@@ -1,26 +1,38 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useJobAlertsInfiniteQuery, useRemoveJobAlertMutation } from '../../api/jobs';
 import WriteButton from '../../components/forms/WriteButton';
 import PagedList from '../../components/lists/PagedList';
 import Card from '../../components/ui/Card';
-import Column from '../../components/ui/Column';
 import EmptyState from '../../components/ui/EmptyState';
 import IconDisc from '../../components/ui/IconDisc';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
-import { describeFilters } from './boardFilters';
+import Touchable from '../../components/ui/Touchable';
+import { TOUCH_SIZE } from '../../styles/tokens';
+import { describeFilters, useBoardFilters } from './boardFilters';
 
-function AlertCard({ alert }) {
+function AlertCard({ alert, onBrowse }) {
   const { t } = useTranslation();
   const [removeAlert] = useRemoveJobAlertMutation();
   const name = describeFilters(alert.filters, t);
+  const [, setFilters] = useBoardFilters();
+
+  function showMatches() {
+    setFilters(alert.filters);
+    onBrowse();
+  }
+
   return (
     <Card>
       <Row gap="m">
         <IconDisc name="notifications-outline" />
-        <Column grow>
+        <Touchable onPress={showMatches} style={styles.name}>
           <Text variant="label">{name}</Text>
-        </Column>
+          <Text variant="meta" tone="primary">
+            {t('jobs.alerts.showMatches')}
+          </Text>
+        </Touchable>
         <WriteButton
           variant="plain"
           size="small"
@@ -39,7 +51,7 @@ export default function AlertList({ switcher, onBrowse }) {
     <PagedList
       query={useJobAlertsInfiniteQuery()}
       header={switcher}
-      renderItem={(alert) => <AlertCard alert={alert} />}
+      renderItem={(alert) => <AlertCard alert={alert} onBrowse={onBrowse} />}
       empty={
         <EmptyState
           icon="notifications-outline"
@@ -50,3 +62,7 @@ export default function AlertList({ switcher, onBrowse }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flex: 1, minHeight: TOUCH_SIZE, justifyContent: 'center' },
+});

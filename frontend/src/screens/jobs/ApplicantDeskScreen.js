@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useApplicationQuery } from '../../api/jobs';
@@ -12,13 +12,13 @@ import ReceivedApplication from './ReceivedApplication';
 // The side rail, the list, and at least a phone's width for the application.
 const TWO_PANES_WIDTH = 1000;
 
-function OpenApplication({ id }) {
+function OpenApplication({ id, onOpen }) {
   const query = useApplicationQuery(id);
   const application = usableData(query);
   return (
     <Screen>
       {application ? (
-        <ReceivedApplication application={application} />
+        <ReceivedApplication application={application} onOpen={onOpen} />
       ) : (
         <AwaitingData query={query} />
       )}
@@ -31,8 +31,12 @@ export default function ApplicantDeskScreen({ navigation, route }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useWindowDimensions().width >= TWO_PANES_WIDTH;
-  const [openId, setOpenId] = useState();
-  const open = isWide ? setOpenId : (id) => navigation.navigate('Application', { id });
+  const { openId } = route.params;
+  const open = useCallback(
+    (id) =>
+      isWide ? navigation.setParams({ openId: id }) : navigation.navigate('Application', { id }),
+    [isWide, navigation],
+  );
 
   return (
     <View style={styles.desk}>
@@ -42,7 +46,7 @@ export default function ApplicantDeskScreen({ navigation, route }) {
       {isWide && (
         <View style={styles.fill}>
           {openId ? (
-            <OpenApplication key={openId} id={openId} />
+            <OpenApplication key={openId} id={openId} onOpen={open} />
           ) : (
             <EmptyState icon="reader-outline" message={t('applications.pickOne')} />
           )}

@@ -1,4 +1,4 @@
-import { MAX_REVIEWED_AT_ONCE } from '@chalkbridge/rules/applications';
+import { APPLICATION_STATUSES, MAX_REVIEWED_AT_ONCE } from '@chalkbridge/rules/applications';
 import { MAX_PAGE_SIZE } from '@chalkbridge/rules/paging';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { useApplicantsInfiniteQuery, useJobQuery } from '../../api/jobs';
 import PagedList from '../../components/lists/PagedList';
 import { usableData } from '../../components/lists/queryState';
 import EmptyState from '../../components/ui/EmptyState';
+import useView from '../../hooks/useView';
 import { itemsOf } from '../../utils/pages';
 import ApplicantRow from './ApplicantRow';
 import DeskHeading from './DeskHeading';
@@ -13,7 +14,7 @@ import SelectionBar from './SelectionBar';
 
 export default function ApplicantList({ jobId, openId, onOpen }) {
   const { t } = useTranslation();
-  const [status, setStatus] = useState();
+  const [status, setStatus] = useView('status', [undefined, ...APPLICATION_STATUSES]);
   const [ticked, setTicked] = useState([]);
   const job = usableData(useJobQuery(jobId));
   // Large pages, so that "Select all" usually means everyone.

@@ -4,13 +4,14 @@ import useMember from '../../hooks/useMember';
 import ReceivedApplication from './ReceivedApplication';
 import SentApplication from './SentApplication';
 
-export default function ApplicationScreen({ route }) {
+export default function ApplicationScreen({ navigation, route }) {
   const member = useMember();
+  const open = (id) => navigation.replace('Application', { id });
   return (
     <QueryScreen query={useApplicationQuery(route.params.id)}>
       {(application) => {
         const Side = application.applicantId === member.id ? SentApplication : ReceivedApplication;
-        return <Side key={application.id} application={application} />;
+        return <Side key={application.id} application={application} onOpen={open} />;
       }}
     </QueryScreen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import CreateButton from '../../components/ui/CreateButton';
 import Segments from '../../components/ui/Segments';
 import useMember from '../../hooks/useMember';
+import useView from '../../hooks/useView';
 import { optionsOf } from '../../utils/names';
 import AlertList from './AlertList';
 import JobBoard from './JobBoard';
@@ -12,14 +13,13 @@ import OwnJobList from './OwnJobList';
 const FOR_ORGANISATIONS = { ours: OwnJobList, board: JobBoard };
 const FOR_PEOPLE = { board: JobBoard, applications: MyApplicationList, alerts: AlertList };
 
-export default function JobsScreen({ navigation, route }) {
+export default function JobsScreen({ navigation }) {
   const { t } = useTranslation();
   const isHiring = isOrganisation(useMember());
   const lists = isHiring ? FOR_ORGANISATIONS : FOR_PEOPLE;
   const views = Object.keys(lists);
-  const view = views.find((name) => name === route.params?.view) ?? views[0];
+  const [view, show] = useView('view', views);
   const List = lists[view];
-  const show = (name) => navigation.setParams({ view: name });
 
   return (
     <>

@@ -14,10 +14,11 @@ import ApplicantProfile from './ApplicantProfile';
 import ApplicationMenu from './ApplicationMenu';
 import ApplicationPapers from './ApplicationPapers';
 import ConversationButton from './ConversationButton';
+import NextApplicantButton from './NextApplicantButton';
 import NoteForm from './NoteForm';
 import SetStatusButton from './SetStatusButton';
 
-export default function ReceivedApplication({ application }) {
+export default function ReceivedApplication({ application, onOpen }) {
   const { t } = useTranslation();
   const { id, jobId, jobTitle, applicant, status, createdAt } = application;
   const isWithdrawn = status === 'withdrawn';
@@ -43,6 +44,7 @@ export default function ReceivedApplication({ application }) {
         <Row wrap>
           {!isWithdrawn && <SetStatusButton jobId={jobId} ids={[id]} current={status} />}
           <ConversationButton id={application.conversationId} />
+          <NextApplicantButton application={application} onOpen={onOpen} />
         </Row>
       </Card>
       <ApplicationPapers application={application} />

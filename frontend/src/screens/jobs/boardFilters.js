@@ -1,5 +1,9 @@
 import { countryFilter, languageFilter, levelFilter } from '../../components/lists/usualFilters';
+import useFilters from '../../hooks/useFilters';
 import { dotted } from '../../utils/names';
+
+export const useBoardFilters = () =>
+  useFilters(['q', 'language', 'level', 'country'], ['remote', 'openToNewTeachers']);
 
 export const boardFilters = (t) => [
   languageFilter(),

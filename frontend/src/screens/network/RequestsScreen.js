@@ -1,5 +1,4 @@
 import { DIRECTIONS } from '@chalkbridge/rules/network';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnectionsInfiniteQuery, useNetworkSummaryQuery } from '../../api/network';
 import WriteButton from '../../components/forms/WriteButton';
@@ -8,6 +7,7 @@ import PersonCard from '../../components/lists/PersonCard';
 import AnswerButtons from '../../components/network/AnswerButtons';
 import Segments from '../../components/ui/Segments';
 import useConnectionActions from '../../hooks/useConnectionActions';
+import useView from '../../hooks/useView';
 import { optionsOf } from '../../utils/names';
 import { timeAgo } from '../../utils/time';
 import NobodyYet from './NobodyYet';
@@ -30,7 +30,7 @@ function RequestCard({ request }) {
 
 export default function RequestsScreen() {
   const { t } = useTranslation();
-  const [direction, setDirection] = useState('incoming');
+  const [direction, setDirection] = useView('direction', DIRECTIONS);
   const requests = useConnectionsInfiniteQuery({ status: 'pending', direction });
   const count = useNetworkSummaryQuery().data?.incomingCount;
   const [incoming, outgoing] = optionsOf(DIRECTIONS, 'network.directions');

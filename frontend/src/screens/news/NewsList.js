@@ -1,5 +1,4 @@
 import { EVENT_PERIODS } from '@chalkbridge/rules/news';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFollowedEventsInfiniteQuery, useNewsInfiniteQuery } from '../../api/news';
 import Filters from '../../components/lists/Filters';
@@ -8,14 +7,15 @@ import NoMatches, { isFiltered } from '../../components/lists/NoMatches';
 import PagedList from '../../components/lists/PagedList';
 import { languageFilter } from '../../components/lists/usualFilters';
 import EmptyState from '../../components/ui/EmptyState';
+import useFilters from '../../hooks/useFilters';
 import { optionsOf } from '../../utils/names';
 
-/** One view of the News screen. Each view keeps its own filters, and `children` stand beside them. */
+const FILTERS = { latest: ['q', 'language'], events: ['q', 'language', 'when'], mine: ['when'] };
+
+/** One view of the News screen. `children` stand beside its filters. */
 export default function NewsList({ view, onBrowse, tabs, children }) {
   const { t } = useTranslation();
-  const [filtersByView, setFiltersByView] = useState({});
-  const filters = filtersByView[view] ?? {};
-  const setFilters = (next) => setFiltersByView({ ...filtersByView, [view]: next });
+  const [filters, setFilters] = useFilters(FILTERS[view]);
 
   const isMine = view === 'mine';
   const isDated = view !== 'latest';

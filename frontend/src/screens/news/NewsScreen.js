@@ -1,10 +1,10 @@
 import { canWriteNews } from '@chalkbridge/rules/news';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Shortcut from '../../components/lists/Shortcut';
 import CreateButton from '../../components/ui/CreateButton';
 import Segments from '../../components/ui/Segments';
 import useMember from '../../hooks/useMember';
+import useView from '../../hooks/useView';
 import { optionsOf } from '../../utils/names';
 import NewsList from './NewsList';
 import useWriteAction from './useWriteAction';
@@ -15,7 +15,7 @@ export default function NewsScreen() {
   const { t } = useTranslation();
   const canWrite = canWriteNews(useMember());
   const write = useWriteAction();
-  const [view, setView] = useState(VIEWS[0]);
+  const [view, setView] = useView('view', VIEWS);
 
   return (
     <>

@@ -6,8 +6,11 @@ import PillButton from '../../components/ui/PillButton';
 import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
 import SearchBox from '../../components/ui/SearchBox';
+import useView from '../../hooks/useView';
 import { readableWidth, space } from '../../styles/tokens';
 import { BestMatches, MatchesOfKind } from './Matches';
+
+const KINDS = [undefined, ...SEARCH_KINDS];
 
 function KindTabs({ value, onChange }) {
   const { t } = useTranslation();
@@ -18,7 +21,7 @@ function KindTabs({ value, onChange }) {
       keyboardShouldPersistTaps="handled"
     >
       <Row role="tablist" aria-label={t('search.kind')}>
-        {[undefined, ...SEARCH_KINDS].map((kind) => (
+        {KINDS.map((kind) => (
           <PillButton
             key={kind ?? 'all'}
             role="tab"
@@ -35,8 +38,7 @@ function KindTabs({ value, onChange }) {
 export default function SearchScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const q = params.q?.trim();
-  const kind = SEARCH_KINDS.find((known) => known === params.kind);
-  const showKind = (next) => navigation.setParams({ kind: next });
+  const [kind, showKind] = useView('kind', KINDS);
 
   return (
     <>

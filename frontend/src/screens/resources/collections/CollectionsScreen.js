@@ -7,6 +7,7 @@ import CreateButton from '../../../components/ui/CreateButton';
 import EmptyState from '../../../components/ui/EmptyState';
 import Segments from '../../../components/ui/Segments';
 import useMember from '../../../hooks/useMember';
+import useView from '../../../hooks/useView';
 import { optionsOf } from '../../../utils/names';
 import CollectionSheet from './CollectionSheet';
 
@@ -15,7 +16,7 @@ const VIEWS = ['mine', 'everyone'];
 export default function CollectionsScreen({ navigation }) {
   const { t } = useTranslation();
   const member = useMember();
-  const [view, setView] = useState('mine');
+  const [view, setView] = useView('view', VIEWS);
   const [creating, setCreating] = useState(false);
   const collections = useCollectionsInfiniteQuery(view === 'mine' ? { ownerId: member.id } : {});
   const create = { title: t('collections.create'), onPress: () => setCreating(true) };
