@@ -22,7 +22,10 @@ const SCRIPTS = '\\.[jt]sx?$';
 function transformFor(platform) {
   const [babelJest, options] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS];
   return {
-    [SCRIPTS]: [babelJest, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+    [SCRIPTS]: [
+      './test/frontend/support/compileOnce.cjs',
+      { babelJest, ...options, plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
   };
 }
 
@@ -39,6 +42,7 @@ const project = (platform) => ({
 
 export default {
   projects: [project('ios'), project('android')],
-  maxWorkers: 2,
+  // In one process, the second platform reuses what the first has compiled.
+  maxWorkers: 1,
   testTimeout: 600_000,
 };

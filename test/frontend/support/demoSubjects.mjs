@@ -19,6 +19,15 @@ async function sendPicture(server, { email, id }) {
   return { email, password, id: message.id };
 }
 
+/** Each preview takes a process of its own, so only the subject and the top of the list get theirs. */
+async function preparePreviews({ db, finishPreviews }, subject) {
+  await db.run(sql`
+    select from graphile_worker.complete_jobs(array(
+      select jobs.id from graphile_worker.jobs join resources on key = 'preview:' || resources.id
+      where resources.id not in (${subject.id}, (select max(id) from resources))))`);
+  await finishPreviews();
+}
+
 /** Adds the demo data. Gives, for each first part of an address, one `id` and its owner's login. */
 export async function addDemoSubjects(server) {
   await addDemoData(server);
@@ -40,5 +49,6 @@ export async function addDemoSubjects(server) {
     ) subject join users on users.id = owner
     order by part, owner, subject.id`);
   const subjects = Object.fromEntries(rows.map(({ part, ...row }) => [part, { ...row, password }]));
+  await preparePreviews(server, subjects.resources);
   return { ...subjects, messages: await sendPicture(server, subjects.conversations) };
 }
