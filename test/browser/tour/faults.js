@@ -8,9 +8,16 @@ const RAW_STRING = new RegExp(
   'g',
 );
 
+/** Left to itself, axe would send and compile its megabyte of script twice for each screen. */
+async function axeSourceFor(page) {
+  const hasAxe = (frame) => frame.evaluate(() => 'axe' in window).catch(() => false);
+  const isLoaded = (await Promise.all(page.frames().map(hasAxe))).every(Boolean);
+  return isLoaded ? '/* Loaded already. */' : undefined;
+}
+
 async function accessFaults(page) {
   // The legacy mode runs in the page itself, where the other opens a new tab for each run.
-  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const axe = new AxeBuilder({ page, axeSource: await axeSourceFor(page) }).setLegacyMode();
   const { violations } = await axe
     .options({ resultTypes: ['violations'] })
     .withTags(WCAG_22_AA)
