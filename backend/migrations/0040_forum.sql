@@ -47,6 +47,8 @@ create table replies (
   created_at timestamptz(3) not null default now(),
   edited_at timestamptz(3),
   chosen_at timestamptz(3),
+  -- Whether being chosen counts for the author: the thread is another member's, and is not hidden.
+  credited boolean not null default false,
   voice_key bigint,
   picture_keys bigint[] not null default '{}',
   mention_ids bigint[] not null default '{}',
@@ -58,7 +60,7 @@ create index on replies (author_id, id);
 create unique index on replies (thread_id) where chosen_at is not null;
 -- The best answer's place in its thread, so that a page merges it with the other replies unsorted.
 create index on replies (thread_id, (id * 0)) where chosen_at is not null;
-create index on replies (author_id, chosen_at) where chosen_at is not null;
+create index on replies (author_id, chosen_at) where credited and not hidden;
 create trigger forget_search after delete on replies
   for each row execute function forget_search_document('thread', 'thread_id', 'id');
 

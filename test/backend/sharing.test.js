@@ -144,9 +144,10 @@ test('impact is counted by month in the member’s own zone, and follows hiding 
   assert.equal(await downloads(), 0);
 });
 
-test('a best answer counts this month, until the asker picks another', async () => {
+test('a best answer counts this month while its thread shows, until the asker picks another', async () => {
   const [asker, lan] = [await server.addMember(), await server.addMember()];
-  const path = `/threads/${(await asker.post('/threads', THREAD)).id}`;
+  const { id } = await asker.post('/threads', THREAD);
+  const path = `/threads/${id}`;
   async function pickAnswerBy(member) {
     const reply = await member.post(`${path}/replies`, { bodyHtml: '<p>Hum it first.</p>' });
     await asker.put(`${path}/answer`, { replyId: reply.id });
@@ -154,6 +155,11 @@ test('a best answer counts this month, until the asker picks another', async () 
   const countFor = async (member) => (await member.get('/me/impact')).months.at(-1).bestAnswers;
 
   await pickAnswerBy(lan);
+  assert.equal(await countFor(lan), 1);
+  const moderator = await server.addMember({ role: 'moderator' });
+  await hide(moderator, 'thread', id);
+  assert.equal(await countFor(lan), 0);
+  await moderator.delete(`/hidden/thread/${id}`);
   assert.equal(await countFor(lan), 1);
   await pickAnswerBy(asker);
   assert.deepEqual([await countFor(lan), await countFor(asker)], [0, 0]);

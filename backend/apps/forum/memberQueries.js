@@ -60,8 +60,5 @@ export const recordsOf = (userId) => [
   },
 ];
 
-/** Answering one's own question does not count. */
 export const bestAnswersBy = (userId) => sql`
-  select r.chosen_at as at, 1 as count from replies r join threads t on t.id = r.thread_id
-  where r.author_id = ${userId} and r.chosen_at is not null and not r.hidden and not t.hidden
-    and t.author_id is distinct from r.author_id`;
+  select chosen_at as at, 1 as count from replies where author_id = ${userId} and credited and not hidden`;

@@ -30,13 +30,19 @@ export const setFollow = (db, follow, following) =>
       : sql`delete from thread_follows where ${matching(follow)}`,
   );
 
+export const creditAnswer = (db, threadId) =>
+  db.send(sql`
+    update replies r set credited = not t.hidden and t.author_id is distinct from r.author_id
+    from threads t where t.id = ${threadId} and r.thread_id = t.id and r.chosen_at is not null`);
+
 /** With a null `replyId` the thread is unsolved again. */
 export async function setAnswer(db, threadId, replyId) {
-  await db.run(sql`
-    update replies set chosen_at = null
+  await db.send(sql`
+    update replies set chosen_at = null, credited = false
     where thread_id = ${threadId} and chosen_at is not null and id is distinct from ${replyId}`);
-  await db.run(sql`
+  await db.send(sql`
     with chosen as (
       update replies set chosen_at = coalesce(chosen_at, ${new Date()}) where id = ${replyId})
     update threads set answer_id = ${replyId} where id = ${threadId}`);
+  await creditAnswer(db, threadId);
 }

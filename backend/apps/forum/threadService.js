@@ -1,5 +1,6 @@
 import { mapPage } from '../../platform/database/paging.js';
 import { found, ownedBy } from '../../platform/refusal.js';
+import { creditAnswer } from './reactionQueries.js';
 import * as queries from './threadQueries.js';
 
 export function createThreadService(context, { presenter, threadSearch, bodies }) {
@@ -67,6 +68,7 @@ export function createThreadService(context, { presenter, threadSearch, bodies }
 
   async function setHidden(threadId, hidden) {
     await queries.setThreadHidden(db, threadId, hidden);
+    await creditAnswer(db, threadId);
     await files.setHidden(await queries.findFilesShownIn(db, threadId), hidden);
   }
 
