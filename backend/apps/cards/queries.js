@@ -4,11 +4,10 @@ import { shownName } from '../profiles/index.js';
 export function findCards(db, kinds, viewer, references) {
   const selects = Object.entries(kinds).map(([kind, select]) => {
     const ids = references.filter((one) => one.kind === kind).map(({ id }) => id);
-    // The subselect hides the number of ids, so PostgreSQL keeps one plan.
     return sql`
       select ${kind}::text as kind, id, title, hidden, facts,
         (select ${shownName('author')} from profiles author where author.user_id = card.author_id) as author_name
-      from (${select(viewer, sql`array(select unnest(${ids}::bigint[]))`)}) card`;
+      from (${select(viewer, ids)}) card`;
   });
   return db.rows(join(selects, ' union all '));
 }

@@ -1,5 +1,5 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { isoTime, opaque, sql } from '../../platform/database/sql.js';
+import { isoTime, sql } from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
 import { ATTACHMENT, CARD, IS_LOCKED, shownTo, unreadBy } from './fragments.js';
 
@@ -26,15 +26,8 @@ const columnsFor = (viewer) => sql`
     from messages m where m.conversation_id = c.id and ${shownTo(viewer)}
     order by m.seq desc limit 1) as last_message`;
 
-export function pageConversations(db, member, query) {
-  const viewer = { id: opaque(member.id) };
-  return fetchPage(
-    db,
-    RECENT,
-    query,
-    sql`select ${columnsFor(viewer)} from ${conversationsOf(viewer)}`,
-  );
-}
+export const pageConversations = (db, viewer, query) =>
+  fetchPage(db, RECENT, query, sql`select ${columnsFor(viewer)} from ${conversationsOf(viewer)}`);
 
 const seqBeforeFirst = (condition) => sql`(
   select coalesce(min(m.seq) - 1, c.last_seq) from ${unreadBy(sql`c.partner_id`)}

@@ -97,15 +97,10 @@ const markDelivered = (db, condition) =>
     select conversation_id, sender_id, recipient_id, max(seq) as seq, delivered_at
     from marked group by conversation_id, sender_id, recipient_id, delivered_at`);
 
-// The subselects hide the number of ids, so PostgreSQL keeps one plan.
-export const markMessagesDelivered = (db, ids) =>
-  markDelivered(db, sql`id = any(array(select unnest(${ids}::uuid[])))`);
+export const markMessagesDelivered = (db, ids) => markDelivered(db, sql`id = any(${ids})`);
 
 export const markAllDeliveredTo = (db, userIds) =>
-  markDelivered(
-    db,
-    sql`recipient_id = any(array(select unnest(${userIds}::bigint[]))) and read_at is null`,
-  );
+  markDelivered(db, sql`recipient_id = any(${userIds}) and read_at is null`);
 
 export const markRead = (db, reader, { conversationId, seq }, now) =>
   db.row(sql`

@@ -28,7 +28,10 @@ export function createFileService({ db, fileStore, scheduler, declared }, links)
 
   const listOwn = (ownerId) => queries.findWholeFilesOwnedBy(db, ownerId);
 
-  const setHidden = (oneOrMany, hidden) => queries.setFilesHidden(db, listOf(oneOrMany), hidden);
+  async function setHidden(oneOrMany, hidden) {
+    const fileKeys = listOf(oneOrMany);
+    if (fileKeys.length > 0) await queries.setFilesHidden(db, fileKeys, hidden);
+  }
 
   const sweep = () =>
     db.transaction(async (tx) =>

@@ -1,11 +1,11 @@
-import { opaque, raw, sql } from '../../platform/database/sql.js';
+import { raw, sql } from '../../platform/database/sql.js';
 import { fileFacts } from '../files/index.js';
 import { shownName } from '../profiles/index.js';
 
 /** A column with today's names of these members. Most posts mention nobody, and then it reads nothing. */
 export const mentioned = (ids, viewer) => sql`case when cardinality(${ids}) > 0 then (
   select json_build_object('names', json_object_agg(named.user_id, ${shownName('named')}),
-    'locale', (select locale from users where users.id = ${opaque(viewer?.id ?? null)}))
+    'locale', (select locale from users where users.id = ${viewer?.id ?? null}))
   from profiles named where named.user_id = any(${ids})) end`;
 
 /** A column with those of these files that are still stored, each under its key. */

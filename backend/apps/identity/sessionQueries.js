@@ -1,13 +1,13 @@
 import { columnValues, sql } from '../../platform/database/sql.js';
 
-// The subselect hides the number of ids, so PostgreSQL keeps one plan. "offset 0" keeps it to indexes.
+// "offset 0" keeps the planner to indexes.
 export const findSignedInMembers = (db, sessionIds) =>
   db.rows(sql`
     select s.id as session_id, member.* from sessions s, lateral (
       select u.id, u.role, u.status, u.suspended_until,
         (select account_type from profiles where user_id = u.id)
       from users u where u.id = s.user_id offset 0) member
-    where s.id = any(array(select unnest(${sessionIds}::uuid[])))`);
+    where s.id = any(${sessionIds})`);
 
 export const insertSession = (db, userId) =>
   db.row(

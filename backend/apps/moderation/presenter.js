@@ -6,6 +6,7 @@ import { presentBody } from '../forum/index.js';
 const OPENING_LENGTH = 400;
 
 function openingOf(text, bodyHtml) {
+  if (bodyHtml?.length <= OPENING_LENGTH) return null;
   const whole = bodyHtml ? withoutMarks(plainTextOf(bodyHtml)) : (text ?? '');
   const opening = firstCharacters(whole, OPENING_LENGTH);
   return opening === whole ? null : `${opening}…`;

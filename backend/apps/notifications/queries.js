@@ -1,5 +1,5 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { empty, matching, opaque, raw, sql, tableOf } from '../../platform/database/sql.js';
+import { empty, matching, raw, sql, tableOf } from '../../platform/database/sql.js';
 import { person } from '../profiles/index.js';
 import { blockedEitherWay } from '../visibility/index.js';
 
@@ -7,8 +7,6 @@ const NEWEST = ordering('desc', ['n.user_id', 'userId', 'bigint'], ['n.id', 'id'
 const FACTS = sql`n.type, n.ref_id, n.read, n.created_at`;
 const ACTOR = sql`${person('n.actor_id')} as actor`;
 const COLUMNS = sql`n.id, n.user_id, ${FACTS}, ${ACTOR}`;
-
-const anyOf = (ids) => sql`any(array(select unnest(${ids}::bigint[])))`;
 
 // "offset 0" keeps the planner from working each subject out twice.
 const visibleNotifications = (subject) => sql`
@@ -24,13 +22,13 @@ export const pageNotifications = (db, subject, userId, query) =>
     query,
     sql`
       select ${COLUMNS}, about.subject from ${visibleNotifications(subject)}
-        and n.user_id between ${opaque(userId)} and ${opaque(userId)}`,
+        and n.user_id between ${userId} and ${userId}`,
   );
 
 export const countUnread = (db, subject, userId) =>
   db.row(sql`
     select count(*)::int as unread_count from (
-      select from ${visibleNotifications(subject)} and n.user_id = ${opaque(userId)} and not n.read
+      select from ${visibleNotifications(subject)} and n.user_id = ${userId} and not n.read
       limit 100) unread`);
 
 export const findNotification = (db, subject, id) =>
@@ -75,8 +73,8 @@ export function insertNotifications(db, { type, ...kind }, subject, notification
 }
 
 const concerning = ({ type, refId, sourceId, userIds }) => sql`
-  type = any(${[type].flat()}) and ref_id = ${anyOf([refId].flat())} and ${matching({ sourceId })}
-  ${userIds ? sql`and user_id = ${anyOf(userIds)}` : empty}`;
+  type = any(${[type].flat()}) and ref_id = any(${[refId].flat()}) and ${matching({ sourceId })}
+  ${userIds ? sql`and user_id = any(${userIds})` : empty}`;
 
 export const findRecipients = async (db, which) =>
   (await db.rows(sql`select user_id from notifications where ${concerning(which)}`)).map(
@@ -104,4 +102,4 @@ export const markRead = (db, userId, ids) =>
     where user_id = ${userId} and not read ${ids ? sql`and id = any(${ids})` : empty}`);
 
 export const findUnread = (db, ids) =>
-  db.rows(sql`select id, user_id from notifications where id = ${anyOf(ids)} and not read`);
+  db.rows(sql`select id, user_id from notifications where id = any(${ids}) and not read`);

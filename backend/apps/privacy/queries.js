@@ -13,7 +13,6 @@ export async function* everyRow(db, { select, key = ['id'] }) {
   for (;;) {
     const rows = await db.rows(
       sql`select * from (${select}) own ${after} order by ${columns} limit ${PAGE_SIZE}`,
-      { planEachTime: true },
     );
     yield* rows;
     if (rows.length < PAGE_SIZE) return;

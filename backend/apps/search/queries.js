@@ -1,4 +1,4 @@
-import { columnValues, empty, opaque, raw, sql, tableOf } from '../../platform/database/sql.js';
+import { columnValues, empty, raw, sql, tableOf } from '../../platform/database/sql.js';
 import { STRETCH } from './documents.js';
 import { PASSAGE_LENGTH } from './passages.js';
 
@@ -11,8 +11,6 @@ const EVERY_HIT = 2 ** 30;
 const BYTES_PER_CHARACTER = 2;
 const bytes = (characters) => raw(String(characters * BYTES_PER_CHARACTER));
 const PIECE_BYTES = bytes(3 * STRETCH + PASSAGE_LENGTH);
-
-const uncounted = (ids) => sql`${opaque(ids, 'bigint[]')}::bigint[]`;
 
 const isVisible = ({ visiblePart }) =>
   visiblePart ? sql`(d.part_id = 0 or ${visiblePart(raw('d.part_id'))})` : sql`d.part_id = 0`;
@@ -47,7 +45,7 @@ const hitsAfter = ({ kind }, { tiers }, [tier, beforeId], count) =>
 const thingsHit = (source, conditions, position, count) => sql`
   select d.tier, d.ref_id, count(*)::integer as hits, bool_or(d.part_id = 0 or (${isVisible(source)} and not (
     select ts_match_vq(own.terms, ${conditions.inThing}::tsquery) from search_documents own
-    where own.kind = ${opaque(source.kind, 'text')} and own.ref_id = d.ref_id and own.part_id = 0))) as counts
+    where own.kind = ${source.kind} and own.ref_id = d.ref_id and own.part_id = 0))) as counts
   from ${hitsAfter(source, conditions, position, count)}
   group by 1, 2 order by 1, 2 desc`;
 
@@ -65,7 +63,7 @@ export const nextMatches = (db, source, conditions, position, count) =>
     order by hit_tier, hit_id desc`);
 
 export const selectAmong = ({ select, idColumn }, ids) =>
-  sql`${select} and ${raw(idColumn)} = any(${uncounted(ids)})`;
+  sql`${select} and ${raw(idColumn)} = any(${ids}::bigint[])`;
 
 export const selectEveryMatch = (source, conditions) => sql`
   ${source.select} and ${raw(source.idColumn)} = any(array(
@@ -81,13 +79,13 @@ export const whichFind = (db, kind, id, searches) =>
 
 /** One matching document of a thing. A long thread's later replies are found through the index. */
 function matchingDocument(source, { anywhere }, idColumn) {
-  const ofThing = sql`d.kind = ${opaque(source.kind, 'text')} and d.ref_id = ${raw(idColumn)}`;
+  const ofThing = sql`d.kind = ${source.kind} and d.ref_id = ${raw(idColumn)}`;
   const inOrder = sql`from search_documents d where ${ofThing} order by d.part_id`;
   const amongLaterParts = sql`
     union all select d.terms, d.body from search_documents d
     where (select true ${inOrder} offset ${FIRST_PARTS} limit 1) and d.shelf = 0
       and d.terms @@ format('@%s/8/%s', ${source.kind}::text, ${raw(idColumn)} >> 8)::tsquery
-      and d.terms @@ ${opaque(anywhere, 'tsquery')} and (${ofThing}) is true and ${isVisible(source)}`;
+      and d.terms @@ ${anywhere}::tsquery and (${ofThing}) is true and ${isVisible(source)}`;
   return sql`(
     select d.terms, d.body from (select * ${inOrder} limit ${FIRST_PARTS}) d
     where ts_match_vq(d.terms, ${anywhere}::tsquery) and ${isVisible(source)}
@@ -105,12 +103,12 @@ export const leadingMatches = (db, source, conditions, { cursor, limit }, known)
   db.rows(sql`
     select ahead.id from (
       ${source.select} ${cursor ? source.order.after(cursor) : empty}
-        and (${raw(source.idColumn)} < ${opaque(known.from)}
-          or ${raw(source.idColumn)} in (select unnest(${uncounted(known.ids)})))
+        and (${raw(source.idColumn)} < ${known.from}
+          or ${raw(source.idColumn)} in (select unnest(${known.ids}::bigint[])))
       order by ${source.order.clause} limit ${LEADING_ROWS}) ahead
-    where ahead.id >= ${opaque(known.from)}
+    where ahead.id >= ${known.from}
       or (select true from ${matchingDocument(source, conditions, 'ahead.id')})
-    limit ${opaque(limit + 1)}`);
+    limit ${limit + 1}`);
 
 /**
  * The piece of the body of the thing `shown` where the last of the keywords first appears: that is
@@ -128,5 +126,5 @@ const pieceOfShown = (source, conditions) => sql`lateral (
 
 export const matchingPieces = (db, source, conditions, ids) =>
   db.rows(
-    sql`select * from unnest(${uncounted(ids)}) shown (id), ${pieceOfShown(source, conditions)}`,
+    sql`select * from unnest(${ids}::bigint[]) shown (id), ${pieceOfShown(source, conditions)}`,
   );

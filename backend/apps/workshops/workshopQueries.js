@@ -1,5 +1,5 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
-import { assignments, columnValues, join, sql } from '../../platform/database/sql.js';
+import { assignments, columnValues, join, raw, sql } from '../../platform/database/sql.js';
 import { SECTION_SIZE } from '../feed/index.js';
 import { person } from '../profiles/index.js';
 import { isSuspendedNow, visibleTo } from '../visibility/index.js';
@@ -37,10 +37,14 @@ const CARD = sql`
     select count(*)::int from waitlist ahead where ahead.workshop_id = w.id and ahead.id <= place.id)
   end as waitlist_position`;
 
+// "offset 0" keeps the planner from reading every seat that the viewer ever took.
+const ownRow = (table, viewer) => sql`lateral (
+  select * from ${raw(table)} where workshop_id = w.id and user_id = ${viewer.id} offset 0)`;
+
 export const withOwnPlace = (viewer) => sql`
   workshops w
-  left join registrations seat on seat.workshop_id = w.id and seat.user_id = ${viewer.id}
-  left join waitlist place on place.workshop_id = w.id and place.user_id = ${viewer.id}`;
+  left join ${ownRow('registrations', viewer)} seat on true
+  left join ${ownRow('waitlist', viewer)} place on true`;
 
 // Blocking the host does not take away a place that the member already holds.
 export const isVisible = (viewer) => sql`(${visibleTo(viewer, 'w.host_id')}

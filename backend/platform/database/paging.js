@@ -2,7 +2,7 @@ import { calendarDate, characters, id, instant } from '@chalkbridge/rules/fields
 import { MAX_PAGE_SIZE, PAGE_SIZE } from '@chalkbridge/rules/paging';
 import { z } from 'zod';
 import { Refusal } from '../refusal.js';
-import { empty, join, opaque, raw, sql } from './sql.js';
+import { cast, empty, join, raw, sql } from './sql.js';
 
 const KEY_TYPES = {
   bigint: id,
@@ -38,7 +38,7 @@ export function ordering(direction, ...keys) {
     cursorAt: (row) => encodeCursor(keys.map(([, field]) => row[field])),
     after(cursor) {
       const values = decodeCursor(position, cursor).map((value, index) =>
-        opaque(value, keys[index][2]),
+        cast(value, keys[index][2]),
       );
       return sql`and ${comparison} (${join(values)})`;
     },

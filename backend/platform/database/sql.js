@@ -3,8 +3,7 @@ import sql, { empty, join, raw } from 'sql-template-tag';
 
 export { sql, empty, join, raw };
 
-/** A value that the planner cannot see, so that PostgreSQL keeps one plan for a long statement. */
-export const opaque = (value, type = 'bigint') => sql`(select ${value}::${raw(type)})`;
+export const cast = (value, type) => sql`${value}::${raw(type)}`;
 
 /**
  * That an array column holds one of a few known choices. Given a parameter, the planner would take
@@ -43,6 +42,6 @@ export function columnValues(record) {
 /** For a `from` clause: `records` as the table `name`, with a column of each of `types`. */
 export function tableOf(name, types, records) {
   const valuesOf = (field) => records.map((record) => record[field]);
-  const arrays = Object.entries(types).map(([field, type]) => opaque(valuesOf(field), `${type}[]`));
+  const arrays = Object.entries(types).map(([field, type]) => cast(valuesOf(field), `${type}[]`));
   return sql`unnest(${join(arrays)}) ${raw(name)} (${join(Object.keys(types).map(column))})`;
 }
