@@ -120,14 +120,20 @@ begin
   return null;
 end $$;
 
-create trigger tally_added after insert on ratings
-  referencing new table as changed execute function tally_reactions('1');
-create trigger tally_removed after delete on ratings
-  referencing old table as changed execute function tally_reactions('-1');
-create trigger tally_added after insert on downloads
-  referencing new table as changed execute function tally_reactions('1');
-create trigger tally_removed after delete on downloads
-  referencing old table as changed execute function tally_reactions('-1');
+do $$
+declare
+  definition text;
+begin
+  for definition in
+    select format('create trigger %I after %s on %I referencing %s table as changed
+      execute function tally_reactions(%L)', concat_ws('_', 'tally', side, event), event, name, side, change)
+    from unnest('{ratings, downloads}'::text[]) name, (values
+      ('insert', 'new', 1), ('update', 'new', 1), ('update', 'old', -1), ('delete', 'old', -1)
+    ) moments (event, side, change)
+  loop
+    execute definition;
+  end loop;
+end $$;
 
 create function tally_resource() returns trigger language plpgsql as $$
 declare

@@ -115,11 +115,10 @@ test('impact is counted by month in the member’s own zone, and follows hiding 
     const reader = await server.addMember();
     await reader.put(`/resources/${id}/download`);
     await reader.put(`/resources/${id}/rating`, { stars: 5 });
-    for (const table of [raw('downloads'), raw('ratings')])
-      await server.db.run(sql`
-        with given as (delete from ${table} where user_id = ${reader.id} returning ${table} as own)
-        insert into ${table} select dated.*
-        from given, json_populate_record(own, ${JSON.stringify({ created_at: at })}) dated`);
+    for (const table of ['downloads', 'ratings'])
+      await server.db.run(
+        sql`update ${raw(table)} set created_at = ${at} where user_id = ${reader.id}`,
+      );
     readers.push(reader);
   }
 
