@@ -38,6 +38,16 @@ test('a statement that is sent without waiting fails its transaction with its ow
   await assert.rejects(db.send(sql`select 1 / 0`), /division by zero/);
 });
 
+test('the rows of a statement that was not waited for reach its effect after the commit', async () => {
+  const heard = [];
+  await db.transaction(async () => {
+    await db.send(sql`select 1 as n`, (rows) => heard.push(rows));
+    db.afterCommit(() => heard.push('later'));
+    assert.deepEqual(heard, []);
+  });
+  assert.deepEqual(heard, [[{ n: 1 }], 'later']);
+});
+
 const findPositive = (keys) => db.rows(sql`select n from unnest(${keys}::integer[]) n where n > 0`);
 
 test('look-ups made together share a statement, and each gets its own row', async (t) => {

@@ -38,7 +38,7 @@ export const markUsed = (db, ownerId, id, purposes) =>
     returning ${FILE}`);
 
 export const setFilesHidden = (db, fileKeys, hidden) =>
-  db.run(sql`update files set hidden = ${hidden} where id = any(${fileKeys})`);
+  db.send(sql`update files set hidden = ${hidden} where id = any(${fileKeys})`);
 
 export const deleteFiles = (db, fileKeys) =>
   db.run(sql`delete from files where id = any(${fileKeys})`);

@@ -89,7 +89,7 @@ export const updateThread = (db, author, threadId, changes) =>
     returning ${wholeFor(author)}`);
 
 export const setThreadHidden = (db, threadId, hidden) =>
-  db.run(sql`update threads set hidden = ${hidden} where id = ${threadId}`);
+  db.send(sql`update threads set hidden = ${hidden} where id = ${threadId}`);
 
 /** The files that show and hide with a thread: its own, and those of its unhidden replies. */
 export async function findFilesShownIn(db, threadId) {
@@ -118,7 +118,7 @@ export const emptyThreads = (db, conditions) =>
   );
 
 export const dropEmptiedThreads = (db, threadIds) =>
-  db.run(sql`
+  db.send(sql`
     delete from threads t where t.id = any(${threadIds}) and t.deleted
       and not exists (select from replies where thread_id = t.id)`);
 

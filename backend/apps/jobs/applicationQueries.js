@@ -52,7 +52,7 @@ export const insertApplication = (db, application) =>
   db.row(sql`insert into applications ${columnValues(application)} returning id`);
 
 export const updateApplication = (db, id, changes) =>
-  db.run(sql`update applications set ${assignments(changes)} where id = ${id}`);
+  db.send(sql`update applications set ${assignments(changes)} where id = ${id}`);
 
 /** Moves those of a job's applications whose status is among `from`, and gives them. */
 export const moveApplications = (db, { jobId, ids, from, status }) =>

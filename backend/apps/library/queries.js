@@ -97,7 +97,7 @@ export const canSeeResource = (db, viewer, resourceId) =>
   db.row(sql`select from resources r where r.id = ${resourceId} and ${sharedWith(viewer)}`);
 
 export const insertResource = (db, resource) =>
-  db.run(sql`insert into resources ${columnValues(resource)}`);
+  db.send(sql`insert into resources ${columnValues(resource)}`);
 
 export const updateResource = (db, resourceId, changes) =>
   db.row(sql`update resources set ${assignments(changes)} where id = ${resourceId} returning *`);

@@ -32,4 +32,4 @@ export const findContent = (db, kind, id) =>
 
 /** Moderators who act on one target take turns. */
 export const lockTarget = (db, { targetType, targetId }) =>
-  db.run(sql`select ${namedLock(`moderation ${targetType} ${targetId}`)}`);
+  db.send(sql`select ${namedLock(`moderation ${targetType} ${targetId}`)}`);

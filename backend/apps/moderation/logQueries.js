@@ -17,7 +17,7 @@ export const pageLog = (db, query) =>
   fetchPage(db, LATEST, query, sql`select ${ENTRY} from moderation_log entry where true`);
 
 export const endHiding = (db, { targetType, targetId }) =>
-  db.run(sql`
+  db.send(sql`
     update moderation_log set in_force = false
     where in_force and ${matching({ targetType, targetId })}`);
 

@@ -22,7 +22,7 @@ export const lockProfile = (db, userId) =>
   );
 
 export const setVerified = (db, userId, verified) =>
-  db.run(sql`update profiles set verified = ${verified} where user_id = ${userId}`);
+  db.send(sql`update profiles set verified = ${verified} where user_id = ${userId}`);
 
 /** An open report still needs a verdict, so it only loses its sender. */
 export const forgetReporter = (db, userId) =>

@@ -39,7 +39,7 @@ export const settleReports = (db, { id, targetType, targetId }, status) =>
 
 /** Only its being open kept a report from going with its sender or its author. */
 export const dropReportsOfDeletedMembers = (db, reportIds) =>
-  db.run(sql`
+  db.send(sql`
     delete from reports where id = any(${reportIds}) and (reporter_id is null
       or exists (select from users where users.id = author_id and users.status = 'deleted'))`);
 

@@ -49,8 +49,8 @@ const hasRoom = (type, mostUnread) => sql`not exists (
   offset ${raw(String(mostUnread - 1))})`;
 
 /** Gives those that their recipients can see. Recipients who see the same share a row. */
-export function insertNotifications(db, { type, ...kind }, subject, notifications) {
-  return db.rows(sql`
+export function insertion({ type, ...kind }, subject, notifications) {
+  return sql`
     with n as (
       insert into notifications (user_id, ref_id, source_id, actor_id, detail, type, burst)
       select wanted.*, ${type}, ${Boolean(kind.burst)}
@@ -69,7 +69,7 @@ export function insertNotifications(db, { type, ...kind }, subject, notification
       json_agg(json_build_object('id', n.id::text, 'userId', n.user_id::text)) as copies
     from (select n.*, (${subject})::text as subject from n offset 0) n
     where n.subject is not null
-    group by ${FACTS}, n.actor_id, n.subject`);
+    group by ${FACTS}, n.actor_id, n.subject`;
 }
 
 const concerning = ({ type, refId, sourceId, userIds }) => sql`
@@ -81,13 +81,14 @@ export const findRecipients = async (db, which) =>
     ({ userId }) => userId,
   );
 
-export const markReadConcerning = (db, which) =>
-  db.rows(sql`
-    update notifications set read = true where ${concerning(which)} and not read
-    returning id, user_id`);
+export const markReadConcerning = (db, which, tell) =>
+  db.send(
+    sql`update notifications set read = true where ${concerning(which)} and not read returning id, user_id`,
+    tell,
+  );
 
-export const deleteConcerning = (db, which) =>
-  db.rows(sql`delete from notifications where ${concerning(which)} returning id, user_id`);
+export const deleteConcerning = (db, which, tell) =>
+  db.send(sql`delete from notifications where ${concerning(which)} returning id, user_id`, tell);
 
 /** Gives those that others had not yet read. */
 export const deleteToAndFrom = (db, userId) =>

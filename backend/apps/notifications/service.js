@@ -35,6 +35,11 @@ export function createNotificationService(context, subjects) {
     if (unread.length > 0) await mailNow(unread);
   }
 
+  function tellOf(made) {
+    for (const { copies, ...shared } of made)
+      realtime.tellEach(copies, 'notification:new', present(shared));
+  }
+
   /**
    * Each notification is `{ userId, refId, sourceId?, actorId?, detail? }`. `refId` is what it opens;
    * `sourceId` is what caused it, where that differs; `detail` is a code, such as a new status.
@@ -43,10 +48,11 @@ export function createNotificationService(context, subjects) {
     const wanted = notifications.filter(({ userId, actorId }) => userId && userId !== actorId);
     if (wanted.length === 0) return;
     const kind = { type, ...declared('notificationKinds')[type] };
-    const made = await queries.insertNotifications(db, kind, subjects.of(type), wanted);
-    for (const { copies, ...shared } of made)
-      realtime.tellEach(copies, 'notification:new', present(shared));
-    if (kind.mail) await queueMail(made, kind.mail);
+    const insertion = queries.insertion(kind, subjects.of(type), wanted);
+    if (!kind.mail) return db.send(insertion, tellOf);
+    const made = await db.rows(insertion);
+    tellOf(made);
+    await queueMail(made, kind.mail);
   }
 
   const notify = (userIds, { type, ...notification }) =>
@@ -77,8 +83,8 @@ export function createNotificationService(context, subjects) {
     notifyEach,
     mailUnread,
     /** `which` is `{ type, refId, sourceId?, userIds? }`; `type` and `refId` may be lists. */
-    settle: async (which) => tellDealtWith(await queries.markReadConcerning(db, which)),
-    withdraw: async (which) => tellDealtWith(await queries.deleteConcerning(db, which)),
+    settle: (which) => queries.markReadConcerning(db, which, tellDealtWith),
+    withdraw: (which) => queries.deleteConcerning(db, which, tellDealtWith),
     recipientsOf: (which) => queries.findRecipients(db, which),
     withdrawAllOf: async (userId) => tellDealtWith(await queries.deleteToAndFrom(db, userId)),
     find,

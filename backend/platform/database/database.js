@@ -83,11 +83,14 @@ export function createDatabase({ settings, log }) {
 
     /**
      * For a statement whose outcome decides nothing. A transaction goes on without waiting for it,
-     * and fails as a whole if it does.
+     * and fails as a whole if it does. `effect(rows)` runs after the commit.
      */
-    async send(statement) {
-      const [transaction, outcome] = [current(), execute(statement)];
-      await (transaction ? transaction.defer(outcome) : outcome);
+    async send(statement, effect) {
+      let rows;
+      const outcome = execute(statement).then((result) => ({ rows } = result));
+      if (current()) current().defer(outcome);
+      else await outcome;
+      if (effect) db.afterCommit(() => effect(rows));
     },
 
     /** `work` may run twice, so what cannot be repeated belongs in `afterCommit`. */

@@ -4,6 +4,7 @@
  */
 export function openTransaction(client) {
   const { stream } = client.connection;
+  const deferred = [];
   let deferredError;
 
   function query(statement) {
@@ -15,7 +16,7 @@ export function openTransaction(client) {
   }
 
   function defer(outcome) {
-    outcome.catch((error) => (deferredError ??= error));
+    deferred.push(outcome.catch((error) => (deferredError ??= error)));
   }
 
   async function commitAfter(work) {
@@ -25,6 +26,7 @@ export function openTransaction(client) {
       const result = await work();
       transaction.isOpen = false;
       const { command } = await query('commit');
+      await Promise.all(deferred);
       if (command !== 'COMMIT')
         throw new Error('A statement failed, so the transaction was rolled back.');
       return result;
