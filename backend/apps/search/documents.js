@@ -1,4 +1,4 @@
-import { PILED_MARKS } from '@chalkbridge/rules/fields';
+import { firstCharacters, PILED_MARKS } from '@chalkbridge/rules/fields';
 import * as terms from './terms.js';
 import { gramsOf, readRun, readWord, runsOf, stemOf } from './words.js';
 
@@ -24,23 +24,35 @@ function readTerms(text, add, { everySpelling = false } = {}) {
     const { spelling, folded } = readWord(written);
     add('words', stemOf(folded), start);
     if (everySpelling || spelling !== folded) add('spellings', terms.spellingTerm(spelling), start);
-    let prefix = '';
-    for (const letter of Array.from(folded).slice(0, -1).slice(0, terms.MAX_PREFIX_LENGTH))
-      add('prefixes', terms.prefixTerm((prefix += letter)), start);
+    for (let size = 1; size <= terms.MAX_PREFIX_LENGTH; size += 1) {
+      const prefix = firstCharacters(folded, size);
+      if (prefix === folded) break;
+      add('prefixes', terms.prefixTerm(prefix), start);
+    }
   }
 }
 
-function toRow({ kind, id, partId, labels, entries, body }) {
-  const vector = [...terms.blockTerms(kind, id), ...labels].map(terms.quoted);
-  let bytes = 0;
-  for (const [term, { fields, start }] of entries) {
-    bytes += (Buffer.byteLength(term) + BYTES_BESIDE_TERM) * fields.length;
-    if (bytes > MAX_TERM_BYTES) break;
-    const position = start === undefined ? '' : `:${Math.floor(start / STRETCH) + 1}`;
-    for (const field of fields) vector.push(`'${field}${term}'${position}`);
+function vectorOf(groups) {
+  let [vector, bytes] = ['', 0];
+  for (const group of groups) {
+    for (const [term, { fields, start }] of group) {
+      bytes += (Buffer.byteLength(term) + BYTES_BESIDE_TERM) * fields.length;
+      if (bytes > MAX_TERM_BYTES) return vector;
+      const ending =
+        start === undefined ? `${term}'` : `${term}':${Math.floor(start / STRETCH) + 1}`;
+      for (const field of fields) vector += ` '${field}${ending}`;
+    }
   }
-  return { kind, refId: id, partId, terms: vector.join(' '), body: Buffer.from(body, 'utf16le') };
+  return vector;
 }
+
+const toRow = ({ kind, id, partId, labels, groups, body }) => ({
+  kind,
+  refId: id,
+  partId,
+  terms: [...terms.blockTerms(kind, id), ...labels].map(terms.quoted).join(' ') + vectorOf(groups),
+  body: Buffer.from(body, 'utf16le'),
+});
 
 const tidy = (text) =>
   (text ?? '')
@@ -75,8 +87,7 @@ export function documentRow(kind, id, { title, tags = [], description, contents,
   readTerms(title, addLeading([field.title]), { everySpelling: true });
 
   const labels = [terms.wholeTitleTerm(title), ...terms.facetTerms(facets)];
-  const entries = Object.values(found).flatMap((group) => [...group]);
-  return toRow({ kind, id, partId: 0, labels, entries, body });
+  return toRow({ kind, id, partId: 0, labels, groups: Object.values(found), body });
 }
 
 /** Parts are written far more often than things, so they are indexed by whole words alone. */
@@ -87,5 +98,5 @@ export function partRow(kind, id, partId, { text, facets }) {
   readTerms(body, (sort, term, start) => {
     if (sort === 'words' && !entries.has(term)) entries.set(term, { fields, start });
   });
-  return toRow({ kind, id, partId, labels: terms.facetTerms(facets), entries, body });
+  return toRow({ kind, id, partId, labels: terms.facetTerms(facets), groups: [entries], body });
 }
