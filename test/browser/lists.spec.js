@@ -28,7 +28,13 @@ test('a list loads its next pages, keeps its place, filters, and says when nothi
   await shown(page, 'Question 64').hover();
   await scrollTo(page, 'The oldest question');
   const oldest = page.getByRole('button', { name: /The oldest question/ });
-  await oldest.click();
+  // Opened while the list is still moving, so that the scroll ends behind the thread.
+  await oldest.evaluate((card) => {
+    addEventListener('scroll', () => setTimeout(() => card.click()), { capture: true, once: true });
+    let list = card;
+    while (list.scrollTop === 0) list = list.parentElement;
+    list.scrollBy(0, -1);
+  });
   await expect(page.getByRole('article')).toBeVisible();
   await button(page, 'Back').click();
   await expect(oldest).toBeInViewport();

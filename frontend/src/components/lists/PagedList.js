@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LinkRenewal } from '../../context/LinkRenewalContext';
 import useRefresh from '../../hooks/useRefresh';
 import { readableWidth, space } from '../../styles/tokens';
 import { itemsOf } from '../../utils/pages';
 import Spinner from '../ui/Spinner';
 import BlankCards from './BlankCards';
-import ListCell from './ListCell';
+import LongList from './LongList';
 import { AwaitingData, isStale, StaleNotice, usableData } from './queryState';
 import SteadyCard from './SteadyCard';
 
@@ -50,7 +50,7 @@ export default function PagedList({
 
   return (
     <LinkRenewal query={query}>
-      <FlatList
+      <LongList
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item }) => (
@@ -58,7 +58,6 @@ export default function PagedList({
             <SteadyCard>{renderItem(item)}</SteadyCard>
           </View>
         )}
-        CellRendererComponent={ListCell}
         ListHeaderComponent={
           <View style={[styles.part, (header || isStale(query)) && styles.item]}>
             {header}

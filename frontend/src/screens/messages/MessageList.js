@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'react-redux';
-import ListCell from '../../components/lists/ListCell';
+import LongList from '../../components/lists/LongList';
 import { AwaitingData, StaleNotice } from '../../components/lists/queryState';
 import EmptyState from '../../components/ui/EmptyState';
 import IconButton from '../../components/ui/IconButton';
@@ -52,14 +52,13 @@ export default function MessageList({ conversationId, history }) {
   return (
     <View style={styles.frame}>
       <StaleNotice query={catchingUp} onRetry={catchingUp.refetch} />
-      <FlatList
+      <LongList
         ref={list}
         inverted
         role="log"
         aria-label={t('chat.conversation')}
         data={rows}
         keyExtractor={keyOfRow}
-        CellRendererComponent={ListCell}
         renderItem={renderRow}
         ListFooterComponent={
           <View>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, Platform } from 'react-native';
-import ListCell from '../../../components/lists/ListCell';
+import { Platform } from 'react-native';
+import LongList from '../../../components/lists/LongList';
 import { screenStyles } from '../../../components/ui/Screen';
 import Text from '../../../components/ui/Text';
 import useKeptFiles from '../../../hooks/useKeptFiles';
@@ -14,10 +14,9 @@ export default function DownloadsScreen() {
   const { files, ...actions } = useKeptFiles();
   const size = formatSize(files.reduce((total, file) => total + file.sizeBytes, 0));
   return (
-    <FlatList
+    <LongList
       data={files}
       keyExtractor={(file) => file.fileKey}
-      CellRendererComponent={ListCell}
       renderItem={({ item }) => <KeptFileCard file={item} {...actions} />}
       ListHeaderComponent={
         files.length > 0 && (

@@ -1,2 +1,0 @@
-// Phones keep the list's own cell.
-export default undefined;
