@@ -69,6 +69,8 @@ test('a workshop entered in London in January for July leads to a certificate in
   await field(host, 'Title').fill('Dạy nói / speaking');
   await field(host, 'Starts').fill(`${NEXT_YEAR}-07-01T10:00`);
   await field(host, 'Minutes').fill('90');
+  await host.keyboard.press('Enter');
+  await expect(field(host, 'Minutes')).toBeFocused();
   await field(host, 'Link to join').fill('javascript:alert(1)');
   await button(host, 'Publish').click();
   await expect(shown(host, 'Paste only the web link')).toBeVisible();

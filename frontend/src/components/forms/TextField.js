@@ -6,6 +6,9 @@ import Field from './Field';
 
 const WRAPPING = { multiline: true, submitBehavior: 'blurAndSubmit', enterKeyHint: 'done' };
 
+// In a browser, Enter would otherwise leave the keyboard in no field at all.
+const ENTER_KEEPS_FOCUS = Platform.select({ web: { blurOnSubmit: false } });
+
 /** One that `wraps` holds a single line, such as a title, and grows to show all of it. */
 export default function TextField({ form, name, label, hint, wraps, onChangeText, ...props }) {
   const { value, onChange, onBlur, ref, error } = useField(form, name);
@@ -19,6 +22,7 @@ export default function TextField({ form, name, label, hint, wraps, onChangeText
         value={String(value ?? '')}
         onChangeText={(text) => change(wraps ? text.replaceAll('\n', ' ') : text)}
         onBlur={onBlur}
+        {...ENTER_KEEPS_FOCUS}
         style={[(wraps || props.multiline) && styles.growing, wraps && styles.oneLine]}
         {...(wraps && WRAPPING)}
         {...props}
