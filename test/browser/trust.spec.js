@@ -41,6 +41,7 @@ test('acceptance 11: a reported thread is hidden from others, and labelled for i
   await button(desk, 'Restore').click();
   await expect(author.getByRole('article')).not.toContainText('Hidden');
   await tab(desk, 'Log').click();
+  await expect(desk).toHaveURL(/list=log/);
   await expect(desk.getByRole('article')).toContainText(['Restored by Mai', 'Hidden by Mai']);
 });
 

@@ -1,5 +1,4 @@
 import { isModerator } from '@chalkbridge/rules/permissions';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { freshAnswer } from '../../api/joinedFetches';
 import { useModerationListInfiniteQuery } from '../../api/moderation';
@@ -10,6 +9,7 @@ import LockedState from '../../components/ui/LockedState';
 import Row from '../../components/ui/Row';
 import Segments from '../../components/ui/Segments';
 import useMember from '../../hooks/useMember';
+import useView from '../../hooks/useView';
 import { optionsOf } from '../../utils/names';
 import { itemsOf } from '../../utils/pages';
 import HiddenCard from './HiddenCard';
@@ -31,7 +31,7 @@ const NEWS_DESK = [
 
 export default function ModerationScreen({ navigation }) {
   const { t } = useTranslation();
-  const [list, setList] = useState('reports');
+  const [list, setList] = useView('list', Object.keys(LISTS));
   const isAllowed = isModerator(useMember());
   const query = useModerationListInfiniteQuery(list, { skip: !isAllowed });
   const { Item, icon } = LISTS[list];
