@@ -1,11 +1,21 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import useWriteBlock from '../../hooks/useWriteBlock';
+import { selectOnline } from '../../store/connection';
 import { describeError } from '../../utils/describeError';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
 import Notice from '../ui/Notice';
 import Text from '../ui/Text';
+
+function Refusal(refusal) {
+  const { t } = useTranslation();
+  const isBackOnline = useSelector(selectOnline) && refusal.code === 'unreachable';
+  return (
+    <Notice tone="danger" message={isBackOnline ? t('common.wasCut') : describeError(refusal)} />
+  );
+}
 
 export default function SubmitButton({ form, whileSuspended, disabled, ...props }) {
   const { t } = useTranslation();
@@ -17,12 +27,7 @@ export default function SubmitButton({ form, whileSuspended, disabled, ...props 
   return (
     <Column>
       {block && <Notice tone="warning" message={block} />}
-      {root?.refusal && !block && (
-        <Notice
-          tone="danger"
-          message={describeError({ code: root.refusal.type, limit: root.refusal.limit })}
-        />
-      )}
+      {root?.refusal && !block && <Refusal code={root.refusal.type} limit={root.refusal.limit} />}
       <Button
         onPress={form.submit}
         loading={isSubmitting}
