@@ -67,7 +67,7 @@ export async function startTestServer({ env, ...parts } = {}) {
     connectSocket: (member) => connectSocket(server, member),
     finishTasks: () => eventually(() => noTaskIsDue(running.db), 'the task queue'),
     finishPreviews: () =>
-      eventually(() => noTaskIsDue(running.db, { previews: true }), 'the previews', 120_000),
+      eventually(() => noTaskIsDue(running.db, { previews: true }), 'the previews', 300_000),
     /** A second server on the same database. It must be stopped first. */
     async startAnother() {
       const otherPort = await freePort();

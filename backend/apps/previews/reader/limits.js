@@ -1,4 +1,5 @@
 import { Worker } from 'node:worker_threads';
+import { timeSpentMs } from './timeSpent.js';
 
 const [timeMs, memoryBytes] = process.argv.slice(2).map(Number);
 const SAFE_SHARE_OF_MEMORY = 0.75;
@@ -11,5 +12,5 @@ export const startWatchdog = () =>
 
 /** Lets a long book end with the pages that it has, instead of being cut off with none. */
 export const hasRoom = (shareOfTime = 0.6) =>
-  performance.now() < timeMs * shareOfTime &&
+  timeSpentMs() < timeMs * shareOfTime &&
   process.memoryUsage.rss() < memoryBytes * SAFE_SHARE_OF_MEMORY;
