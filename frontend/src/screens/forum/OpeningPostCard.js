@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDeleteThreadMutation } from '../../api/forum';
+import SteadyCard from '../../components/lists/SteadyCard';
 import Badge from '../../components/ui/Badge';
 import Card from '../../components/ui/Card';
 import Column from '../../components/ui/Column';
@@ -15,12 +16,11 @@ import PostBody from './PostBody';
 import PostHeading from './PostHeading';
 import ThreadActions from './ThreadActions';
 
-export default function OpeningPostCard({ thread, fetchClipLink }) {
+function Question({ fetchClipLink, ...thread }) {
   const { t } = useTranslation();
   const exit = useExit();
   const navigation = useNavigation();
   const [deleteThread] = useDeleteThreadMutation();
-  const isMine = useMember().id === thread.authorId;
   const { id, title, language, level, topic, tags } = thread;
   const share = useShareActions({ kind: 'thread', id, title, isShareable: !thread.hidden });
 
@@ -30,7 +30,7 @@ export default function OpeningPostCard({ thread, fetchClipLink }) {
   }
 
   return (
-    <Card role="article">
+    <>
       <PostHeading
         kind="thread"
         post={thread}
@@ -53,9 +53,21 @@ export default function OpeningPostCard({ thread, fetchClipLink }) {
       {thread.solved && <Badge tone="success" icon="checkmark-circle" label={t('forum.solved')} />}
       <PostBody post={thread} fetchClipLink={fetchClipLink} />
       <Tags labels={tags} />
-      {thread.upvotes > 0 && (
-        <Text tone="secondary">{t('forum.upvotes', { count: thread.upvotes })}</Text>
-      )}
+    </>
+  );
+}
+
+export default function OpeningPostCard({ thread, fetchClipLink }) {
+  const { t } = useTranslation();
+  const isMine = useMember().id === thread.authorId;
+  // What a tap changes is set apart, so that the rest is not drawn again for it.
+  const { upvotes, upvoted, following, ...question } = thread;
+  return (
+    <Card role="article">
+      <SteadyCard>
+        <Question {...question} fetchClipLink={fetchClipLink} />
+      </SteadyCard>
+      {upvotes > 0 && <Text tone="secondary">{t('forum.upvotes', { count: upvotes })}</Text>}
       {!isMine && <ThreadActions thread={thread} />}
     </Card>
   );
