@@ -22,8 +22,15 @@ export default function Sheet({ title, onClose, footer, children }) {
         style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + space.xl }]}
       >
         <View style={[styles.panel, isWide && styles.floating, { paddingBottom: insets.bottom }]}>
-          <Row spread style={styles.heading}>
-            <Heading variant="header">{title}</Heading>
+          <Row spread top style={styles.heading}>
+            <Heading
+              variant="header"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
+              {title}
+            </Heading>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
@@ -57,6 +64,7 @@ const useStyles = themedStyles((colors) => ({
   },
   floating: { borderRadius: radius.card, marginBottom: space.xl },
   heading: { paddingStart: space.l, paddingEnd: space.xs, paddingTop: space.s },
+  title: { paddingVertical: space.s },
   footer: { padding: space.m, borderTopWidth: 1, borderTopColor: colors.hairline },
   body: { gap: space.m, padding: space.l, paddingTop: space.s },
 }));

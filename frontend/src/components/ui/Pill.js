@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
-import { radius, space, TOUCH_SIZE } from '../../styles/tokens';
+import { space, TOUCH_SIZE } from '../../styles/tokens';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
@@ -30,7 +30,8 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: space.m,
     paddingVertical: 6,
-    borderRadius: radius.pill,
+    // Fully round on one line, without cutting into the words when there are several.
+    borderRadius: 28,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.chip,

@@ -47,7 +47,9 @@ export default function NewMessageScreen({ route }) {
         <Card onPress={() => writeTo(person)}>
           <Row gap="m">
             <Avatar person={person} size={40} />
-            <Text variant="title">{person.displayName}</Text>
+            <Text variant="title" numberOfLines={2}>
+              {person.displayName}
+            </Text>
           </Row>
         </Card>
       )}
