@@ -26,7 +26,7 @@ export default function Sheet({ title, onClose, footer, children }) {
             <Heading
               variant="header"
               numberOfLines={3}
-              maxFontSizeMultiplier={1.4}
+
               style={styles.title}
             >
               {title}

@@ -2,6 +2,7 @@ import { MAX_RECORDING_MS } from '@chalkbridge/rules/voice';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
+import useRoomForText from '../../hooks/useRoomForText';
 import { radius, space } from '../../styles/tokens';
 import { formatClipTime } from '../../utils/clipTime';
 import Button from '../ui/Button';
@@ -18,9 +19,9 @@ export default function RecordingBar({ meter, onStop }) {
   const { durationMillis = 0, metering = SILENCE_DB } = meter ?? {};
   const loudness = Math.max(0, 1 - metering / SILENCE_DB);
   return (
-    <Row gap="m" style={styles.bar}>
+    <Row wrap gap="m" style={styles.bar}>
       <IconDisc name="mic" tone={meter ? 'danger' : 'secondary'} />
-      <Column grow gap="xs">
+      <Column gap="xs" style={useRoomForText(90)}>
         <Row spread wrap style={styles.heading}>
           <Text variant="label" role="status">
             {t(meter ? 'voice.recording' : 'voice.opening')}

@@ -45,7 +45,14 @@ export default function MonthCard({ month, entries, selectedDay, onMonthChange, 
         {t('calendar.weekdays')
           .split(' ')
           .map((name) => (
-            <Text key={name} variant="metaStrong" tone="secondary" centred style={styles.weekday}>
+            <Text
+              key={name}
+              variant="metaStrong"
+              tone="secondary"
+              centred
+              maxFontSizeMultiplier={1.4}
+              style={styles.weekday}
+            >
               {name}
             </Text>
           ))}

@@ -1,8 +1,10 @@
 import { useCallback, useState } from 'react';
 import { useRepliesInfiniteQuery, useThreadQuery } from '../../api/forum';
 import { freshAnswer } from '../../api/joinedFetches';
+import BlankCards from '../../components/lists/BlankCards';
 import { AwaitingData, usableData } from '../../components/lists/queryState';
 import { SubjectLanguage } from '../../components/ui/HanRuns';
+import Screen from '../../components/ui/Screen';
 import { itemsOf } from '../../utils/pages';
 import ReplyBox from './ReplyBox';
 import ReplyList from './ReplyList';
@@ -44,7 +46,9 @@ export default function ThreadScreen({ navigation, route }) {
           onEdit={setReplyInHand}
         />
       ) : (
-        <AwaitingData query={threadQuery} />
+        <Screen>
+          <AwaitingData query={threadQuery} Loading={BlankCards} />
+        </Screen>
       )}
       <ReplyBox
         threadId={id}

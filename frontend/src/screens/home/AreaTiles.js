@@ -11,7 +11,7 @@ import { space } from '../../styles/tokens';
 export default function AreaTiles({ areas }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const room = useRoomForText(80);
+  const room = useRoomForText(92);
 
   return (
     <Row wrap style={styles.tiles}>

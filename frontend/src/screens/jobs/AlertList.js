@@ -9,6 +9,7 @@ import IconDisc from '../../components/ui/IconDisc';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
 import Touchable from '../../components/ui/Touchable';
+import useRoomForText from '../../hooks/useRoomForText';
 import { TOUCH_SIZE } from '../../styles/tokens';
 import { describeFilters, useBoardFilters } from './boardFilters';
 
@@ -25,9 +26,9 @@ function AlertCard({ alert, onBrowse }) {
 
   return (
     <Card>
-      <Row gap="m">
+      <Row wrap gap="m">
         <IconDisc name="notifications-outline" />
-        <Touchable onPress={showMatches} style={styles.name}>
+        <Touchable onPress={showMatches} style={[styles.name, useRoomForText(100)]}>
           <Text variant="label">{name}</Text>
           <Text variant="meta" tone="primary">
             {t('jobs.alerts.showMatches')}
@@ -64,5 +65,5 @@ export default function AlertList({ switcher, onBrowse }) {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1, minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  name: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
 });

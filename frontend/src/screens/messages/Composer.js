@@ -11,6 +11,7 @@ import Notice from '../../components/ui/Notice';
 import Row from '../../components/ui/Row';
 import useVoiceRecorder from '../../components/voice/useVoiceRecorder';
 import { themedStyles } from '../../context/ThemeContext';
+import useRoomForText from '../../hooks/useRoomForText';
 import { radius, space } from '../../styles/tokens';
 import { describeError } from '../../utils/describeError';
 import DraftEnclosures from './DraftEnclosures';
@@ -39,6 +40,7 @@ export default function Composer({ conversationId }) {
   const attach = (file) => change({ attachment: file });
   const { choose, upload, problem } = useAttaching(attach);
   const recorder = useVoiceRecorder(attachment, attach);
+  const roomToWrite = useRoomForText(160);
   const input = useRef();
   const typingToldAt = useRef(0);
 
@@ -75,7 +77,7 @@ export default function Composer({ conversationId }) {
       <TransferProgress transfer={upload} />
       <DraftEnclosures draft={draft} recorder={recorder} onChange={change} />
       {fields && <Notice tone="danger" message={describeError(fields.input)} />}
-      <Row style={styles.controls}>
+      <Row wrap style={styles.controls}>
         {canAttach &&
           SOURCES.map(({ source, icon, label }) => (
             <IconButton
@@ -94,16 +96,18 @@ export default function Composer({ conversationId }) {
             onPress={recorder.start}
           />
         )}
-        <MessageInput ref={input} value={text} onChangeText={type} onSend={send} />
-        <IconButton
-          icon="send"
-          size={20}
-          tone="onPrimary"
-          label={t('chat.send')}
-          disabled={!canSend}
-          onPress={send}
-          style={styles.send}
-        />
+        <Row style={[styles.controls, roomToWrite]}>
+          <MessageInput ref={input} value={text} onChangeText={type} onSend={send} />
+          <IconButton
+            icon="send"
+            size={20}
+            tone="onPrimary"
+            label={t('chat.send')}
+            disabled={!canSend}
+            onPress={send}
+            style={styles.send}
+          />
+        </Row>
       </Row>
     </>
   );

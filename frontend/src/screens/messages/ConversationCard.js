@@ -7,6 +7,7 @@ import CountBadge from '../../components/ui/CountBadge';
 import Row from '../../components/ui/Row';
 import Text from '../../components/ui/Text';
 import { themedStyles } from '../../context/ThemeContext';
+import useRoomForText from '../../hooks/useRoomForText';
 import { selectOutbox } from '../../store/chat/slice';
 import { space } from '../../styles/tokens';
 import { personName } from '../../utils/names';
@@ -47,8 +48,8 @@ export default function ConversationCard({ conversation, isOpen, onPress }) {
     <Card onPress={onPress} aria-current={isOpen} style={[styles.card, isOpen && styles.open]}>
       <Avatar person={partner} />
       <View style={styles.words}>
-        <Row spread>
-          <Text variant="title" numberOfLines={1}>
+        <Row wrap style={styles.heading}>
+          <Text variant="title" numberOfLines={1} style={useRoomForText(100)}>
             {personName(partner)}
           </Text>
           <Text variant="meta" tone="secondary" style={styles.moment}>
@@ -75,5 +76,6 @@ const useStyles = themedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m },
   open: { boxShadow: `0 0 0 2px ${colors.primary}` },
   words: { flex: 1 },
+  heading: { rowGap: 0 },
   moment: { flexShrink: 0 },
 }));
