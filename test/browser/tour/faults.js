@@ -34,7 +34,7 @@ function wordsOnScreen() {
 }
 
 /** What reaches past the screen's sides, unless it is in a strip that is meant to scroll. */
-export function partsPastTheEdge() {
+function partsPastTheEdge() {
   const isInStrip = (part) =>
     Boolean(part) && (getComputedStyle(part).overflowX === 'auto' || isInStrip(part.parentElement));
   return [...document.body.querySelectorAll(':not(span)')]
