@@ -30,7 +30,7 @@ export const en = {
     hiddenMember: 'Member {{number}}',
     hidden: 'Hidden',
     justNow: 'just now',
-    offline: 'Offline. You are reading the saved copy.',
+    offline: 'Offline. What you see may be out of date.',
     wasCut: 'The connection dropped before this was done. You can try again now.',
     needsConnection: 'You are offline. This will work again once you reconnect.',
     otherLanguage: 'Another language',
