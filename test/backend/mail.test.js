@@ -52,6 +52,20 @@ test('deferred mail is retried with a live code, and no address or code is store
   await server.finishTasks();
 });
 
+test('a single letter passes a crowd of them', async () => {
+  const lan = await server.addMember();
+  await server.finishTasks();
+  const ids = { at: new Date() };
+  await server.db.transaction(async () => {
+    const { mail } = server.services;
+    await mail.queueEach('passwordChanged', Array(40).fill({ userId: lan.id, ids }));
+    await mail.queue('addressChangeAsked', lan.id, ids);
+  });
+  await server.finishTasks();
+  const newestFirst = inbox.to(lan.email).toReversed();
+  assert.ok(newestFirst.findIndex(({ subject }) => subject !== newestFirst[0].subject) >= 10);
+});
+
 test('mail to a mailbox that does not exist is not retried', async () => {
   await askWhileRefusing(await server.addMember(), 550);
   assert.deepEqual(await waitingMail(), []);

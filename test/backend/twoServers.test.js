@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { sql } from '../../backend/platform/database/sql.js';
 import { addColleagues, joinChat } from '../support/chat.js';
 import { eventually } from '../support/eventually.js';
+import { postJob } from '../support/jobs.js';
 import { startTestServer } from '../support/testServer.js';
 
 const one = await startTestServer();
@@ -18,7 +19,7 @@ async function talkAcross() {
     hers: await joinChat(one, lan, conversationId),
     his: await joinChat(other, minh, conversationId),
   });
-  return { minh, rejoin, ...(await rejoin()) };
+  return { lan, minh, rejoin, ...(await rejoin()) };
 }
 
 test('messages sent at once through two servers are numbered without a gap, and all arrive', async () => {
@@ -46,6 +47,20 @@ test('events of every size around the limit of NOTIFY cross over', async () => {
   }
   const { text } = await hers.say('𠮷'.repeat(4000));
   await his.hear('message:new', (message) => message.text === text);
+});
+
+test('members who are notified together each hear their own copy, on either server', async () => {
+  const { lan, minh, hers, his } = await talkAcross();
+  for (const member of [lan, minh]) await member.post('/job-alerts', { language: 'de' });
+  await postJob(await one.addMember({ accountType: 'organisation' }), { language: 'de' });
+  for (const [member, socket] of [
+    [lan, hers],
+    [minh, his],
+  ]) {
+    const heard = await socket.hear('notification:new', ({ type }) => type === 'jobAlert');
+    assert.equal(heard.userId, member.id);
+    assert.partialDeepStrictEqual(heard, (await member.get('/notifications')).items[0]);
+  }
 });
 
 test('a suspension binds a socket on the other server at once', async () => {
