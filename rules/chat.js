@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { cardReference } from './cards.js';
-import { id, paragraphs } from './fields.js';
+import { id, paragraphs, searchText } from './fields.js';
 import { confirmedFile, fileKey } from './files.js';
 import { pageQuery } from './paging.js';
 import { personView } from './profiles.js';
@@ -30,6 +30,10 @@ export const messageInput = inConversation
 export const readInput = inConversation.extend({ seq: seq.optional() });
 
 /** With `after` the oldest come first, and otherwise the newest. */
+export const conversationQuery = pageQuery.extend({
+  q: searchText.optional().describe("Words of the other member's name, in any order."),
+});
+
 export const messagesQuery = pageQuery.extend({ after: seqInQuery, before: seqInQuery });
 
 export const messageView = z.object({

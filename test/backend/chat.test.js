@@ -180,6 +180,27 @@ test('a job conversation needs no connection, and a block or a withdrawal locks 
   assert.equal((await theirs.offer('Hello?')).code, 'conversation_locked');
 });
 
+test('a conversation is found by the name of its other member, unless that is hidden', async () => {
+  const { lan, minh } = await addColleagues(server);
+  const duc = await server.addMember({ displayName: 'Trần Văn Đức', expertise: ['Phonics'] });
+  await connect(lan, duc);
+  const find = (query, member = lan) =>
+    member.get(`/conversations?limit=1&${new URLSearchParams(query)}`);
+  const found = async (...search) =>
+    (await find(...search)).items.map(({ partner }) => partner.userId);
+
+  for (const q of ['MINH', 'minh tran', 'Trần Qua'])
+    assert.deepEqual(await found({ q }), [minh.id], q);
+  assert.deepEqual(await found({ q: 'duc' }), [duc.id]);
+  const { nextCursor: cursor } = await find({ q: 'tran' });
+  assert.deepEqual(await found({ q: 'tran', cursor }), [minh.id]);
+  for (const q of ['lan', 'phonics']) assert.deepEqual(await found({ q }), [], q);
+  assert.deepEqual(await found({ q: 'duc' }, minh), []);
+
+  await hide(await server.addMember({ role: 'moderator' }), 'profile', minh.id);
+  assert.deepEqual(await found({ q: 'minh' }), []);
+});
+
 test('an attachment is sent once, by its owner, and a refused send does not use it up', async () => {
   const { lan, minh, hers, his } = await startTalking();
   const { fileKey } = await upload(lan, { purpose: 'attachment', fileName: 'Giáo án.pdf' });

@@ -42,6 +42,10 @@ test('acceptance 6: connected members message each other and read marks appear',
   await expect(bubble(hers, 'Chào anh Minh')).toContainText('Delivered');
   await expect(messagesTab(his)).toContainText('1');
   await messagesTab(his).click();
+  const search = his.getByRole('searchbox', { name: 'Search by name' });
+  await search.fill('hoa');
+  await expect(shown(his, 'no conversation with anyone of that name')).toBeVisible();
+  await search.fill('nguyen');
   await his.getByRole('button', { name: /Nguyễn Thị Lan.*1 unread/ }).click();
   await expect(bubble(hers, 'Chào anh Minh')).toContainText('Read');
 

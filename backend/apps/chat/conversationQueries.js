@@ -1,6 +1,6 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { isoTime, sql } from '../../platform/database/sql.js';
-import { person } from '../profiles/index.js';
+import { person, PERSON_KIND } from '../profiles/index.js';
 import { ATTACHMENT, CARD, IS_LOCKED, shownTo, unreadBy } from './fragments.js';
 
 const RECENT = ordering(
@@ -26,8 +26,22 @@ const columnsFor = (viewer) => sql`
     from messages m where m.conversation_id = c.id and ${shownTo(viewer)}
     order by m.seq desc limit 1) as last_message`;
 
+const selectConversations = (viewer) =>
+  sql`select ${columnsFor(viewer)} from ${conversationsOf(viewer)}`;
+
 export const pageConversations = (db, viewer, query) =>
-  fetchPage(db, RECENT, query, sql`select ${columnsFor(viewer)} from ${conversationsOf(viewer)}`);
+  fetchPage(db, RECENT, query, selectConversations(viewer));
+
+// A match would give a hidden profile's name away.
+export const conversationSource = (viewer) => ({
+  kind: PERSON_KIND,
+  idColumn: 'c.partner_id',
+  select: sql`${selectConversations(viewer)}
+    and c.partner_id not in (select user_id from profiles where hidden)`,
+  order: RECENT,
+  fewRows: true,
+  titleOnly: true,
+});
 
 const seqBeforeFirst = (condition) => sql`(
   select coalesce(min(m.seq) - 1, c.last_seq) from ${unreadBy(sql`c.partner_id`)}

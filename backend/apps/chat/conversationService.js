@@ -2,7 +2,7 @@ import { mapPage } from '../../platform/database/paging.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import * as queries from './conversationQueries.js';
 
-export function createConversationService({ db, realtime }, { presentConversation }) {
+export function createConversationService({ db, realtime, search }, { presentConversation }) {
   /** Runs a query, tells the members of the conversations that it gives, and gives the first. */
   const announcing =
     (change) =>
@@ -25,9 +25,15 @@ export function createConversationService({ db, realtime }, { presentConversatio
     realtime.tell([partnerId], 'typing', { conversationId, userId: member.id });
   }
 
+  async function list(member, query) {
+    const page = query.q
+      ? search.page(query, queries.conversationSource(member))
+      : queries.pageConversations(db, member, query);
+    return mapPage(await page, presentConversation);
+  }
+
   return {
-    list: async (member, query) =>
-      mapPage(await queries.pageConversations(db, member, query), presentConversation),
+    list,
     get: async (member, id) =>
       presentConversation(found(await queries.findConversation(db, member, id))),
     getWith: async (member, partnerId) =>

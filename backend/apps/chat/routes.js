@@ -1,7 +1,13 @@
-import { conversationView, messageId, messagesQuery, messageView } from '@chalkbridge/rules/chat';
+import {
+  conversationQuery,
+  conversationView,
+  messageId,
+  messagesQuery,
+  messageView,
+} from '@chalkbridge/rules/chat';
 import { byId } from '@chalkbridge/rules/fields';
 import { unreadView } from '@chalkbridge/rules/notifications';
-import { pageOf, pageQuery } from '@chalkbridge/rules/paging';
+import { pageOf } from '@chalkbridge/rules/paging';
 import { byUserId } from '@chalkbridge/rules/profiles';
 import { z } from 'zod';
 
@@ -10,7 +16,7 @@ export function chatRoutes(routes, conversations, messages) {
     '/conversations',
     {
       summary: 'My conversations, the latest first',
-      query: pageQuery,
+      query: conversationQuery,
       returns: pageOf(conversationView),
     },
     ({ member, query }) => conversations.list(member, query),

@@ -56,7 +56,8 @@ const tiersOf = (fields, among) =>
  * so a cursor keeps its meaning while others write. A tier is sought `among` things, parts or both.
  * `places` are the terms that can show where in a body the keywords are.
  */
-export function conditionsFor(text, keywords, { kind, facets, order = 'relevance', visiblePart }) {
+export function conditionsFor(text, keywords, source) {
+  const { kind, facets, order = 'relevance', visiblePart, titleOnly } = source;
   const { title, summary, contents, part } = terms.fieldsOf(kind);
   const each = (choicesFor) => all(keywords.map((word) => any(choicesFor(word).map(terms.quoted))));
   const exactly = (way, field) => each((word) => [field + way(word)]);
@@ -67,7 +68,7 @@ export function conditionsFor(text, keywords, { kind, facets, order = 'relevance
   const [inTitle, inSummary] = [loosely(title), loosely(title, summary)];
   const inThing = loosely(title, summary, contents);
   const inParts = visiblePart ? [exactly(asStem, part)] : [];
-  const anywhere = any([inThing, ...inParts]);
+  const anywhere = titleOnly ? inTitle : any([inThing, ...inParts]);
 
   const wholeTitle = all([terms.quoted(terms.wholeTitleTerm(text)), exactly(asAccented, title)]);
   // Each tier is a pass over the index, and many keywords together leave little doubt about each.

@@ -27,6 +27,7 @@ export function createSearchService({ db, scheduler }) {
    * - `facets`: those of the select's filters that were indexed too, which keeps a rare one fast.
    * - `order`: `'relevance'` (the default), `'newest'`, or one of the domain's own orderings.
    * - `fewRows`: the select gives a small share of its kind, so each row is tested, in its ordering.
+   * - `titleOnly`: with `fewRows`, nothing but the title is tested.
    * - `visiblePart(idColumn)`: the condition on which a part leads to its thing.
    * - `resembling`: a title need only share most of the words.
    * - `passages`: whether each row gets the `passage` that matched.

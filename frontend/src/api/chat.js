@@ -5,7 +5,7 @@ import { renewOn } from './live';
 const TAGS = ['Conversations'];
 
 const chatApi = addEndpoints(TAGS, (build) => ({
-  conversations: build.infiniteQuery(paged(() => ({ url: '/conversations' }), TAGS)),
+  conversations: build.infiniteQuery(paged((params) => ({ url: '/conversations', params }), TAGS)),
   conversationWith: build.query({ query: (userId) => `/conversations/with/${userId}` }),
   unreadMessages: build.query({ query: () => '/conversations/unread', providesTags: TAGS }),
   message: build.query({ query: (id) => `/messages/${encodeURIComponent(id)}` }),
