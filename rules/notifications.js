@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { id, line, oneOf } from './fields.js';
-import { MAX_PAGE_SIZE } from './paging.js';
+import { flag, id, line, oneOf } from './fields.js';
+import { MAX_PAGE_SIZE, pageQuery } from './paging.js';
 import { canApplyForJobs, isModerator, isOrganisation } from './permissions.js';
 import { personView } from './profiles.js';
 
@@ -34,6 +34,10 @@ export const deviceInput = z.object({
 });
 
 /** Without `ids`, everything is marked as read. */
+export const notificationQuery = pageQuery.extend({
+  unread: flag.optional().describe('Leaves out those that are read.'),
+});
+
 export const markReadInput = z.object({ ids: z.array(id).max(MAX_PAGE_SIZE).optional() });
 
 export const notificationView = z.object({

@@ -103,6 +103,11 @@ test("paging reaches each notification once, and another's cursor shows none of 
   const rest = await lan.get(`/notifications?cursor=${nextCursor}`);
   assert.deepEqual([...items, ...rest.items], (await lan.get('/notifications')).items);
   assert.deepEqual((await minh.get(`/notifications?cursor=${nextCursor}`)).items, []);
+
+  await lan.post('/notifications/read', { ids: [items[1].id] });
+  const unread = await lan.get('/notifications?unread=true&limit=1');
+  const older = await lan.get(`/notifications?unread=true&cursor=${unread.nextCursor}`);
+  assert.deepEqual([...unread.items, ...older.items], [items[0], ...rest.items]);
 });
 
 test('a push token follows its latest sign-in, and goes when that one signs out', async () => {

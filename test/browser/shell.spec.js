@@ -81,7 +81,14 @@ test('notifications arrive live, catch up after a gap, open their subject and ge
   await button(page, 'Mark all as read').click();
   await expect(shown(page, 'not available right now')).toBeVisible();
   await expect(unread).toHaveCount(2);
+  const cards = page.getByRole('button', { name: 'replied to your thread' });
+  await page.context().setOffline(true);
+  await page.getByRole('tab', { name: 'Unread' }).click();
+  await expect(cards).toHaveCount(2);
+  await page.context().setOffline(false);
   await button(page, 'Mark all as read').click();
+  await button(page, 'Show all').click();
+  await expect(cards).toHaveCount(3);
   await expect(unread).toHaveCount(0);
   await button(page, 'Back').click();
   await expect(button(page, 'Notifications')).toBeVisible();

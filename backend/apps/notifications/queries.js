@@ -22,7 +22,7 @@ export const pageNotifications = (db, subject, userId, query) =>
     query,
     sql`
       select ${COLUMNS}, about.subject from ${visibleNotifications(subject)}
-        and n.user_id between ${userId} and ${userId}`,
+        and n.user_id between ${userId} and ${userId} ${query.unread ? sql`and not n.read` : empty}`,
   );
 
 export const countUnread = (db, subject, userId) =>

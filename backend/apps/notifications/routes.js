@@ -1,12 +1,17 @@
-import { markReadInput, notificationView, unreadView } from '@chalkbridge/rules/notifications';
-import { pageOf, pageQuery } from '@chalkbridge/rules/paging';
+import {
+  markReadInput,
+  notificationQuery,
+  notificationView,
+  unreadView,
+} from '@chalkbridge/rules/notifications';
+import { pageOf } from '@chalkbridge/rules/paging';
 
 export function notificationRoutes(routes, notifications) {
   routes.get(
     '/notifications',
     {
       summary: 'My notifications, newest first',
-      query: pageQuery,
+      query: notificationQuery,
       returns: pageOf(notificationView),
     },
     ({ member, query }) => notifications.list(member, query),

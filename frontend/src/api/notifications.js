@@ -1,3 +1,5 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useSelector } from 'react-redux';
 import { itemsOf } from '../utils/pages';
 import { addEndpoints, api, paged, patch, post } from '.';
 import { onLive, renewOn } from './live';
@@ -17,14 +19,13 @@ const showSettings = ({ toggles, ...changes }) =>
     Object.assign(settings.toggles, toggles);
   });
 
-export const {
-  useNotificationSettingsQuery,
-  useChangeNotificationSettingsMutation,
-  useNotificationsInfiniteQuery,
-  useUnreadNotificationsQuery,
-  useMarkNotificationsReadMutation,
-} = addEndpoints(TAGS, (build) => ({
-  notifications: build.infiniteQuery(paged(() => ({ url: '/notifications' }), ['Notifications'])),
+const notificationsApi = addEndpoints(TAGS, (build) => ({
+  notifications: build.infiniteQuery(
+    paged(
+      (params) => ({ url: '/notifications', params }),
+      (_list, _error, params) => (params?.unread ? TAGS : ['Notifications']),
+    ),
+  ),
   unreadNotifications: build.query({ query: () => '/notifications/unread', providesTags: TAGS }),
   markNotificationsRead: build.mutation({
     query: (which) => post('/notifications/read', which),
@@ -37,6 +38,28 @@ export const {
     onQueryStarted: showingGuess(showSettings),
   }),
 }));
+
+export const {
+  useNotificationSettingsQuery,
+  useChangeNotificationSettingsMutation,
+  useUnreadNotificationsQuery,
+  useMarkNotificationsReadMutation,
+} = notificationsApi;
+
+const selectListedUnread = createSelector(
+  notificationsApi.endpoints.notifications.select(),
+  ({ data }) => {
+    const items = itemsOf(data).filter(({ read }) => !read);
+    return items.length > 0 ? { pages: [{ items }] } : undefined;
+  },
+);
+
+/** Until the server answers, or with no signal, the unread are taken from the whole list. */
+export function useNotificationList({ unread }) {
+  const query = notificationsApi.useNotificationsInfiniteQuery(unread ? { unread } : undefined);
+  const listed = useSelector(selectListedUnread);
+  return { ...query, currentData: query.currentData ?? listed };
+}
 
 renewOn(['notification:new'], ['Notifications']);
 onLive(['notification:read'], (which, { dispatch }) => {

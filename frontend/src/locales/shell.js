@@ -17,7 +17,10 @@ export const en = {
   notifications: {
     title: 'Notifications',
     bell: 'Notifications, {{unread}} unread',
+    all: 'All',
     unread: 'Unread',
+    noneUnread: 'You have read all your notifications.',
+    showAll: 'Show all',
     markAllRead: 'Mark all as read',
     empty: 'Nothing yet. When a colleague answers you, it shows here.',
     visitForum: 'Go to the forum',
@@ -50,7 +53,10 @@ export const vi = {
   notifications: {
     title: 'Thông báo',
     bell: 'Thông báo, {{unread}} chưa đọc',
+    all: 'Tất cả',
     unread: 'Chưa đọc',
+    noneUnread: 'Bạn đã đọc hết thông báo.',
+    showAll: 'Xem tất cả',
     markAllRead: 'Đánh dấu tất cả đã đọc',
     empty: 'Chưa có thông báo. Khi đồng nghiệp trả lời, bạn sẽ thấy ở đây.',
     visitForum: 'Vào diễn đàn',

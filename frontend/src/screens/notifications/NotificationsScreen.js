@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import {
   useMarkNotificationsReadMutation,
-  useNotificationsInfiniteQuery,
+  useNotificationList,
   useUnreadNotificationsQuery,
 } from '../../api/notifications';
 import WriteButton from '../../components/forms/WriteButton';
 import NotificationCard from '../../components/lists/NotificationCard';
 import PagedList from '../../components/lists/PagedList';
 import EmptyState from '../../components/ui/EmptyState';
+import Segments from '../../components/ui/Segments';
+import useFilters from '../../hooks/useFilters';
 import useOpenNotification from '../../hooks/useOpenNotification';
 import { registerForPush } from '../../store/push';
 
@@ -17,7 +19,8 @@ export default function NotificationsScreen({ navigation }) {
   const { t } = useTranslation();
   const store = useStore();
   const open = useOpenNotification();
-  const notifications = useNotificationsInfiniteQuery();
+  const [filters, setFilters] = useFilters([], ['unread']);
+  const notifications = useNotificationList(filters);
   const hasUnread = useUnreadNotificationsQuery().data?.unreadCount > 0;
   const [markRead] = useMarkNotificationsReadMutation();
 
@@ -30,28 +33,51 @@ export default function NotificationsScreen({ navigation }) {
     <PagedList
       query={notifications}
       header={
-        hasUnread && (
-          <WriteButton
-            variant="plain"
-            size="small"
-            icon="checkmark-done-outline"
-            title={t('notifications.markAllRead')}
-            onPress={() => markRead({}).unwrap()}
-            style={{ alignSelf: 'flex-end' }}
+        <>
+          <Segments
+            label={t('notifications.title')}
+            options={['all', 'unread'].map((value) => ({
+              value,
+              label: t(`notifications.${value}`),
+            }))}
+            value={filters.unread ? 'unread' : 'all'}
+            onChange={(view) => setFilters({ unread: view === 'unread' })}
           />
-        )
+          {hasUnread && (
+            <WriteButton
+              variant="plain"
+              size="small"
+              icon="checkmark-done-outline"
+              title={t('notifications.markAllRead')}
+              onPress={() => markRead({}).unwrap()}
+              style={{ alignSelf: 'flex-end' }}
+            />
+          )}
+        </>
       }
       renderItem={(item) => <NotificationCard notification={item} onPress={() => open(item)} />}
       empty={
-        <EmptyState
-          icon="notifications-outline"
-          message={t('notifications.empty')}
-          action={{
-            title: t('notifications.visitForum'),
-            variant: 'outline',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Forum' }),
-          }}
-        />
+        filters.unread ? (
+          <EmptyState
+            icon="checkmark-done-outline"
+            message={t('notifications.noneUnread')}
+            action={{
+              title: t('notifications.showAll'),
+              variant: 'outline',
+              onPress: () => setFilters({}),
+            }}
+          />
+        ) : (
+          <EmptyState
+            icon="notifications-outline"
+            message={t('notifications.empty')}
+            action={{
+              title: t('notifications.visitForum'),
+              variant: 'outline',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Forum' }),
+            }}
+          />
+        )
       }
     />
   );
