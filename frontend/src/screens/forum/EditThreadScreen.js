@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useEditThreadMutation, useThreadQuery } from '../../api/forum';
-import QueryScreen from '../../components/lists/QueryScreen';
+import LoadedScreen from '../../components/lists/LoadedScreen';
 import LockedState from '../../components/ui/LockedState';
 import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
@@ -20,7 +20,7 @@ export default function EditThreadScreen({ route }) {
   }
 
   return (
-    <QueryScreen query={query}>
+    <LoadedScreen query={query}>
       {(thread) =>
         thread.authorId === member.id ? (
           <ThreadForm
@@ -35,6 +35,6 @@ export default function EditThreadScreen({ route }) {
           <LockedState message={t('forum.onlyAuthorEdits')} />
         )
       }
-    </QueryScreen>
+    </LoadedScreen>
   );
 }

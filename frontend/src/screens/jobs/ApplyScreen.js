@@ -1,5 +1,5 @@
 import { useJobQuery } from '../../api/jobs';
-import QueryScreen from '../../components/lists/QueryScreen';
+import LoadedScreen from '../../components/lists/LoadedScreen';
 import Card from '../../components/ui/Card';
 import Text from '../../components/ui/Text';
 import { personName } from '../../utils/names';
@@ -8,7 +8,7 @@ import ApplyForm from './ApplyForm';
 
 export default function ApplyScreen({ route }) {
   return (
-    <QueryScreen query={useJobQuery(route.params.id)}>
+    <LoadedScreen query={useJobQuery(route.params.id)}>
       {(job) => (
         <>
           <Card title={job.title}>
@@ -19,6 +19,6 @@ export default function ApplyScreen({ route }) {
           </ApplyAction>
         </>
       )}
-    </QueryScreen>
+    </LoadedScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useEditJobMutation, useJobQuery } from '../../api/jobs';
-import QueryScreen from '../../components/lists/QueryScreen';
+import LoadedScreen from '../../components/lists/LoadedScreen';
 import LockedState from '../../components/ui/LockedState';
 import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
@@ -19,7 +19,7 @@ export default function EditJobScreen({ route }) {
   }
 
   return (
-    <QueryScreen query={useJobQuery(id)}>
+    <LoadedScreen query={useJobQuery(id)}>
       {(job) =>
         job.orgId === member.id ? (
           <JobForm
@@ -33,6 +33,6 @@ export default function EditJobScreen({ route }) {
           <LockedState message={t('errors.forbidden')} />
         )
       }
-    </QueryScreen>
+    </LoadedScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { canChangeNewsItem, canReword } from '@chalkbridge/rules/news';
 import { useTranslation } from 'react-i18next';
 import { useEditNewsItemMutation, useNewsItemQuery } from '../../api/news';
-import QueryScreen from '../../components/lists/QueryScreen';
+import LoadedScreen from '../../components/lists/LoadedScreen';
 import LockedState from '../../components/ui/LockedState';
 import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
@@ -34,5 +34,5 @@ export default function EditNewsItemScreen({ route }) {
     );
   }
 
-  return <QueryScreen query={useNewsItemQuery(id)}>{renderForm}</QueryScreen>;
+  return <LoadedScreen query={useNewsItemQuery(id)}>{renderForm}</LoadedScreen>;
 }

@@ -6,7 +6,7 @@ import { useProfileQuery, useRemoveEntryMutation, useSaveEntryMutation } from '.
 import DiscardDraftButton from '../../components/forms/DiscardDraftButton';
 import SubmitButton from '../../components/forms/SubmitButton';
 import WriteButton from '../../components/forms/WriteButton';
-import QueryScreen from '../../components/lists/QueryScreen';
+import LoadedScreen from '../../components/lists/LoadedScreen';
 import ErrorState from '../../components/ui/ErrorState';
 import StepCard from '../../components/ui/StepCard';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -74,7 +74,7 @@ function EntryForm({ list, entry: { id, userId, ...defaults }, children }) {
 export default function EntryEditor({ blank, ...props }) {
   const id = useRoute().params?.id;
   return (
-    <QueryScreen query={useProfileQuery(useMember().id)}>
+    <LoadedScreen query={useProfileQuery(useMember().id)}>
       {(profile) => {
         const entry = id ? profile[props.list].find((one) => one.id === id) : blank;
         return entry ? (
@@ -83,6 +83,6 @@ export default function EntryEditor({ blank, ...props }) {
           <ErrorState error={{ code: 'not_found' }} />
         );
       }}
-    </QueryScreen>
+    </LoadedScreen>
   );
 }

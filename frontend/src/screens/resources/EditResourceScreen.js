@@ -6,7 +6,7 @@ import CatalogueFields from '../../components/forms/CatalogueFields';
 import DiscardDraftButton from '../../components/forms/DiscardDraftButton';
 import ResourceFields from '../../components/forms/ResourceFields';
 import SubmitButton from '../../components/forms/SubmitButton';
-import QueryScreen from '../../components/lists/QueryScreen';
+import LoadedScreen from '../../components/lists/LoadedScreen';
 import Card from '../../components/ui/Card';
 import LockedState from '../../components/ui/LockedState';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -52,7 +52,7 @@ export default function EditResourceScreen({ route }) {
   const { t } = useTranslation();
   const member = useMember();
   return (
-    <QueryScreen query={useResourceQuery(route.params.id)}>
+    <LoadedScreen query={useResourceQuery(route.params.id)}>
       {(resource) =>
         resource.ownerId === member.id ? (
           // The saved copy shows first, and may be older than an edit made on another device.
@@ -61,6 +61,6 @@ export default function EditResourceScreen({ route }) {
           <LockedState message={t('library.onlyOwnerEdits')} />
         )
       }
-    </QueryScreen>
+    </LoadedScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useEditWorkshopMutation, useWorkshopQuery } from '../../api/workshops';
-import QueryScreen from '../../components/lists/QueryScreen';
+import LoadedScreen from '../../components/lists/LoadedScreen';
 import LockedState from '../../components/ui/LockedState';
 import useExit from '../../hooks/useExit';
 import useMember from '../../hooks/useMember';
@@ -19,7 +19,7 @@ export default function EditWorkshopScreen({ route }) {
   }
 
   return (
-    <QueryScreen query={useWorkshopQuery(id)}>
+    <LoadedScreen query={useWorkshopQuery(id)}>
       {(workshop) =>
         workshop.hostId === member.id ? (
           <WorkshopForm
@@ -33,6 +33,6 @@ export default function EditWorkshopScreen({ route }) {
           <LockedState message={t('workshops.onlyHost')} />
         )
       }
-    </QueryScreen>
+    </LoadedScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { canHostWorkshops } from '@chalkbridge/rules/permissions';
 import { useTranslation } from 'react-i18next';
 import { useHostWorkshopMutation, useWorkshopQuery } from '../../api/workshops';
-import QueryScreen from '../../components/lists/QueryScreen';
+import LoadedScreen from '../../components/lists/LoadedScreen';
 import LockedState from '../../components/ui/LockedState';
 import Screen from '../../components/ui/Screen';
 import useExit from '../../hooks/useExit';
@@ -10,11 +10,11 @@ import WorkshopForm from './WorkshopForm';
 
 function RepeatForm({ id, ...props }) {
   return (
-    <QueryScreen query={useWorkshopQuery(id)}>
+    <LoadedScreen query={useWorkshopQuery(id)}>
       {({ startsAt, registeredCount, ...workshop }) => (
         <WorkshopForm workshop={workshop} draft={`repeatWorkshop:${id}`} {...props} />
       )}
-    </QueryScreen>
+    </LoadedScreen>
   );
 }
 
