@@ -29,6 +29,23 @@
       select {
         scroll-margin-block: 40px;
       }
+      /* See src/styles/hover.js. On a touch screen a hover would stay after the tap. */
+      @media (hover: hover) {
+        :where([data-hover='ground']:hover) {
+          border-radius: 8px;
+        }
+        [data-hover='ground']:hover:not(:has([data-hover='face'])) {
+          background-color: var(--hover-ground);
+          box-shadow: 0 0 0 2px var(--hover-ground);
+        }
+        [data-hover='ring']:hover:not(:has([data-hover='face'])),
+        [data-hover]:hover [data-hover='face'] {
+          box-shadow: 0 0 0 2px var(--hover-ring);
+        }
+        [role='link']:not([data-hover], [aria-disabled]):hover {
+          text-decoration: underline 2px;
+        }
+      }
       /* The splash, while the scripts are on their way. */
       #root:empty {
         background: url('/app/logo.svg') center / 88px no-repeat;

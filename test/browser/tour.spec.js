@@ -102,6 +102,13 @@ test('bold shows in Japanese, and the form copes with Arabic lists, wide tables 
 
   await moveTo(page, `threads/${id}/edit`);
   await expect(editor(page, 'Details').locator('li')).toHaveCSS('direction', 'rtl');
+  await expect(button(page, 'Refresh')).toHaveCount(0);
+  await button(page, 'Back').hover();
+  await expect(button(page, 'Back')).toHaveCSS('background-color', 'rgb(240, 240, 240)');
+  const save = page.getByRole('button', { name: /^Save/ });
+  await save.hover();
+  await expect(save).toHaveCSS('box-shadow', /0px 0px 0px 2px/);
+  await expect(save).toHaveCSS('background-color', 'rgb(0, 106, 219)');
   expect(await faultsOn(page)).toEqual([]);
 
   await moveTo(page, 'threads/new');

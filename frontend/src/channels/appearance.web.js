@@ -4,5 +4,7 @@ export function applyAppearance({ name, colors, locale }) {
   page.lang = locale;
   page.style.colorScheme = name;
   page.style.backgroundColor = colors.background;
+  page.style.setProperty('--hover-ground', colors.chip);
+  page.style.setProperty('--hover-ring', colors.hoverRing);
   document.querySelector('meta[name="theme-color"]')?.setAttribute('content', colors.card);
 }

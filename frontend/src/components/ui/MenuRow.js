@@ -31,6 +31,14 @@ export default function MenuRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.m },
+  row: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    // Room for the ground that it takes under a mouse.
+    marginHorizontal: -space.s,
+    paddingHorizontal: space.s,
+  },
   words: { flex: 1, paddingVertical: space.xs },
 });

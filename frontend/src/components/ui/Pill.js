@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
+import { FACE_ON_HOVER } from '../../styles/hover';
 import { space, TOUCH_SIZE } from '../../styles/tokens';
 import Icon from './Icon';
 import Row from './Row';
@@ -11,7 +12,7 @@ export default function Pill({ label, icon, selected }) {
   const tone = selected ? 'onPrimary' : 'text';
   return (
     <View style={styles.target}>
-      <Row gap="xs" style={[styles.pill, selected && styles.selected]}>
+      <Row gap="xs" dataSet={FACE_ON_HOVER} style={[styles.pill, selected && styles.selected]}>
         <Text tone={tone}>{label}</Text>
         {icon && <Icon inText name={icon} size={14} tone={tone} />}
       </Row>

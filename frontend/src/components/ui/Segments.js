@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
+import { RING_ON_HOVER } from '../../styles/hover';
 import { radius, shadow, space, TOUCH_SIZE } from '../../styles/tokens';
 import CountBadge from './CountBadge';
 import Text from './Text';
@@ -18,6 +19,7 @@ export default function Segments({ label, options, value, onChange, isSetting })
             {...(isSetting
               ? { role: 'radio', 'aria-checked': selected }
               : { role: 'tab', 'aria-selected': selected })}
+            dataSet={RING_ON_HOVER}
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && styles.selected]}
           >
@@ -36,6 +38,7 @@ const useStyles = themedStyles((colors) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    gap: 2,
     padding: 2,
     borderRadius: radius.control + 2,
     backgroundColor: colors.chip,

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
+import { RING_ON_HOVER } from '../../styles/hover';
 import { radius } from '../../styles/tokens';
 import Sheet from '../modals/Sheet';
 import Button from './Button';
@@ -61,7 +62,7 @@ export default function Select({ label, value, options, blank, onChange, childre
     );
   }
   return (
-    <View style={[styles.frame, active && styles.focused]}>
+    <View dataSet={RING_ON_HOVER} style={[styles.frame, active && styles.focused]}>
       <View aria-hidden>{children}</View>
       {picker({
         style: [styles.cover, Platform.OS === 'web' && styles.choice],

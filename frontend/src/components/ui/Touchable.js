@@ -1,9 +1,10 @@
 import { Platform, Pressable, StyleSheet } from 'react-native';
+import { hoverFor } from '../../styles/hover';
 
 // In a browser, Pressable answers to Space only when its role is `button`.
 const NEEDS_SPACE = Platform.OS === 'web' ? ['checkbox', 'radio', 'switch', 'tab'] : [];
 
-/** Everything that can be tapped is one of these, so all dim alike when pressed or disabled. */
+/** Everything that can be tapped is one of these, so all look alike when hovered, pressed or disabled. */
 export default function Touchable({ role = 'button', label, disabled, style, ...props }) {
   function pressOnSpace(event) {
     if (event.key !== ' ') return;
@@ -16,6 +17,7 @@ export default function Touchable({ role = 'button', label, disabled, style, ...
       role={role}
       aria-label={label}
       disabled={Boolean(disabled)}
+      dataSet={disabled ? undefined : hoverFor(style)}
       onKeyDown={NEEDS_SPACE.includes(role) ? pressOnSpace : undefined}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import useServerLink from '../../hooks/useServerLink';
+import { RING_ON_HOVER } from '../../styles/hover';
 import { radius, space } from '../../styles/tokens';
 import { describeError } from '../../utils/describeError';
 import { describeFile } from '../../utils/fileFacts';
@@ -39,7 +40,7 @@ export default function Video({ file, fetchLink }) {
       />
     );
   return (
-    <View style={styles.frame}>
+    <View dataSet={url ? undefined : RING_ON_HOVER} style={styles.frame}>
       {url && <Player url={url} startAt={position} fetchLink={fetchLink} onGiveUp={giveUp} />}
       {isOpening && <Spinner />}
       {!url && !isOpening && (
