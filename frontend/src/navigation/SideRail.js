@@ -6,13 +6,12 @@ import Row from '../components/ui/Row';
 import Text from '../components/ui/Text';
 import { themedStyles } from '../context/ThemeContext';
 import { space } from '../styles/tokens';
-import { homeScreen, railScreens, screens } from './screens';
+import { homeScreen, listOf, railScreens } from './screens';
 import TabButton from './TabButton';
 
 function placeInRail(route) {
   const showing = route.state?.routes[route.state.index ?? 0] ?? route;
-  const area = screens.find(({ name }) => name === showing.name)?.area;
-  return railScreens.find(({ name }) => name === area);
+  return listOf(showing.name);
 }
 
 /** The tabs and other areas on a wide screen. It stands outside the stack, so it stays while a detail is open. */

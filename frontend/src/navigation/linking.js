@@ -1,6 +1,11 @@
-import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getActionFromState,
+  getPathFromState,
+  getStateFromPath,
+} from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { stackScreensAt, tabScreens } from './screens';
+import { listOf, stackScreensAt, tabScreens } from './screens';
 
 const STAGES = ['signedOut', 'onboarding', 'member'];
 const IS_WEB = Platform.OS === 'web';
@@ -21,12 +26,22 @@ const tableAt = (stage) => ({
 // Without its slash, Home's address would lie outside the installed web app.
 const withSlash = (path) => path?.replace(/^\/app(?=$|\?)/, '/app/');
 
+/** Puts a screen's own list under it, so that Back leads there when the app starts at that screen. */
+function withListBeneath(state) {
+  const [tabs, opened] = state.routes;
+  const list = listOf(opened?.name);
+  if (tabs.name !== 'Tabs' || !list || list.name === opened.name) return state;
+  const { name, tabIcon } = list;
+  const beneath = tabIcon ? [{ ...tabs, state: { routes: [{ name }] } }] : [tabs, { name }];
+  return { index: beneath.length, routes: [...beneath, opened] };
+}
+
 function stateAt(stage, path) {
   try {
     const state = getStateFromPath(path, tableAt(stage));
     const route = state && findFocusedRoute(state);
     if (route) route.path = withSlash(route.path);
-    return state;
+    return state && withListBeneath(state);
   } catch {
     // A link that was cut short in the middle of a % escape.
     return undefined;
@@ -41,6 +56,9 @@ export const linkingAt = (stage, serverUrl) => ({
   prefixes: prefixesOf(serverUrl),
   config: tableAt(stage),
   getPathFromState: (...place) => withSlash(getPathFromState(...place)),
+  // Once the app is running, a link opens over what the member was doing, without its list.
+  getActionFromState: ({ routes }, table) =>
+    getActionFromState({ routes: routes.slice(-1) }, table),
   // The address of another stage's screen is not unknown, so it opens this stage's first screen.
   getStateFromPath(path) {
     const stages = stagesWith(path);

@@ -44,6 +44,7 @@ const codeOf = async ({ name }) => (await import('./screenCode')).default[name](
  * An area lists its screens as `{ name, path, title }`, where `title` is a string's key.
  * It may add `tabIcon` and `useTabCount`; `railIcon`, for a place in the side rail alone;
  * `headerShown: false`; or a `stage` other than `member`: `signedOut`, `onboarding` or `any`.
+ * It belongs under its area's first screen, unless it names another as its `area`.
  * One that must not wait for `screenCode` has a `load` of its own.
  */
 export const screens = AREAS.flatMap((area) =>
@@ -58,6 +59,12 @@ export const screens = AREAS.flatMap((area) =>
 export const tabScreens = screens.filter((screen) => screen.tabIcon);
 export const railScreens = screens.filter((screen) => screen.tabIcon ?? screen.railIcon);
 export const [homeScreen] = tabScreens;
+
+/** The list that a screen belongs to, where its area has a place in the side rail. */
+export function listOf(screenName) {
+  const area = screens.find(({ name }) => name === screenName)?.area;
+  return railScreens.find(({ name }) => name === area);
+}
 
 export const stackScreensAt = (stage) =>
   [stage, 'any'].flatMap((wanted) =>

@@ -28,6 +28,21 @@ test('a link opened while signed out leads to its screen after signing in', asyn
   await see(/When a colleague answers you/);
 });
 
+test('Back from the link that started the app leads to that thing’s list', async () => {
+  const lan = await server.addMember();
+  const { id } = await ask(lan, '<p>Hãy thử đóng vai.</p>');
+  await launchAndSignIn(lan);
+  const url = `chalkbridge://threads/${id}`;
+  // The navigator and the sign-in gate each ask.
+  await restartApp(() =>
+    Linking.getInitialURL.mockResolvedValueOnce(url).mockResolvedValueOnce(url),
+  );
+  await see('Hãy thử đóng vai.');
+
+  await press('Back');
+  await screen.findByRole('tab', { name: /Forum/, selected: true });
+});
+
 test("a post's link to Chalkbridge stays in the app, and any other goes to the system", async () => {
   const lan = await server.addMember();
   const earlier = await ask(lan, '<p>Hãy thử đóng vai.</p>');
@@ -41,6 +56,8 @@ test("a post's link to Chalkbridge stays in the app, and any other goes to the s
 
   await see('Hãy thử đóng vai.');
   expect(Linking.openURL.mock.calls).toEqual([['https://example.com/']]);
+  await press('Back');
+  await screen.findByRole('link', { name: 'that thread' });
 });
 
 test('a notification tapped while the app is closed opens its thread and is marked read', async () => {

@@ -1,1 +1,3 @@
-export default [{ name: 'Reader', path: 'resources/:id/preview', title: 'previews.title' }];
+export default [
+  { name: 'Reader', path: 'resources/:id/preview', title: 'previews.title', area: 'Resources' },
+];
