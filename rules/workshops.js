@@ -83,6 +83,7 @@ export const workshopCard = z.object({
 export const workshopView = workshopCard.extend({
   description: z.string(),
   joinUrl: z.string().optional().describe('Only for the host and registered members.'),
+  attendedCount: z.number().nullable().describe('Only for the host.'),
   takesNewcomers: z.boolean(),
   createdAt: z.string(),
   editedAt: z.string().nullable(),

@@ -132,6 +132,8 @@ test('attendance gives a certificate that anyone can check, and hours, until it 
   await moveClock(workshop, 90);
   assert.equal(await lan.refusal('PUT', attendance, { attended: [lan.id] }), '403 forbidden');
   await centre.put(attendance, { everyone: true, absent: [minh.id] });
+  const countFor = async (member) => (await member.get(workshop.path)).attendedCount;
+  assert.deepEqual([await countFor(centre), await countFor(lan)], [1, null]);
 
   const text = await certificateText(lan, workshop);
   assert.match(text, /GIẤYCHỨNGNHẬN.*NguyễnThịLan.*Dạynói.*1,5giờ/);

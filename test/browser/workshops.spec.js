@@ -98,6 +98,9 @@ test('a workshop entered in London in January for July leads to a certificate in
   await button(host, 'Everyone attended').click();
   await host.getByRole('checkbox', { name: 'Trần Minh attended', checked: true }).click();
   await button(host, 'Save and issue certificates').click();
+  await expect(shown(host, '1 of 2 received a certificate')).toBeVisible();
+  await button(host, 'Back').click();
+  await expect(host).toHaveURL(/\/app\/workshops$/);
 
   const certificate = await download(guest, 'Tải giấy chứng nhận');
   expect(certificate.name).toBe('Nguyễn Thị Lan - Dạy nói speaking.pdf');

@@ -90,7 +90,10 @@ export const soonestWorkshopsFor = (db, viewer) =>
 export const findWorkshop = (db, viewer, workshopId) =>
   db.row(sql`
     select ${CARD}, w.description, w.join_url, w.revision, w.created_at, w.edited_at,
-      ${isPaused()} as paused, ${isVisible(viewer)} as visible
+      ${isPaused()} as paused, ${isVisible(viewer)} as visible,
+      case when w.host_id = ${viewer.id} then (
+        select count(*)::int from registrations r where r.workshop_id = w.id and r.attended)
+      end as attended_count
     from ${withOwnPlace(viewer)} where w.id = ${workshopId}`);
 
 /** Everything that changes a workshop, its seats or its queue takes this lock first. */

@@ -45,7 +45,7 @@ export const {
   ),
   markAttendance: build.mutation({
     query: ({ id, ...marks }) => put(`${pathOf(id)}/attendance`, marks),
-    invalidatesTags: ['Registrations'],
+    invalidatesTags: (answer, error, { id }) => ['Registrations', workshopTag(id)],
   }),
 }));
 

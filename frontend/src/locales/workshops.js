@@ -84,6 +84,9 @@ export const en = {
       certified: 'Has a certificate',
       save: 'Save and issue certificates',
       saved: 'Attendance saved.',
+      marked:
+        'Attendance is saved, and {{attendedCount}} of {{registeredCount}} received a certificate.',
+      change: 'Change attendance',
     },
     certificate: {
       title: 'Your certificate',
@@ -207,6 +210,9 @@ export const vi = {
       certified: 'Đã có giấy chứng nhận',
       save: 'Lưu và cấp chứng nhận',
       saved: 'Đã lưu điểm danh.',
+      marked:
+        'Đã điểm danh và cấp giấy chứng nhận cho {{attendedCount}}/{{registeredCount}} người.',
+      change: 'Sửa điểm danh',
     },
     certificate: {
       title: 'Giấy chứng nhận của bạn',
