@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, oneOf, paragraphs, setOf } from './fields.js';
+import { id, oneOf, paragraphs, searchText, setOf } from './fields.js';
 import { fileKey, fileView } from './files.js';
 import { pageQuery } from './paging.js';
 import { personCard, personView } from './profiles.js';
@@ -30,6 +30,10 @@ export const reviewResult = z.object({ changedIds: z.array(z.string()) });
 
 export const applicationQuery = pageQuery.extend({
   status: oneOf(APPLICATION_STATUSES).optional(),
+});
+
+export const applicantQuery = applicationQuery.extend({
+  q: searchText.optional().describe('Words of a name or of an expertise, in any order.'),
 });
 
 /** Only the organisation gets `note`. `jobTitle` is null while the job is hidden from the reader. */

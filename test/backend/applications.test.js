@@ -187,6 +187,22 @@ test('every change of status is told once, even across a block, and several chan
   );
 });
 
+test('an applicant is found by name, whatever its accents, unless that name is hidden', async () => {
+  const profile = { displayName: 'Đặng Thị Hường', visibility: 'connections' };
+  const { teacher, job, application } = await newApplication(centre, profile);
+  await applyFor(await server.addMember({ displayName: 'Đặng Minh' }), job);
+  await newApplication(centre, profile);
+  const find = async (query) =>
+    (await centre.get(`${deskOf(job)}?${new URLSearchParams(query)}`)).items.map(({ id }) => id);
+
+  for (const q of ['Hường', 'HUONG dang', 'dang thi huo'])
+    assert.deepEqual(await find({ q }), [application.id], q);
+  assert.deepEqual(await find({ q: 'huong', status: 'hired' }), []);
+  assert.equal(await school.refusal('GET', `${deskOf(job)}?q=huong`), '404 not_found');
+  await server.db.run(sql`update profiles set hidden = true where user_id = ${teacher.id}`);
+  assert.deepEqual(await find({ q: 'huong' }), []);
+});
+
 test('an organisation takes nobody new while it is suspended, nor anyone it has blocked', async () => {
   const [agency, teacher] = await Promise.all([addOrganisation(server), server.addMember()]);
   const job = await postJob(agency);

@@ -67,7 +67,10 @@ test('an organisation reviews applicants, exports them, and closes and reopens t
   const desk = await open(`jobs/${job.id}/applicants`, organisation, {
     viewport: { width: 1280, height: 800 },
   });
+  await field(desk, 'Search applicants').fill('ANH nguyen');
+  await expect(card(desk, /Trần Minh/)).toBeHidden();
   await card(desk, /Thị Ánh/).click();
+  await button(desk, 'Clear search').click();
   for (const words of [
     'I can start in April.',
     'CV.pdf',

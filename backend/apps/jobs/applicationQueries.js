@@ -1,7 +1,7 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { assignments, columnValues, matching, sql } from '../../platform/database/sql.js';
 import { fileFacts } from '../files/index.js';
-import { person } from '../profiles/index.js';
+import { person, PERSON_KIND } from '../profiles/index.js';
 
 const NEWEST = ordering('desc', ['a.id', 'id', 'bigint']);
 
@@ -15,7 +15,7 @@ const RESUME = sql`${fileFacts(sql`a.resume_key`)} as resume`;
 
 const isParty = (viewer) => sql`${viewer.id} in (a.applicant_id, j.org_id)`;
 
-export function createApplicationReader({ db, profiles }) {
+export function createApplicationReader({ db, profiles, search }) {
   const cardFor = (viewer) => sql`
     a.*, j.org_id, ${jobTitleFor(viewer)} as job_title, ${person('j.org_id')} as organisation,
     ${profiles.cardOf(viewer, 'a.applicant_id')} as applicant`;
@@ -29,8 +29,21 @@ export function createApplicationReader({ db, profiles }) {
       'a.status': status,
     })}`;
 
+  // A hidden profile goes by its number, and a match would give its name away.
+  const searchSource = (viewer, query) => ({
+    kind: PERSON_KIND,
+    idColumn: 'a.applicant_id',
+    select: sql`${selectCards(viewer, query)}
+      and not (select hidden from profiles where user_id = a.applicant_id)`,
+    order: NEWEST,
+    fewRows: true,
+  });
+
   return {
-    page: (viewer, query) => fetchPage(db, NEWEST, query, selectCards(viewer, query)),
+    page: (viewer, query) =>
+      query.q
+        ? search.page(query, searchSource(viewer, query))
+        : fetchPage(db, NEWEST, query, selectCards(viewer, query)),
     all: (viewer, filters) => db.rows(sql`${selectCards(viewer, filters)} order by a.id`),
     one: (viewer, id) =>
       db.row(sql`

@@ -1,4 +1,5 @@
 import {
+  applicantQuery,
   applicationCard,
   applicationChanges,
   applicationInput,
@@ -30,7 +31,7 @@ export function applicationRoutes(routes, applications) {
 
   routes.get(
     '/jobs/:id/applications',
-    { summary: 'The applicants for my job', params: byId, ...LIST },
+    { summary: 'The applicants for my job', params: byId, ...LIST, query: applicantQuery },
     ({ member, params, query }) => applications.listForJob(member, params.id, query),
   );
 

@@ -3,9 +3,12 @@ import { MAX_PAGE_SIZE } from '@chalkbridge/rules/paging';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApplicantsInfiniteQuery, useJobQuery } from '../../api/jobs';
+import NoMatches from '../../components/lists/NoMatches';
 import PagedList from '../../components/lists/PagedList';
 import { usableData } from '../../components/lists/queryState';
+import SearchFilter from '../../components/lists/SearchFilter';
 import EmptyState from '../../components/ui/EmptyState';
+import useFilters from '../../hooks/useFilters';
 import useView from '../../hooks/useView';
 import { itemsOf } from '../../utils/pages';
 import ApplicantRow from './ApplicantRow';
@@ -15,10 +18,11 @@ import SelectionBar from './SelectionBar';
 export default function ApplicantList({ jobId, openId, onOpen }) {
   const { t } = useTranslation();
   const [status, setStatus] = useView('status', [undefined, ...APPLICATION_STATUSES]);
+  const [filters, setFilters] = useFilters(['q']);
   const [ticked, setTicked] = useState([]);
   const job = usableData(useJobQuery(jobId));
   // Large pages, so that "Select all" usually means everyone.
-  const query = useApplicantsInfiniteQuery({ jobId, status, limit: MAX_PAGE_SIZE });
+  const query = useApplicantsInfiniteQuery({ ...filters, jobId, status, limit: MAX_PAGE_SIZE });
 
   const selectable = itemsOf(usableData(query))
     .filter((application) => application.status !== 'withdrawn')
@@ -35,6 +39,11 @@ export default function ApplicantList({ jobId, openId, onOpen }) {
     setTicked([]);
   }
 
+  function showEveryone() {
+    setFilters({});
+    filterBy();
+  }
+
   return (
     <>
       <PagedList
@@ -43,6 +52,13 @@ export default function ApplicantList({ jobId, openId, onOpen }) {
           job?.applicantCounts && (
             <DeskHeading
               job={job}
+              searchBox={
+                <SearchFilter
+                  label={t('applications.search')}
+                  value={filters}
+                  onChange={setFilters}
+                />
+              }
               status={status}
               onFilter={filterBy}
               onSelectAll={selectable.length > 0 && (() => setTicked(selectable))}
@@ -59,17 +75,21 @@ export default function ApplicantList({ jobId, openId, onOpen }) {
           />
         )}
         empty={
-          <EmptyState
-            icon="people-outline"
-            message={t(status ? 'applications.noneWithStatus' : 'applications.noneReceived')}
-            action={
-              status && {
-                title: t('common.clearFilters'),
-                variant: 'outline',
-                onPress: () => filterBy(),
+          filters.q ? (
+            <NoMatches onClear={showEveryone} />
+          ) : (
+            <EmptyState
+              icon="people-outline"
+              message={t(status ? 'applications.noneWithStatus' : 'applications.noneReceived')}
+              action={
+                status && {
+                  title: t('common.clearFilters'),
+                  variant: 'outline',
+                  onPress: showEveryone,
+                }
               }
-            }
-          />
+            />
+          )
         }
       />
       {selected.length > 0 && (

@@ -11,7 +11,7 @@ import Row from '../../components/ui/Row';
 import { countApplicants } from '../../utils/jobFacts';
 import { optionsOf } from '../../utils/names';
 
-export default function DeskHeading({ job, status, onFilter, onSelectAll }) {
+export default function DeskHeading({ job, searchBox, status, onFilter, onSelectAll }) {
   const { t } = useTranslation();
   const total = countApplicants(job);
   const choices = [
@@ -29,6 +29,7 @@ export default function DeskHeading({ job, status, onFilter, onSelectAll }) {
       <Heading numberOfLines={2}>{job.title}</Heading>
       {total > 0 && (
         <>
+          {searchBox}
           <View role="radiogroup" aria-label={t('applications.status')} style={pillStyles.row}>
             {choices.map(({ value, label, count }) => (
               <PillButton
