@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { act, waitFor } from '@testing-library/react-native';
 import { requestRecordingPermissionsAsync, speaker } from 'expo-audio';
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import {
   fill,
   launchAndSignIn,
@@ -81,4 +81,19 @@ test('a voice clip is recorded once the microphone is allowed, outlasts a restar
   player.isLoaded = true;
   await act(() => player.emit('playbackStatusUpdate', { didJustFinish: true }));
   expect(screen.getByLabelText('Play the voice clip')).toBeOnTheScreen();
+});
+
+test('a discarded draft leaves no recording on the phone', async () => {
+  const lan = await server.addMember();
+  const kept = () => new Directory(Paths.document, 'kept', lan.id).list();
+  await launchAndSignIn(lan, 'threads/new');
+  await press('Record a voice clip');
+  await see('Recording');
+  signal.cut();
+  await press('Stop recording');
+  await press('Discard draft');
+  expect(kept()).toHaveLength(1);
+
+  await press('Discard');
+  await waitFor(() => expect(kept()).toHaveLength(0));
 });

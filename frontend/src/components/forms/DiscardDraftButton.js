@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { useFeedback } from '../../context/FeedbackContext';
 import { draftDropped } from '../../store/drafts';
 import Button from '../ui/Button';
+import { dropTake } from '../voice/takes';
 
 /** Shows while a form's `draft` exists, and drops it after a question. */
 export default function DiscardDraftButton({ draft, onDiscarded, ...props }) {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
-  const dispatch = useDispatch();
+  const { dispatch, getState } = useStore();
   const exists = useSelector((state) => draft in state.drafts);
 
   async function discard() {
@@ -20,6 +21,8 @@ export default function DiscardDraftButton({ draft, onDiscarded, ...props }) {
       destructive: true,
     });
     if (!confirmed) return;
+    // A recording that was never uploaded lies on the device, outside the draft.
+    dropTake(getState().drafts[draft]?.voice);
     dispatch(draftDropped(draft));
     onDiscarded();
   }

@@ -23,12 +23,7 @@ export default function Sheet({ title, onClose, footer, children }) {
       >
         <View style={[styles.panel, isWide && styles.floating, { paddingBottom: insets.bottom }]}>
           <Row spread top style={styles.heading}>
-            <Heading
-              variant="header"
-              numberOfLines={3}
-
-              style={styles.title}
-            >
+            <Heading variant="header" numberOfLines={3} style={styles.title}>
               {title}
             </Heading>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
