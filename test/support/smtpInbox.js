@@ -15,10 +15,11 @@ export async function startSmtpInbox(port = 0) {
       const responseCode = refusals.get(address);
       done(responseCode && Object.assign(new Error(`<${address}> refused`), { responseCode }));
     },
-    async onData(stream, session, done) {
-      received.push(await simpleParser(stream));
-      done();
-    },
+    onData: (stream, session, done) =>
+      simpleParser(stream, (error, mail) => {
+        if (mail) received.push(mail);
+        done(error);
+      }),
   });
   // A server that is stopped in mid-letter resets its connection.
   smtp.on('error', () => {});
