@@ -172,6 +172,22 @@ test('paging reaches each match once, in every order and across blocks of ids', 
   assert.deepEqual(await find('active'), [newest.at(-1), ...newest.slice(0, -1)]);
 });
 
+test('a search of followed threads finds only those, however many they are', async () => {
+  const [author, follower] = [await addAuthor(), await server.addMember()];
+  const followed = await author.ask('Dictogloss');
+  await author.ask('Dictogloss again');
+  await follower.put(`/threads/${followed.id}/follow`);
+  const found = async () => ids((await follower.get('/threads?show=following&q=dictogloss')).items);
+  assert.deepEqual(await found(), [followed.id]);
+
+  await db.run(sql`
+    with made as (
+      insert into threads (title, excerpt, body_html, language, topic, tags)
+      select 'Other', '', '', 'en', 'general', '{}' from generate_series(1, 600) returning id)
+    insert into thread_follows (user_id, thread_id) select ${follower.id}, id from made`);
+  assert.deepEqual(await found(), [followed.id]);
+});
+
 test('edits and deletions show at once, under filters too', async () => {
   const author = await addAuthor();
   const thread = await author.ask('Dictation ideas');

@@ -11,6 +11,7 @@ const SAMPLED_PAGES = 3;
 const FEW_MATCHES = 700;
 
 const countHits = (things) => things.reduce((sum, { hits }) => sum + hits, 0);
+const countingIds = (things) => things.flatMap(({ refId, counts }) => (counts ? refId : []));
 const positionOf = ({ hitTier, hitId }) => [hitTier, hitId];
 
 /** Takes hits in growing batches until the domain's select has let a page of them through. */
@@ -39,7 +40,7 @@ async function pageInOrder(db, source, conditions, query) {
 
   const wanted = query.limit * SAMPLED_PAGES;
   const sample = await queries.firstThingsHit(db, source, conditions, wanted);
-  const ids = sample.flatMap(({ refId, counts }) => (counts ? refId : []));
+  const ids = countingIds(sample);
   if (countHits(sample) < wanted) return pageAmong(ids);
 
   const [newest, from] = [sample[0].refId, sample.at(-1).refId];
@@ -51,8 +52,16 @@ async function pageInOrder(db, source, conditions, query) {
   return pageOf(queries.selectEveryMatch(source, conditions));
 }
 
-const pageRowByRow = (db, source, conditions, query) =>
-  fetchPage(db, source.order, query, queries.selectTestingEach(source, conditions));
+/** Each row is tested, unless the viewer has unusually many and the matches are few. */
+async function pageRowByRow(db, source, conditions, query) {
+  const pageOf = (select) => fetchPage(db, source.order, query, select);
+  if (await queries.hasManyRows(db, source)) {
+    const things = await queries.firstThingsHit(db, source, conditions, FEW_MATCHES);
+    if (countHits(things) < FEW_MATCHES)
+      return pageOf(queries.selectAmong(source, countingIds(things)));
+  }
+  return pageOf(queries.selectTestingEach(source, conditions));
+}
 
 const addingPieces = (pager) => async (db, source, conditions, query) => {
   const page = await pager(db, source, conditions, query);

@@ -6,6 +6,7 @@ import { PASSAGE_LENGTH } from './passages.js';
 
 export const START = [1, null];
 const LEADING_ROWS = raw('1000');
+const MANY_ROWS = raw('500');
 const FIRST_PARTS = raw('40');
 const EVERY_HIT = 2 ** 30;
 const BYTES_PER_CHARACTER = 2;
@@ -91,6 +92,9 @@ function matchingDocument(source, { anywhere }, idColumn) {
     where ts_match_vq(d.terms, ${anywhere}::tsquery) and ${isVisible(source)}
     ${source.visiblePart ? amongLaterParts : empty} limit 1) matched`;
 }
+
+export const hasManyRows = (db, { select }) =>
+  db.row(sql`select from (${select}) own offset ${MANY_ROWS} limit 1`);
 
 export const selectTestingEach = (source, conditions) => sql`
   ${source.select} and (select true from ${matchingDocument(source, conditions, source.idColumn)})`;
