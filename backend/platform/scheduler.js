@@ -56,14 +56,12 @@ export function createScheduler({ settings, log, db }) {
       const slow = Object.entries(tasks).filter(([, task]) => task.isSlow);
       await addLane(quick, {
         concurrency: 4,
-        restMs: 25,
         parsedCronItems: parseCronItems(
           Object.entries(recurring).map(([task, match]) => ({ task, match })),
         ),
       });
       await addLane(slow, {
         concurrency: 1,
-        restMs: 100,
         parsedCronItems: [],
         gracefulShutdownAbortTimeout: 0,
       });

@@ -5,36 +5,27 @@ import { createPool } from './database/pool.js';
 import { showAlive } from './schedulerTakeover.js';
 
 const REOPEN_MS = 1000;
+// Unbatched, a task that ends while the database is away is an unhandled rejection.
+// A `localQueue` would save statements, but giving its tasks back fails in that same way.
+const BATCHED = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
-const batching = (size, restMs) => ({
-  // Unbatched, a task that ends while the database is away is an unhandled rejection.
-  completeJobBatchDelay: 0,
-  failJobBatchDelay: 0,
-  // Every added task wakes every lane, whether or not it is due there. One that finds nothing rests.
-  localQueue: { size, refetchDelay: { durationMs: restMs, maxAbortThreshold: Infinity } },
-});
-
-async function startWorkers({ settings, log }, { restMs, ...options }) {
+async function startWorkers({ settings, log }, options) {
   const max = 1 + Math.ceil(options.concurrency / 2);
   const pool = createPool({ settings, log }, { max, idleTimeoutMillis: 0 });
   let loseTrack;
   const lostTrack = new Promise((resolve) => (loseTrack = resolve));
   pool.on('remove', loseTrack);
-  const events = new EventEmitter().on('pool:create', ({ workerPool }) =>
-    showAlive(pool, workerPool.id).catch(loseTrack),
-  );
-  function report(level, text, details) {
-    log[level === 'error' ? 'warn' : 'debug'](text);
-    if (level === 'error' && !details?.job) loseTrack();
-  }
+  const events = new EventEmitter()
+    .on('pool:create', ({ workerPool }) => showAlive(pool, workerPool.id).catch(loseTrack))
+    .on('worker:getJob:error', loseTrack);
   try {
     const runner = await run({
       pgPool: pool,
       events,
-      preset: { worker: batching(options.concurrency, restMs) },
+      preset: BATCHED,
       noHandleSignals: true,
       useNodeTime: true,
-      logger: new Logger(() => report),
+      logger: new Logger(() => (level, text) => log[level === 'error' ? 'warn' : 'debug'](text)),
       ...options,
     });
     return {
