@@ -29,11 +29,11 @@ export const messageInput = inConversation
 /** Without `seq`, everything received so far is read. */
 export const readInput = inConversation.extend({ seq: seq.optional() });
 
-/** With `after` the oldest come first, and otherwise the newest. */
 export const conversationQuery = pageQuery.extend({
   q: searchText.optional().describe("Words of the other member's name, in any order."),
 });
 
+/** With `after` the oldest come first, and otherwise the newest. */
 export const messagesQuery = pageQuery.extend({ after: seqInQuery, before: seqInQuery });
 
 export const messageView = z.object({

@@ -33,11 +33,11 @@ export const deviceInput = z.object({
   platform: oneOf(['ios', 'android', 'web']),
 });
 
-/** Without `ids`, everything is marked as read. */
 export const notificationQuery = pageQuery.extend({
   unread: flag.optional().describe('Leaves out those that are read.'),
 });
 
+/** Without `ids`, everything is marked as read. */
 export const markReadInput = z.object({ ids: z.array(id).max(MAX_PAGE_SIZE).optional() });
 
 export const notificationView = z.object({

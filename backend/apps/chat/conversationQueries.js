@@ -1,6 +1,6 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { isoTime, sql } from '../../platform/database/sql.js';
-import { person, PERSON_KIND } from '../profiles/index.js';
+import { notHidden, person, PERSON_KIND } from '../profiles/index.js';
 import { ATTACHMENT, CARD, IS_LOCKED, shownTo, unreadBy } from './fragments.js';
 
 const RECENT = ordering(
@@ -36,8 +36,7 @@ export const pageConversations = (db, viewer, query) =>
 export const conversationSource = (viewer) => ({
   kind: PERSON_KIND,
   idColumn: 'c.partner_id',
-  select: sql`${selectConversations(viewer)}
-    and c.partner_id not in (select user_id from profiles where hidden)`,
+  select: sql`${selectConversations(viewer)} and ${notHidden('c.partner_id')}`,
   order: RECENT,
   fewRows: true,
   titleOnly: true,

@@ -1,7 +1,7 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { assignments, columnValues, matching, sql } from '../../platform/database/sql.js';
 import { fileFacts } from '../files/index.js';
-import { person, PERSON_KIND } from '../profiles/index.js';
+import { notHidden, person, PERSON_KIND } from '../profiles/index.js';
 
 const NEWEST = ordering('desc', ['a.id', 'id', 'bigint']);
 
@@ -33,8 +33,7 @@ export function createApplicationReader({ db, profiles, search }) {
   const searchSource = (viewer, query) => ({
     kind: PERSON_KIND,
     idColumn: 'a.applicant_id',
-    select: sql`${selectCards(viewer, query)}
-      and not (select hidden from profiles where user_id = a.applicant_id)`,
+    select: sql`${selectCards(viewer, query)} and ${notHidden('a.applicant_id')}`,
     order: NEWEST,
     fewRows: true,
   });

@@ -1,6 +1,6 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { empty, holds, join, matching, raw, sql } from '../../platform/database/sql.js';
-import { IS_PUBLIC, person, PERSON_KIND, profileShownTo } from '../profiles/index.js';
+import { IS_PUBLIC, notHidden, person, PERSON_KIND, profileShownTo } from '../profiles/index.js';
 import { blockedEitherWay } from '../visibility/index.js';
 import { relation } from './pairQueries.js';
 
@@ -68,10 +68,9 @@ export const connectionSource = (viewer, card, query) => ({
   fewRows: true,
 });
 
-/** The ids of a member's connections. Hidden profiles are few, so they are read once, not per row. */
+/** The ids of a member's connections. */
 const circleOf = (member) => sql`
-  select other_id from colleagues where user_id = ${member}
-    and other_id not in (select user_id from profiles where hidden)`;
+  select other_id from colleagues where user_id = ${member} and ${notHidden('other_id')}`;
 
 export const connectionCount = (member) =>
   sql`(select count(*)::int from (${circleOf(member)}) circle)`;

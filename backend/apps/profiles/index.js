@@ -6,7 +6,7 @@ import { profileParts } from './profileParts.js';
 import { entryRoutes, profileRoutes } from './routes.js';
 import { createProfileService } from './service.js';
 
-export { IS_PUBLIC, profileShownTo } from './privacy.js';
+export { IS_PUBLIC, notHidden, profileShownTo } from './privacy.js';
 export { person, personForModerators, shownName } from './queries.js';
 export { PERSON_KIND, searchDocumentOf } from './searchDocument.js';
 

@@ -1,8 +1,12 @@
 import { isModerator } from '@chalkbridge/rules/permissions';
-import { join, sql } from '../../platform/database/sql.js';
+import { join, raw, sql } from '../../platform/database/sql.js';
 import { areConnected, blockedEitherWay } from '../visibility/index.js';
 
-/** Conditions on the profile `p`. */
+/** Hidden profiles are few, so they are read once, not per row. */
+export const notHidden = (memberColumn) =>
+  raw(`${memberColumn} not in (select user_id from profiles where hidden)`);
+
+/** The rest are conditions on the profile `p`. */
 
 /** Filters and suggestions look past a name and languages only where this holds, for any viewer. */
 export const IS_PUBLIC = sql`p.visibility = 'public'`;
