@@ -4,9 +4,10 @@ import { COUNTRY_CODES, LANGUAGE_CODES, LEVELS } from './vocabulary.js';
 
 const MAX_TAGS = 10;
 export const MAX_RICH_TEXT = 100_000;
+const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 
 /** Counts as a reader does: 𠮷 is one character, although it takes two UTF-16 units. */
-export const countCharacters = (text) => Array.from(text).length;
+export const countCharacters = (text) => text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
 
 export function firstCharacters(text, count) {
   let end = 0;
@@ -14,6 +15,8 @@ export function firstCharacters(text, count) {
     end += text.codePointAt(end) > 0xffff ? 2 : 1;
   return text.slice(0, end);
 }
+
+export const oneLine = (text) => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
@@ -48,8 +51,7 @@ export function characters(
 }
 
 /** Plain text on one line, such as a title or a name. */
-export const line = (bounds) =>
-  characters({ ...bounds, isEmpty: isBlank }, (text) => text.replace(/\s+/g, ' ').trim());
+export const line = (bounds) => characters({ ...bounds, isEmpty: isBlank }, oneLine);
 
 /** Plain text that keeps its line breaks. */
 export const paragraphs = (bounds) =>

@@ -1,6 +1,6 @@
-import { firstCharacters, PILED_MARKS } from '@chalkbridge/rules/fields';
+import { firstCharacters, oneLine, PILED_MARKS } from '@chalkbridge/rules/fields';
 import * as terms from './terms.js';
-import { gramsOf, readRun, readWord, runsOf, stemOf } from './words.js';
+import { forEachGram, readRun, readWord, runsOf, stemOf } from './words.js';
 
 // A tsvector holds under 1 MB of terms, with positions up to 16,383.
 const MAX_TERM_BYTES = 1_000_000;
@@ -10,56 +10,53 @@ export const MAX_BODY_LENGTH = 1_000_000;
 /** A term's position is the stretch of this many characters in which the body first has it. */
 export const STRETCH = 64;
 
-/** Calls `add(sort, term, start)` for the terms of each word, the first time that it is met. */
-function readTerms(text, add, { everySpelling = false } = {}) {
-  const seen = new Set();
+// In the order in which they are kept when a document has too many.
+const SORTS = ['words', 'spellings', 'prefixes'];
+
+const addNew = (starts, term, start) => !starts.has(term) && starts.set(term, start);
+const withoutLast = (word) => word.slice(0, word.codePointAt(word.length - 2) > 0xffff ? -2 : -1);
+
+/** For each sort of term, where the text first has each. */
+function termsIn(text, { wordsOnly = false } = {}) {
+  const [words, spellings, prefixes] = SORTS.map(() => new Map());
+  const seen = new Map();
   for (const { written, start, unspaced } of runsOf(text)) {
-    if (seen.has(written)) continue;
-    seen.add(written);
+    if (!addNew(seen, written, start)) continue;
     if (unspaced) {
-      for (const { gram, offset } of gramsOf([...readRun(written)]))
-        add('words', gram, start + offset);
+      // A run's normal form can be longer than the run.
+      const last = written.length - 1;
+      forEachGram([...readRun(written)], (gram, offset) =>
+        addNew(words, gram, start + Math.min(offset, last)),
+      );
       continue;
     }
     const { spelling, folded } = readWord(written);
-    add('words', stemOf(folded), start);
-    if (everySpelling || spelling !== folded) add('spellings', terms.spellingTerm(spelling), start);
-    for (let size = 1; size <= terms.MAX_PREFIX_LENGTH; size += 1) {
-      const prefix = firstCharacters(folded, size);
-      if (prefix === folded) break;
-      add('prefixes', terms.prefixTerm(prefix), start);
-    }
+    addNew(words, stemOf(folded), start);
+    if (wordsOnly) continue;
+    if (spelling !== folded) addNew(spellings, terms.spellingTerm(spelling), start);
+    // A prefix that is known came with all the shorter ones.
+    let prefix = firstCharacters(withoutLast(folded), terms.MAX_PREFIX_LENGTH);
+    while (prefix && addNew(prefixes, terms.prefixTerm(prefix), start))
+      prefix = withoutLast(prefix);
   }
+  return { words, spellings, prefixes };
 }
 
-function vectorOf(groups) {
-  let [vector, bytes] = ['', 0];
-  for (const group of groups) {
-    for (const [term, { fields, start }] of group) {
-      bytes += (Buffer.byteLength(term) + BYTES_BESIDE_TERM) * fields.length;
-      if (bytes > MAX_TERM_BYTES) return vector;
-      const ending =
-        start === undefined ? `${term}'` : `${term}':${Math.floor(start / STRETCH) + 1}`;
-      for (const field of fields) vector += ` '${field}${ending}`;
-    }
-  }
-  return vector;
+/** `fileTerms` is given a `file(term, fields, start)`, which ignores what no longer fits. */
+function toRow({ kind, id, partId, labels, body }, fileTerms) {
+  let vector = [...terms.blockTerms(kind, id), ...labels].map(terms.quoted).join(' ');
+  let bytes = 0;
+  fileTerms((term, fields, start) => {
+    bytes += (Buffer.byteLength(term) + BYTES_BESIDE_TERM) * fields.length;
+    if (bytes > MAX_TERM_BYTES) return;
+    const ending = start === undefined ? `${term}'` : `${term}':${Math.floor(start / STRETCH) + 1}`;
+    for (const field of fields) vector += ` '${field}${ending}`;
+  });
+  return { kind, refId: id, partId, terms: vector, body: Buffer.from(body, 'utf16le') };
 }
-
-const toRow = ({ kind, id, partId, labels, groups, body }) => ({
-  kind,
-  refId: id,
-  partId,
-  terms: [...terms.blockTerms(kind, id), ...labels].map(terms.quoted).join(' ') + vectorOf(groups),
-  body: Buffer.from(body, 'utf16le'),
-});
 
 const tidy = (text) =>
-  (text ?? '')
-    .slice(0, MAX_BODY_LENGTH)
-    .replace(PILED_MARKS, '')
-    .normalize('NFC')
-    .replace(/\s+/g, ' ');
+  oneLine((text ?? '').slice(0, MAX_BODY_LENGTH).replace(PILED_MARKS, '').normalize('NFC'));
 
 /**
  * A row of `search_documents`. A word is also filed under each field below its own, because GIN is
@@ -69,34 +66,36 @@ export function documentRow(kind, id, { title, tags = [], description, contents,
   const field = terms.fieldsOf(kind);
   const summary = tidy(description);
   const body = `${summary} ${tidy(contents)}`.trim();
-  // In the order in which they are kept when a document has too many.
-  const found = { leading: new Map(), words: new Map(), spellings: new Map(), prefixes: new Map() };
+  const [inHead, inBody] = [termsIn(`${title} ${tags.join(' ')}`), termsIn(body)];
 
-  const addLeading = (fields) => (sort, term) => {
-    if (!found.leading.has(term))
-      found.leading.set(term, { fields: sort === 'prefixes' ? fields.slice(0, 1) : fields });
-  };
-  readTerms(title, addLeading([field.title, field.summary, field.contents]));
-  readTerms(`${tags.join(' ')} ${summary}`, addLeading([field.summary, field.contents]));
-  readTerms(body, (sort, term, start) => {
-    const known = found.leading.get(term) ?? found[sort].get(term);
-    if (known) known.start ??= start;
-    else found[sort].set(term, { fields: [field.contents], start });
-  });
   // Only titles are told apart by spellings without accents too: "hoa" from "hóa", "test" from "tests".
-  readTerms(title, addLeading([field.title]), { everySpelling: true });
+  const asTyped = runsOf(title)
+    .filter(({ unspaced }) => !unspaced)
+    .map(({ written }) => field.title + terms.spellingTerm(readWord(written).spelling));
+  const labels = [terms.wholeTitleTerm(title), ...asTyped, ...terms.facetTerms(facets)];
 
-  const labels = [terms.wholeTitleTerm(title), ...terms.facetTerms(facets)];
-  return toRow({ kind, id, partId: 0, labels, groups: Object.values(found), body });
+  return toRow({ kind, id, partId: 0, labels, body }, (file) => {
+    const ofContents = [field.contents];
+    for (const sort of SORTS) {
+      const ofSummary = [field.summary, ...(sort === 'prefixes' ? [] : ofContents)];
+      const ofTitle = [field.title, ...(sort === 'prefixes' ? [] : ofSummary)];
+      const fileFirst = (term, fields) => {
+        file(term, fields, inBody[sort].get(term));
+        inBody[sort].delete(term);
+      };
+      inHead[sort].forEach((at, term) => fileFirst(term, at < title.length ? ofTitle : ofSummary));
+      inBody[sort].forEach((at, term) => at < summary.length && fileFirst(term, ofSummary));
+    }
+    for (const sort of SORTS) inBody[sort].forEach((at, term) => file(term, ofContents, at));
+  });
 }
 
 /** Parts are written far more often than things, so they are indexed by whole words alone. */
 export function partRow(kind, id, partId, { text, facets }) {
   const body = tidy(text);
   const fields = [terms.fieldsOf(kind).part];
-  const entries = new Map();
-  readTerms(body, (sort, term, start) => {
-    if (sort === 'words' && !entries.has(term)) entries.set(term, { fields, start });
-  });
-  return toRow({ kind, id, partId, labels: terms.facetTerms(facets), groups: [entries], body });
+  const { words } = termsIn(body, { wordsOnly: true });
+  return toRow({ kind, id, partId, labels: terms.facetTerms(facets), body }, (file) =>
+    words.forEach((at, term) => file(term, fields, at)),
+  );
 }

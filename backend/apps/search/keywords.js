@@ -1,6 +1,6 @@
 import { firstCharacters } from '@chalkbridge/rules/fields';
 import * as terms from './terms.js';
-import { gramsOf, readRun, readWord, runsOf, stemOf } from './words.js';
+import { forEachGram, readRun, readWord, runsOf, stemOf } from './words.js';
 
 const FEW_KEYWORDS = 2;
 const UNUSED_TERM = terms.quoted('~');
@@ -12,16 +12,16 @@ const any = (conditions) => `(${conditions.join(' | ')})`;
 function coveringGrams(run) {
   const characters = [...readRun(run)];
   const longest = [];
-  for (const { gram, offset, size } of gramsOf(characters)) {
-    longest[offset] = gram;
-    if (offset + size === characters.length) break;
-  }
+  let covered = 0;
+  forEachGram(characters, (gram, offset, size) => {
+    if (covered < characters.length) [longest[offset], covered] = [gram, offset + size];
+  });
   return longest;
 }
 
 /** What a member typed, as `{ stem, spelling?, folded?, prefix? }`. The last word may be unfinished. */
 export function readKeywords(text) {
-  const runs = [...runsOf(text)];
+  const runs = runsOf(text);
   const keywords = runs.flatMap(({ written, unspaced }, index) => {
     if (unspaced) return coveringGrams(written).map((stem) => ({ stem }));
     const { spelling, folded } = readWord(written);

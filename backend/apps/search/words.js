@@ -22,9 +22,11 @@ const BASE_LETTERS = { đ: 'd', ð: 'd', ø: 'o', ł: 'l', ħ: 'h', æ: 'ae', œ
 const WITH_BASE_LETTER = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
 
 /** Each word of a text as written. In a script without spaces, each unbroken run of characters. */
-export function* runsOf(text) {
-  for (const match of text.matchAll(RUN))
-    yield { written: match[0], start: match.index, unspaced: match[1] !== undefined };
+export function runsOf(text) {
+  const runs = [];
+  for (let match = RUN.exec(text); match; match = RUN.exec(text))
+    runs.push({ written: match[0], start: match.index, unspaced: match[1] !== undefined });
+  return runs;
 }
 
 /** `spelling` keeps accents, but not where a tone mark sits (hoá, hóa). `folded` has none. */
@@ -46,6 +48,7 @@ export function readWord(written) {
 }
 
 export function stemOf(folded) {
+  if (!/[a-z]$/.test(folded)) return folded;
   const stem = stemmer(folded);
   // Porter's rules turn "day" into "dai", which in Vietnamese is another word.
   const unchanged = folded.slice(0, stem.length);
@@ -58,21 +61,21 @@ export const readRun = (written) => written.normalize('NFKC').replace(UNWRITTEN,
 
 /** A text's words without case, accents or punctuation. */
 export const foldedWords = (text) =>
-  Array.from(runsOf(text), ({ written, unspaced }) =>
+  runsOf(text).map(({ written, unspaced }) =>
     unspaced ? readRun(written) : readWord(written).folded,
   );
 
 /** Pairs tell Chinese words apart, but any long Thai text holds most pairs of Thai letters. */
 const gramSizeOf = (character) => (SMALL_ALPHABET.test(character) ? 3 : 2);
 
-/** Every group of neighbouring characters that the index holds, single ones included. */
-export function* gramsOf(characters) {
+/** Calls `visit(gram, offset, size)` for each group of neighbours that the index holds, single ones too. */
+export function forEachGram(characters, visit) {
   for (let offset = 0; offset < characters.length; offset += 1) {
     const longest = Math.min(gramSizeOf(characters[offset]), characters.length - offset);
     let gram = '';
     for (let size = 1; size <= longest; size += 1) {
       gram += characters[offset + size - 1];
-      yield { gram, offset, size };
+      visit(gram, offset, size);
     }
   }
 }
