@@ -1,6 +1,6 @@
-import { countCharacters, id } from '@chalkbridge/rules/fields';
+import { countCharacters, id, oneLine } from '@chalkbridge/rules/fields';
 import { MAX_DESCRIPTION, MAX_MENTIONS, MAX_PICTURES } from '@chalkbridge/rules/richText';
-import { DomUtils, parseDocument } from 'htmlparser2';
+import { DomUtils } from 'htmlparser2';
 
 /**
  * A post stores a picture as `<img data-picture="FILE_KEY" alt="…" />` and a mention as
@@ -21,19 +21,14 @@ export const EMBEDS = {
   attributes: { img: ['data-picture', 'alt'], span: ['data-mention'] },
   transforms: {
     img: (tagName, { 'data-picture': key, alt = '' }) =>
-      isId(key)
-        ? { tagName, attribs: { 'data-picture': key, alt: alt.replace(/\s+/g, ' ').trim() } }
-        : WORDS_ONLY,
+      isId(key) ? { tagName, attribs: { 'data-picture': key, alt: oneLine(alt) } } : WORDS_ONLY,
     span: (name, attribs) =>
       isMention({ name, attribs }) ? { tagName: name, attribs } : WORDS_ONLY,
   },
+  prepare(nodes) {
+    for (const mention of DomUtils.findAll(isMention, nodes)) mention.children = [];
+  },
 };
-
-export function withoutMentionedNames(html) {
-  const page = parseDocument(html);
-  for (const mention of DomUtils.findAll(isMention, page.children)) mention.children = [];
-  return DomUtils.getOuterHTML(page, { encodeEntities: 'utf8' });
-}
 
 function problemWith(pictures, mentions) {
   if (pictures.length > MAX_PICTURES) return { code: 'too_many_pictures', limit: MAX_PICTURES };
@@ -42,10 +37,9 @@ function problemWith(pictures, mentions) {
   return isWordy && { code: 'description_too_long', limit: MAX_DESCRIPTION };
 }
 
-/** The ids in sanitised HTML, and the `problem` with them if they pass a limit. */
-export function embedsIn(html) {
-  const page = parseDocument(html);
-  const [pictures, mentions] = EMBEDS.tags.map((tag) => DomUtils.getElementsByTagName(tag, page));
+/** The ids in a sanitised post, and the `problem` with them if they pass a limit. */
+export function embedsIn(nodes) {
+  const [pictures, mentions] = EMBEDS.tags.map((tag) => DomUtils.getElementsByTagName(tag, nodes));
   const idsOf = (elements, name) => [...new Set(elements.map(({ attribs }) => attribs[name]))];
   return {
     pictureKeys: idsOf(pictures, 'data-picture'),

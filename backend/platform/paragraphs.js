@@ -1,4 +1,4 @@
-import { DomUtils, parseDocument } from 'htmlparser2';
+import { DomUtils } from 'htmlparser2';
 
 const HEADING = /^h[1-6]$/;
 const ON_ITS_OWN_LINE =
@@ -44,8 +44,8 @@ function reshape(node, keepsLines) {
 }
 
 /** Turns divs, headings and the like into paragraphs, since dropping their tags would join lines. */
-export const asParagraphs = (html) =>
+export const asParagraphs = (nodes) =>
   DomUtils.getOuterHTML(
-    parseDocument(html).children.flatMap((node) => reshape(node, false)),
+    nodes.flatMap((node) => reshape(node, false)),
     { encodeEntities: 'utf8' },
   );

@@ -3,11 +3,12 @@ import {
   firstCharacters,
   isBlank,
   MAX_RICH_TEXT,
+  oneLine,
 } from '@chalkbridge/rules/fields';
 import { isSafeLink, LIST_TYPES, MAX_CELL_SPAN } from '@chalkbridge/rules/richText';
-import { Parser } from 'htmlparser2';
+import { DomHandler, Parser } from 'htmlparser2';
 import sanitizeHtml from 'sanitize-html';
-import { EMBEDS, embedsIn, withoutMentionedNames, WORDS_ONLY } from './embeds.js';
+import { EMBEDS, embedsIn, WORDS_ONLY } from './embeds.js';
 import { markFor, withoutMarks } from './mentionMarks.js';
 import { asParagraphs } from './paragraphs.js';
 import { Refusal } from './refusal.js';
@@ -49,7 +50,7 @@ const ALLOW_LIST = {
     td: ['colspan', 'rowspan'],
   },
   // These go with their text. `rp` holds the brackets for a browser that cannot draw a reading.
-  nonTextTags: ['script', 'style', 'textarea', 'option', 'xmp', 'rp'],
+  nonTextTags: ['script', 'style', 'iframe', 'textarea', 'option', 'xmp', 'rp'],
   allowedSchemes: ['http', 'https', 'mailto'],
   allowProtocolRelative: false,
   transformTags: {
@@ -65,62 +66,62 @@ const ALLOW_LIST = {
 export const refuseBody = (problem) =>
   new Refusal('invalid_input', { fields: { bodyHtml: problem } });
 
-function refuseDeepNesting(html) {
-  let depth = 0;
-  new Parser({
-    onopentag() {
-      depth += 1;
-      if (depth > MAX_DEPTH) throw refuseBody({ code: 'too_deep', limit: MAX_DEPTH });
-    },
-    onclosetag: () => (depth -= 1),
-  }).end(html);
-}
-
-/** Readings are left out, so that the characters under them stay one word. */
-export function plainTextOf(html) {
-  let text = '';
-  let readingDepth = 0;
-  function pass(tag, step) {
-    if (tag === 'rt') readingDepth += step;
-    else if (tag === 'img' || BLOCK_TAGS.includes(tag)) text += ' ';
+/** Refuses while it reads, since deep nesting slows the parser itself. */
+class ShallowPage extends DomHandler {
+  onopentag(name, attributes) {
+    if (this.tagStack.length > MAX_DEPTH) throw refuseBody({ code: 'too_deep', limit: MAX_DEPTH });
+    super.onopentag(name, attributes);
   }
-  new Parser({
-    ontext: (part) => (text += readingDepth > 0 ? '' : withoutMarks(part)),
-    onopentag(tag, { 'data-mention': userId }) {
-      pass(tag, 1);
-      if (userId) text += markFor(userId);
-    },
-    onclosetag: (tag) => pass(tag, -1),
-  }).end(html);
-  return text.replace(/\s+/g, ' ').trim();
 }
 
-/** Keeps what the allow-list names, with any further `tags`, `attributes` and `transforms`. */
-export function sanitise(html, { tags = [], attributes, transforms } = {}) {
-  const clean = sanitizeHtml(asParagraphs(html), {
+function nodesOf(html) {
+  const page = new ShallowPage();
+  new Parser(page).end(html);
+  return page.dom;
+}
+
+function wordsOf({ type, name, data, attribs, children = [] }) {
+  if (type === 'text') return withoutMarks(data);
+  // Readings are left out, so that the characters under them stay one word.
+  if (name === 'rt') return '';
+  if (attribs?.['data-mention']) return markFor(attribs['data-mention']);
+  const words = children.map(wordsOf).join('');
+  return name === 'img' || BLOCK_TAGS.includes(name) ? ` ${words} ` : words;
+}
+
+const textOf = (nodes) => oneLine(nodes.map(wordsOf).join(''));
+
+export const plainTextOf = (html) => textOf(nodesOf(html));
+
+/**
+ * Keeps what the allow-list names, with any further `tags`, `attributes` and `transforms`.
+ * `prepare(nodes)` may change the page first.
+ */
+export function sanitise(html, { tags = [], attributes, transforms, prepare } = {}) {
+  const nodes = nodesOf(html);
+  prepare?.(nodes);
+  const clean = sanitizeHtml(asParagraphs(nodes), {
     ...ALLOW_LIST,
     allowedTags: [...ALLOW_LIST.allowedTags, ...tags],
     allowedAttributes: { ...ALLOW_LIST.allowedAttributes, ...attributes },
     transformTags: { ...ALLOW_LIST.transformTags, ...transforms },
   });
-  refuseDeepNesting(clean);
   // Entities can spell decomposed letters, so the text is normalised again. Between the tags only:
   // ">" and a combining slash would join into one sign, and leave the tag open.
   return clean.replace(/[^<>]+/g, (part) => part.normalize('NFC'));
 }
 
-function describeBody(bodyHtml) {
+function describeBody(bodyHtml, nodes = nodesOf(bodyHtml)) {
   // Cleaning can lengthen HTML, and what is stored must be accepted again when edited.
   if (countCharacters(bodyHtml) > MAX_RICH_TEXT)
     throw refuseBody({ code: 'too_long', limit: MAX_RICH_TEXT });
-  const text = plainTextOf(bodyHtml);
+  const text = textOf(nodes);
   const opening = firstCharacters(text, EXCERPT_LENGTH);
   return { bodyHtml, text, excerpt: opening === text ? text : `${opening.trimEnd()}…` };
 }
 
 /** The way in for the HTML that a member writes, where it holds only text. */
 export function cleanRichText(html) {
-  refuseDeepNesting(html);
   const body = describeBody(sanitise(html));
   if (isBlank(body.text)) throw refuseBody({ code: 'required' });
   return body;
@@ -128,9 +129,10 @@ export function cleanRichText(html) {
 
 /** The way in for a post, which may hold pictures and mentions, and may be blank beside a clip. */
 export function cleanPost(html) {
-  refuseDeepNesting(html);
-  const body = describeBody(sanitise(withoutMentionedNames(html), EMBEDS));
-  const { problem, ...ids } = embedsIn(body.bodyHtml);
+  const bodyHtml = sanitise(html, EMBEDS);
+  const nodes = nodesOf(bodyHtml);
+  const body = describeBody(bodyHtml, nodes);
+  const { problem, ...ids } = embedsIn(nodes);
   if (problem) throw refuseBody(problem);
   return { ...body, ...ids, isBlank: isBlank(body.text) && ids.pictureKeys.length === 0 };
 }

@@ -125,7 +125,9 @@ test('files hide with their reply or its thread, and moderators see them in a re
 
 test('a mention follows renaming and deletion in the post, the excerpt and search', async () => {
   const hoa = await server.addMember({ displayName: 'Quokka' });
-  const thread = await ask({ bodyHtml: `${mention(hoa)} knows zeugma${markFor(minh.id)}` });
+  const thread = await ask({
+    bodyHtml: `${mention(hoa)} knows zeugma${markFor(minh.id)}<iframe>${mention(hoa)}</iframe>`,
+  });
   await hoa.patch('/profiles/me', { displayName: 'Hoa <$&>' });
 
   assert.match(

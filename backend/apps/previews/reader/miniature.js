@@ -1,3 +1,4 @@
+import { oneLine } from '@chalkbridge/rules/fields';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { measurePieces, wrap } from '../../../platform/lineBreaking.js';
@@ -17,7 +18,7 @@ const BLOCKS = ['p', 'ul', 'ol', 'li', 'blockquote', 'table', 'thead', 'tbody', 
 const isBlock = (node) => BLOCKS.includes(node.name) || node.children?.some(isBlock);
 
 function drawWords({ pen, typeSize }, nodes, { x, y, width }) {
-  const text = DomUtils.textContent(nodes).slice(0, PAGEFUL).replace(/\s+/g, ' ').trim();
+  const text = oneLine(DomUtils.textContent(nodes).slice(0, PAGEFUL));
   if (!text) return y;
   const isBold = nodes.every(({ name }) => name === 'strong');
   pen.font = `${isBold ? 700 : 400} ${typeSize}px ${familiesFor(text)}`;
