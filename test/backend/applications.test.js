@@ -50,6 +50,25 @@ test('teachers and students apply, once, with a resume of their own', async () =
   });
 });
 
+test('a repeat with the same Idempotency-Key gets its application, where another would be refused', async () => {
+  const [teacher, job, other] = await Promise.all([
+    server.addMember(),
+    postJob(centre),
+    postJob(centre),
+  ]);
+  const body = { resumeKey: await uploadResume(teacher) };
+  const apply = (to) => teacher.send('POST', deskOf(to), body, { 'idempotency-key': 'once' });
+  const answers = [...(await Promise.all([apply(job), apply(job)])), await apply(job)];
+  assert.equal((await apply(other)).body.code, 'idempotency_key_reused');
+
+  const { items } = await teacher.get('/applications');
+  assert.equal(items.length, 1);
+  assert.deepEqual(
+    answers.map((answer) => [answer.status, answer.body.id]),
+    Array(3).fill([201, items[0].id]),
+  );
+});
+
 test('nobody else reads a resume, and only the organisation reads its note', async () => {
   const { teacher, job, application } = await newApplication();
   const { resumeUrl, note } = await centre.patch(at(application), { note: 'zebra42' });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { sql } from '../database/sql.js';
+import { columnValues, sql } from '../database/sql.js';
 import { Refusal, validated } from '../refusal.js';
 
 const HEADER = 'Idempotency-Key';
@@ -9,27 +9,26 @@ export const idempotencyKey = (request) =>
   validated(idempotencyHeader, { [HEADER]: request.get(HEADER) })[HEADER];
 
 /**
- * Commits `create` once for a member's key, and gives a repeat the first answer.
- * The key commits with the write, so a crash keeps both or neither, and a concurrent repeat waits
- * on the key's row. A repeat fails there, and so does the first statement of its `create`.
+ * Commits `create` once for a member's key, and keeps what it gives. Only a repeat is given
+ * anything: that first `{ answer }`.
+ * The key commits with the write, so a crash keeps both or neither. A repeat is rolled back, either
+ * at the key or by a refusal such as "already applied".
  */
-export async function answerOnce(db, { memberId, key, path }, create) {
-  const thisKey = sql`user_id = ${memberId} and key = ${key}`;
+export async function createOncePerKey(db, { memberId, key, path }, create) {
   try {
     return await db.transaction(async (tx) => {
-      await tx.send(
-        sql`insert into idempotency_keys (user_id, key, path) values (${memberId}, ${key}, ${path})`,
-      );
-      const answer = await create();
-      await tx.send(sql`update idempotency_keys set answer = ${answer} where ${thisKey}`);
-      return answer;
+      const row = { userId: memberId, key, path, answer: await create() };
+      await tx.send(sql`insert into idempotency_keys ${columnValues(row)}`);
     });
   } catch (error) {
-    if (error.constraint !== 'idempotency_keys_pkey') throw error;
+    if (!(error instanceof Refusal || error.constraint)) throw error;
+    const first = await db.row(
+      sql`select path, answer from idempotency_keys where user_id = ${memberId} and key = ${key}`,
+    );
+    if (!first) throw error;
+    if (first.path !== path) throw new Refusal('idempotency_key_reused');
+    return first;
   }
-  const first = await db.row(sql`select path, answer from idempotency_keys where ${thisKey}`);
-  if (first?.path !== path) throw new Refusal('idempotency_key_reused');
-  return first.answer;
 }
 
 export const forgetOldAnswers = (db) =>

@@ -1,7 +1,7 @@
 import compression from 'compression';
 import express from 'express';
 import { found, validated } from '../refusal.js';
-import { answerOnce, idempotencyKey } from './idempotency.js';
+import { createOncePerKey, idempotencyKey } from './idempotency.js';
 import { sendJson } from './sendJson.js';
 
 const METHODS = ['get', 'post', 'put', 'patch', 'delete'];
@@ -10,6 +10,8 @@ const readJson = express.json({ limit: '512kb' });
 
 export const bearerToken = (request) =>
   request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+
+const firstWordOf = (path) => path.split('/', 2)[1]?.toLowerCase();
 
 // `?level=` means the same as no level.
 const withoutBlanks = (query) =>
@@ -28,22 +30,26 @@ const asJson = ({ returns }, result) => returns && JSON.stringify(returns.parse(
  * A route that names the media type that it `produces` writes the response itself.
  */
 export function createRoutes({ db, admit }) {
-  const router = express.Router();
+  // A router tries its routes one by one, so each first word of a path has its own.
+  const routers = new Map();
   const declared = [];
 
   async function createOnce(route, handler, input, key) {
     const { member, request } = input;
-    let first;
-    const kept = await answerOnce(
+    let answer;
+    const repeated = await createOncePerKey(
       db,
       { memberId: member.id, key, path: request.path },
       async () => {
         const created = await handler(input);
-        first = asJson(route, created);
-        return route.reread ? created.id : first;
+        answer = asJson(route, created);
+        return route.reread ? created.id : answer;
       },
     );
-    return first ?? (route.reread ? asJson(route, await route.reread(member, kept)) : kept);
+    if (!repeated) return answer;
+    return route.reread
+      ? asJson(route, await route.reread(member, repeated.answer))
+      : repeated.answer;
   }
 
   const serve = (route, handler) => async (request, response) => {
@@ -72,8 +78,15 @@ export function createRoutes({ db, admit }) {
     const route = { method, path, status, writes: method !== 'get', ...contract };
     declared.push(route);
     const before = [route.body && readJson, route.produces && compress].filter(Boolean);
-    router[method](path, before, serve(route, handler));
+    const word = firstWordOf(path);
+    if (!routers.has(word)) routers.set(word, express.Router());
+    routers.get(word)[method](path, before, serve(route, handler));
   };
+
+  function router(request, response, next) {
+    const chosen = routers.get(firstWordOf(request.path));
+    return chosen ? chosen(request, response, next) : next();
+  }
 
   return {
     router,
