@@ -85,6 +85,20 @@ test('a failed list offers a retry', async ({ server, open }) => {
   await expect(shown(page, 'Nothing matches')).toBeVisible();
 });
 
+test('a link with a filter that does not exist offers to drop that one', async ({
+  server,
+  open,
+}) => {
+  const lan = await server.addMember();
+  await ask(lan, 'Keigo games', 'ja');
+  await ask(lan, 'Phonics games');
+  const page = await open('forum?language=ja&level=wizard', lan);
+  await expect(shown(page, 'This link has a filter that does not exist.')).toBeVisible();
+  await button(page, 'Show without it').click();
+  await expect(shown(page, 'Keigo games')).toBeVisible();
+  await expect(shown(page, 'Phonics games')).toBeHidden();
+});
+
 test('reaching the end while a list is being renewed still brings the next page', async ({
   server,
   open,

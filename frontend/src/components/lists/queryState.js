@@ -4,16 +4,15 @@ import { describeError } from '../../utils/describeError';
 import ErrorState from '../ui/ErrorState';
 import Notice from '../ui/Notice';
 import Spinner from '../ui/Spinner';
+import UnknownFilter from './UnknownFilter';
 
 /** What can be shown: the last known answer, unless the server has since withdrawn it. */
 export const usableData = (query) => (isWithdrawn(query) ? undefined : query.currentData);
 
-export function AwaitingData({ query, Loading = Spinner }) {
-  return query.error && !query.isFetching ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
-  ) : (
-    <Loading />
-  );
+export function AwaitingData({ query: { error, isFetching, refetch }, Loading = Spinner }) {
+  if (!error || isFetching) return <Loading />;
+  if (error.fields) return <UnknownFilter fields={error.fields} />;
+  return <ErrorState error={error} onRetry={refetch} />;
 }
 
 /** Being offline does not count, as that is already said under the header. */
