@@ -11,16 +11,19 @@ import NotificationCard from '../../components/lists/NotificationCard';
 import PagedList from '../../components/lists/PagedList';
 import EmptyState from '../../components/ui/EmptyState';
 import Segments from '../../components/ui/Segments';
-import useFilters from '../../hooks/useFilters';
 import useOpenNotification from '../../hooks/useOpenNotification';
+import useView from '../../hooks/useView';
 import { registerForPush } from '../../store/push';
+import { optionsOf } from '../../utils/names';
+
+const VIEWS = ['all', 'unread'];
 
 export default function NotificationsScreen({ navigation }) {
   const { t } = useTranslation();
   const store = useStore();
   const open = useOpenNotification();
-  const [filters, setFilters] = useFilters([], ['unread']);
-  const notifications = useNotificationList(filters);
+  const [show, setShow] = useView('show', VIEWS);
+  const notifications = useNotificationList({ unread: show === 'unread' });
   const hasUnread = useUnreadNotificationsQuery().data?.unreadCount > 0;
   const [markRead] = useMarkNotificationsReadMutation();
 
@@ -36,12 +39,9 @@ export default function NotificationsScreen({ navigation }) {
         <>
           <Segments
             label={t('notifications.title')}
-            options={['all', 'unread'].map((value) => ({
-              value,
-              label: t(`notifications.${value}`),
-            }))}
-            value={filters.unread ? 'unread' : 'all'}
-            onChange={(view) => setFilters({ unread: view === 'unread' })}
+            options={optionsOf(VIEWS, 'notifications')}
+            value={show}
+            onChange={setShow}
           />
           {hasUnread && (
             <WriteButton
@@ -57,14 +57,14 @@ export default function NotificationsScreen({ navigation }) {
       }
       renderItem={(item) => <NotificationCard notification={item} onPress={() => open(item)} />}
       empty={
-        filters.unread ? (
+        show === 'unread' ? (
           <EmptyState
             icon="checkmark-done-outline"
             message={t('notifications.noneUnread')}
             action={{
               title: t('notifications.showAll'),
               variant: 'outline',
-              onPress: () => setFilters({}),
+              onPress: () => setShow('all'),
             }}
           />
         ) : (
