@@ -13,6 +13,8 @@ const idOf = (digits) => Array.from(digits, (digit) => digit.charCodeAt(0) - ZER
 export const markFor = (id) =>
   START + String.fromCharCode(...Array.from(id, (digit) => ZERO + Number(digit))) + END;
 
+export const hasMarks = (text) => text.search(PART_OF_MARK) >= 0;
+
 export const withoutMarks = (text) => text.replace(PART_OF_MARK, '');
 
 export const markedIds = (text) =>

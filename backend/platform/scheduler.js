@@ -26,11 +26,15 @@ export function createScheduler({ settings, log, db }) {
     );
 
   return {
-    /** A later task with the same `key` replaces this one, unless it says `keepEarlier`. */
-    enqueue: (task, payload, { runAt = new Date(), key = null, keepEarlier = false } = {}) =>
+    /**
+     * A later task with the same `key` replaces this one, unless it says `keepEarlier`.
+     * Tasks of one name that go `inTurn` run one at a time, on all servers together.
+     */
+    enqueue: (task, payload, { runAt = new Date(), key = null, keepEarlier, inTurn } = {}) =>
       db.send(sql`
         select from graphile_worker.add_job(${task}, ${JSON.stringify(payload)}::json,
-          run_at => ${runAt}, job_key => ${key}, flags => ${flagsFor(payload?.userId ?? null)},
+          queue_name => ${inTurn ? task : null}, run_at => ${runAt}, job_key => ${key},
+          flags => ${flagsFor(payload?.userId ?? null)},
           job_key_mode => ${keepEarlier ? 'preserve_run_at' : 'replace'})`),
 
     /** One task for each payload, in one statement. */

@@ -58,6 +58,11 @@ test('filters narrow both the board and a search, and a closed job leaves both',
   }
   await centre.post(`/jobs/${online.id}/reopen`);
   for (const view of views) assert.equal((await idsAt(view)).length, 2);
+
+  await centre.patch(`/jobs/${local.id}`, { levels: ['primary'] });
+  await centre.patch(`/jobs/${online.id}`, { city: 'Sendai', levels: [] });
+  for (const view of views) assert.deepEqual(await idsAt(`${view}&level=primary`), [local.id]);
+  assert.deepEqual(await idsAt('q=sendai'), [online.id]);
 });
 
 test('pay is checked as a whole, also when an edit changes one part', async () => {

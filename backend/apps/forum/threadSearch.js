@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { mapPage, onlyPage } from '../../platform/database/paging.js';
-import { markedIds } from '../../platform/mentionMarks.js';
+import { hasMarks, markedIds } from '../../platform/mentionMarks.js';
 import { withNames } from './embeds.js';
 import { isSearchableReply } from './replyQueries.js';
 import { findMentioned, ORDERS, orderFor, selectThreads } from './threadQueries.js';
@@ -35,9 +36,11 @@ export function createThreadSearch({ db, search }) {
       facets: facetsOf(thread),
     });
 
-  async function reindex(thread, text) {
+  async function reindex(before, thread, text) {
     await index(thread, text);
-    await search.setPartFacets(KIND, thread.id, facetsOf(thread));
+    const facets = facetsOf(thread);
+    if (!isDeepStrictEqual(facets, facetsOf(before)))
+      await search.setFacets(KIND, thread.id, facets);
   }
 
   const indexReply = (thread, replyId, text) =>
@@ -51,8 +54,9 @@ export function createThreadSearch({ db, search }) {
       passages: true,
     });
     // A passage may come from any reply, so only now is it known whom it mentions.
-    const ids = matches.items.flatMap(({ passage }) => markedIds(passage?.text ?? ''));
-    const people = ids.length > 0 ? await findMentioned(db, viewer, ids) : null;
+    const texts = matches.items.map(({ passage }) => passage?.text).join(' ');
+    if (!hasMarks(texts)) return matches;
+    const people = await findMentioned(db, viewer, markedIds(texts));
     return mapPage(matches, (thread) => ({
       ...thread,
       passage: thread.passage && namedPassage(thread.passage, people),

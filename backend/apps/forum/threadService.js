@@ -48,7 +48,7 @@ export function createThreadService(context, { presenter, threadSearch, bodies }
         excerpt: body.excerpt,
         editedAt: new Date(),
       });
-      await threadSearch.reindex(thread, body.text);
+      await threadSearch.reindex(stored, thread, body.text);
       await tellMentioned(member, thread, body.newlyMentioned);
       return presenter.presentThread(thread);
     });

@@ -13,7 +13,7 @@ import { createSuspensions } from './suspensions.js';
 import { termsRoutes } from './termsRoutes.js';
 import { createTokenCarrier } from './tokenCarrier.js';
 
-export { findPreferences, lockMember, MODERATOR_IDS } from './queries.js';
+export { findPreferences, lockMember, moderatorsBut } from './queries.js';
 export { grantModerator, revokeModerator, RoleError } from './roleService.js';
 
 export function createIdentity(context) {

@@ -46,7 +46,8 @@ export const lockMember = (db, member) =>
 export const findPreferences = (db, member) =>
   db.row(sql`select locale, time_zone from users where id = ${member.id}`);
 
-export const MODERATOR_IDS = sql`array(select id from users where role = 'moderator')`;
+export const moderatorsBut = (userId) =>
+  sql`array(select id from users where role = 'moderator' and id <> ${userId})`;
 
 export const recordsOf = (userId) => [
   {

@@ -1,32 +1,33 @@
 import { APPLICATION_STATUSES } from '@chalkbridge/rules/applications';
 import { canApplyForJobs } from '@chalkbridge/rules/permissions';
 import { found, Refusal } from '../../platform/refusal.js';
+import { lockMember } from '../identity/index.js';
 import * as queries from './applicationQueries.js';
 import { statusOf } from './deadline.js';
 import { holdJob } from './jobQueries.js';
 
-/** The applicant's side. Each runs in a transaction that has locked the member, who shares resumes among applications. */
+/** The applicant's side. Each runs in a transaction that locks the member, who shares resumes among applications. */
 export function createApplicantService({ db, files, chat, notifications }) {
-  async function takeResume(member, resumeKey) {
-    if (!(await queries.isResumeInUse(db, member.id, resumeKey)))
-      await files.take(member, resumeKey, 'resume');
-  }
-
   async function apply(member, jobId, input) {
     if (!canApplyForJobs(member)) throw new Refusal('cannot_apply');
-    const job = found(await holdJob(db, member, jobId));
-    if (await queries.hasApplied(db, member.id, jobId)) throw new Refusal('already_applied');
+    const [applicant, job, hasApplied, isResumeInUse] = await Promise.all([
+      lockMember(db, member),
+      holdJob(db, member, jobId),
+      queries.hasApplied(db, member.id, jobId),
+      queries.isResumeInUse(db, member.id, input.resumeKey),
+    ]);
+    found(applicant && job);
+    if (hasApplied) throw new Refusal('already_applied');
     if (statusOf(job) === 'closed') throw new Refusal('job_closed');
     if (job.unavailable) throw new Refusal('job_unavailable');
 
-    await takeResume(member, input.resumeKey);
+    if (!isResumeInUse) await files.take(member, input.resumeKey, 'resume');
     const { id } = await queries.insertApplication(db, { ...input, jobId, applicantId: member.id });
-    await chat.openForApplication({
-      applicationId: id,
-      memberIds: [member.id, job.orgId],
-      title: job.title,
-    });
-    await notifications.notify([job.orgId], { type: 'application', refId: id, actorId: member.id });
+    const memberIds = [member.id, job.orgId];
+    await Promise.all([
+      chat.openForApplication({ applicationId: id, memberIds, title: job.title }),
+      notifications.notify([job.orgId], { type: 'application', refId: id, actorId: member.id }),
+    ]);
     return id;
   }
 
@@ -34,7 +35,8 @@ export function createApplicantService({ db, files, chat, notifications }) {
     if (resumeKey === oldKey) return;
     if (status === 'withdrawn') throw new Refusal('application_withdrawn');
     if (status !== 'submitted') throw new Refusal('resume_viewed');
-    await takeResume(member, resumeKey);
+    if (!(await queries.isResumeInUse(db, member.id, resumeKey)))
+      await files.take(member, resumeKey, 'resume');
     await queries.updateApplication(db, id, { resumeKey, resumeSentAt: new Date() });
     if (!(await queries.isResumeInUse(db, member.id, oldKey))) await files.remove(oldKey);
   }

@@ -45,10 +45,7 @@ export function createApplicationService(context, { presentApplication }) {
     (await queries.findLastResume(db, member.id)) ?? { resume: null };
 
   const apply = (member, jobId, input) =>
-    db.transaction(async (tx) => {
-      found(await lockMember(tx, member));
-      return read(member, await applicant.apply(member, jobId, input));
-    });
+    db.transaction(async () => read(member, await applicant.apply(member, jobId, input)));
 
   const change = (member, id, changes) =>
     db.transaction(async (tx) => {

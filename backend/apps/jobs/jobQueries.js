@@ -53,35 +53,43 @@ export const searchSource = (viewer, { q, cursor, limit, status = 'open', ...fac
   facets: status === 'open' ? { ...facets, status } : facets,
 });
 
-const selectJob = (viewer, jobId, columns) => sql`
-  select ${columns},
-    j.hidden or ${isSuspendedNow('j.org_id')}
-      or ${blockedEitherWay(sql`j.org_id`, viewer.id)} as unavailable
-  from jobs j where j.id = ${jobId} and ${visibleTo(viewer, 'j.org_id')}`;
+const unavailableTo = (viewer) => sql`
+  j.hidden or ${isSuspendedNow('j.org_id')}
+    or ${blockedEitherWay(sql`j.org_id`, viewer.id)} as unavailable`;
+
+const wholeFor = (viewer) => sql`
+  ${cardFor(viewer)}, j.description, j.time_zone, j.edited_at, j.announced, ${unavailableTo(viewer)}`;
+
+const visibleJob = (viewer, jobId) =>
+  sql`jobs j where j.id = ${jobId} and ${visibleTo(viewer, 'j.org_id')}`;
 
 export const findJob = (db, viewer, jobId) =>
-  db.row(
-    selectJob(viewer, jobId, sql`${cardFor(viewer)}, j.description, j.time_zone, j.edited_at`),
-  );
+  db.row(sql`select ${wholeFor(viewer)} from ${visibleJob(viewer, jobId)}`);
 
 /** Keeps the job from closing or changing until the commit, while others apply too. */
 export const holdJob = (db, viewer, jobId) =>
-  db.row(
-    sql`${selectJob(viewer, jobId, sql`j.org_id, j.title, j.status, j.closes_at`)} for share of j`,
-  );
+  db.row(sql`
+    select j.org_id, j.title, j.status, j.closes_at, ${unavailableTo(viewer)}
+    from ${visibleJob(viewer, jobId)} for share of j`);
 
 export const lockVisibleJob = (db, viewer, jobId) =>
-  db.row(sql`
-    select * from jobs j where j.id = ${jobId} and ${visibleTo(viewer, 'j.org_id')} for no key update of j`);
+  db.row(sql`select * from ${visibleJob(viewer, jobId)} for no key update of j`);
 
 export const findOwnJob = (db, viewer, jobId) =>
   db.row(sql`select title from jobs where id = ${jobId} and org_id = ${viewer.id}`);
 
-export const insertJob = (db, job) =>
-  db.row(sql`insert into jobs ${columnValues(job)} returning *`);
+export const insertJob = (db, organisation, job) =>
+  db.row(sql`
+    insert into jobs as j ${columnValues({ ...job, orgId: organisation.id })}
+    returning ${wholeFor(organisation)}`);
 
-export const updateJob = (db, jobId, changes) =>
-  db.row(sql`update jobs set ${assignments(changes)} where id = ${jobId} returning *`);
+export const updateJob = (db, organisation, jobId, changes) =>
+  db.row(sql`
+    update jobs j set ${assignments(changes)} where j.id = ${jobId}
+    returning ${wholeFor(organisation)}`);
+
+export const setJobHidden = (db, jobId, hidden) =>
+  db.row(sql`update jobs set hidden = ${hidden} where id = ${jobId} returning id, title, hidden`);
 
 export const closeIfDue = (db, jobId) =>
   db.row(sql`

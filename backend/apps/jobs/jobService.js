@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { payProblem } from '@chalkbridge/rules/pay';
 import { isOrganisation } from '@chalkbridge/rules/permissions';
 import { mapPage } from '../../platform/database/paging.js';
@@ -14,21 +15,21 @@ function closingTime({ deadline, timeZone }) {
   return closesAt;
 }
 
+const wordsOf = ({ title, description, city }) => ({ title, description, tags: [city] });
+
+function facetsOf({ language, levels, country, remote, openToNewTeachers, orgId, status }) {
+  return { language, level: levels, country, remote, openToNewTeachers, orgId, status };
+}
+
 export function createJobService({ db, search, scheduler, notifications, chat }, { presentJob }) {
-  function index({ id, title, description, city, levels, ...job }) {
-    const { language, country, remote, openToNewTeachers, orgId, status } = job;
-    return search.index('job', id, {
-      title,
-      description,
-      tags: [city],
-      facets: { language, level: levels, country, remote, openToNewTeachers, orgId, status },
-    });
-  }
+  const index = (job) => search.index('job', job.id, { ...wordsOf(job), facets: facetsOf(job) });
+  const indexFacets = (job) => search.setFacets('job', job.id, facetsOf(job));
 
   const planClosing = ({ id, closesAt }) =>
     scheduler.enqueue('closeJob', { jobId: id }, { runAt: closesAt, key: `closeJob:${id}` });
 
-  const planAlerts = ({ id }) => scheduler.enqueue('announceJob', { jobId: id });
+  // Each alerts a crowd, and several at once would hold every task worker.
+  const planAlerts = ({ id }) => scheduler.enqueue('announceJob', { jobId: id }, { inTurn: true });
 
   const retitleConversations = async ({ id, title, hidden }) =>
     chat.retitleForApplications(await applicationIdsOf(db, id), hidden ? null : title);
@@ -47,23 +48,23 @@ export function createJobService({ db, search, scheduler, notifications, chat },
     return db.transaction(async (tx) => {
       const timeZone = input.timeZone ?? (await findPreferences(tx, member)).timeZone;
       const closesAt = closingTime({ ...input, timeZone });
-      const job = await queries.insertJob(tx, { ...input, timeZone, closesAt, orgId: member.id });
+      const job = await queries.insertJob(tx, member, { ...input, timeZone, closesAt });
       await index(job);
       await planClosing(job);
       await planAlerts(job);
-      return read(member, job.id);
+      return presentJob(job);
     });
   }
 
   const change = (member, id, changesTo) =>
     db.transaction(async (tx) => {
       const before = ownedBy(member, await queries.lockVisibleJob(tx, member, id), 'orgId');
-      const job = await queries.updateJob(tx, id, changesTo(before));
-      await index(job);
+      const job = await queries.updateJob(tx, member, id, changesTo(before));
+      await (isDeepStrictEqual(wordsOf(job), wordsOf(before)) ? indexFacets(job) : index(job));
       if (job.closesAt !== before.closesAt) await planClosing(job);
       if (job.title !== before.title) await retitleConversations(job);
       if (!job.announced) await planAlerts(job);
-      return read(member, id);
+      return presentJob(job);
     });
 
   const edit = (member, id, changes) =>
@@ -95,12 +96,12 @@ export function createJobService({ db, search, scheduler, notifications, chat },
     db.transaction(async (tx) => {
       const job = await queries.closeIfDue(tx, jobId);
       if (!job) return;
-      await index(job);
+      await indexFacets(job);
       await notifications.notify([job.orgId], { type: 'jobClosed', refId: jobId });
     });
 
   const setHidden = async (id, hidden) =>
-    retitleConversations(await queries.updateJob(db, id, { hidden }));
+    retitleConversations(await queries.setJobHidden(db, id, hidden));
 
   return { list, read, post, edit, close, reopen, closeAtDeadline, setHidden };
 }

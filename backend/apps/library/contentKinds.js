@@ -1,6 +1,6 @@
 import { findCollection, selectReportedCollection, updateCollection } from './collectionQueries.js';
 import { findComment, selectReportedComment, updateComment } from './commentQueries.js';
-import { canSeeResource, selectReportedResource, updateResource } from './queries.js';
+import { canSeeResource, selectReportedResource, setResourceHidden } from './queries.js';
 
 export const contentKinds = ({ db, files }) => ({
   resource: {
@@ -9,7 +9,7 @@ export const contentKinds = ({ db, files }) => ({
     // The file comes first here as it does in a deletion, so the two cannot deadlock.
     async setHidden(id, hidden) {
       await files.setHidden(id, hidden);
-      await updateResource(db, id, { hidden });
+      await setResourceHidden(db, id, hidden);
     },
   },
   comment: {

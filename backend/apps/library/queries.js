@@ -71,14 +71,16 @@ export const newestResourcesFor = (db, viewer) =>
     where: sharedWith(viewer),
   });
 
+const wholeFor = (viewer) => sql`
+  ${CARD}, r.description, r.skills, r.licence, r.edited_at,
+  (select stars from ratings where resource_id = r.id and user_id = ${viewer.id}) as my_stars,
+  exists (select from saves where resource_id = r.id and user_id = ${viewer.id}) as saved,
+  (select count(*)::integer from comments c where c.resource_id = r.id and not c.hidden)
+    as comment_count`;
+
 export const findResource = (db, viewer, resourceId) =>
   db.row(sql`
-    select ${CARD}, r.description, r.skills, r.licence, r.edited_at,
-      (select stars from ratings where resource_id = r.id and user_id = ${viewer.id}) as my_stars,
-      exists (select from saves where resource_id = r.id and user_id = ${viewer.id}) as saved,
-      (select count(*)::integer from comments c where c.resource_id = r.id and not c.hidden)
-        as comment_count
-    from resources r
+    select ${wholeFor(viewer)} from resources r
     where r.id = ${resourceId} and (r.ready or r.owner_id = ${viewer.id})
       and ${visibleTo(viewer, 'r.owner_id')}`);
 
@@ -99,8 +101,13 @@ export const canSeeResource = (db, viewer, resourceId) =>
 export const insertResource = (db, resource) =>
   db.send(sql`insert into resources ${columnValues(resource)}`);
 
-export const updateResource = (db, resourceId, changes) =>
-  db.row(sql`update resources set ${assignments(changes)} where id = ${resourceId} returning *`);
+export const updateResource = (db, owner, resourceId, changes) =>
+  db.row(sql`
+    update resources r set ${assignments(changes)} where r.id = ${resourceId}
+    returning ${wholeFor(owner)}, r.textbook_key, r.unit_key`);
+
+export const setResourceHidden = (db, resourceId, hidden) =>
+  db.send(sql`update resources set hidden = ${hidden} where id = ${resourceId}`);
 
 export const selectReportedResource = (id) => sql`
   select r.owner_id as author_id, r.hidden, r.title, r.description as text, r.id as file_key

@@ -26,8 +26,6 @@ export function createResourceService(
   { db, files, search, previews, profiles },
   { presentCard, presentResource },
 ) {
-  const index = (resource) => previews.index('resource', resource, searchDocumentOf(resource));
-
   async function list(member, query) {
     const page = query.q
       ? search.page(query, queries.searchSource(member, query))
@@ -56,15 +54,19 @@ export function createResourceService(
     });
   }
 
+  async function update(member, id, changes) {
+    const resource = await queries.updateResource(db, member, id, changes);
+    await previews.index('resource', resource, searchDocumentOf(resource));
+    return presentResource(resource);
+  }
+
   function confirmUpload(member, id) {
     return db.transaction(async (tx) => {
       const file = await files.uploads.confirm(member, id);
       if (file.purpose !== 'resource') return { ...file, url: files.linkTo(id) };
-      if (file.status !== 'used') {
-        await files.take(member, id, 'resource');
-        await index(await queries.updateResource(tx, id, { ...factsOf(file), ready: true }));
-      }
-      return read(member, id);
+      if (file.status === 'used') return read(member, id);
+      await files.take(member, id, 'resource');
+      return update(member, id, { ...factsOf(file), ready: true });
     });
   }
 
@@ -72,10 +74,7 @@ export function createResourceService(
     return db.transaction(async (tx) => {
       const stored = ownedBy(member, await queries.lockResource(tx, member, id), 'ownerId');
       checkScale({ ...stored, ...changes });
-      await index(
-        await queries.updateResource(tx, id, { ...withKeys(changes), editedAt: new Date() }),
-      );
-      return read(member, id);
+      return update(member, id, { ...withKeys(changes), editedAt: new Date() });
     });
   }
 

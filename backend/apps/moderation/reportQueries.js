@@ -1,6 +1,5 @@
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { columnValues, isoTime, matching, sql } from '../../platform/database/sql.js';
-import { MODERATOR_IDS } from '../identity/index.js';
 import { personForModerators as person } from '../profiles/index.js';
 import { isSuspendedNow } from '../visibility/index.js';
 import { contentNamedBy, copyOf, withFile } from './contentQueries.js';
@@ -21,8 +20,7 @@ export const saveReport = (db, report) =>
     insert into reports as report ${columnValues(report)}
     on conflict (target_type, target_id, reporter_id) where status = 'open'
     do update set reason = excluded.reason
-    returning ${REPORT}, coalesce((select min(sibling.id) from ${SIBLINGS}), report.id) as first_id,
-      ${MODERATOR_IDS} as moderator_ids`);
+    returning ${REPORT}, coalesce((select min(sibling.id) from ${SIBLINGS}), report.id) as first_id`);
 
 export const findReport = (db, reportId) =>
   db.row(sql`

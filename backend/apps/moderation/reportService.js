@@ -1,5 +1,6 @@
 import { mapPage } from '../../platform/database/paging.js';
 import { found, Refusal } from '../../platform/refusal.js';
+import { moderatorsBut } from '../identity/index.js';
 import { lockTarget } from './contentQueries.js';
 import * as queries from './reportQueries.js';
 
@@ -19,10 +20,10 @@ export function createReportService(context, presenter, { content, members, log 
       const reporterId = member.id;
       const report = await queries.saveReport(tx, { ...input, reporterId, authorId, copy });
       // It points to the target's first report, so that twenty reports of one post ring once.
-      await notifications.notify(
-        report.moderatorIds.filter((id) => id !== reporterId),
-        { type: 'report', refId: report.firstId },
-      );
+      await notifications.notifyAll(moderatorsBut(reporterId), {
+        type: 'report',
+        refId: report.firstId,
+      });
       return report;
     });
   }

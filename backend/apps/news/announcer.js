@@ -1,8 +1,9 @@
 import { isOver } from '@chalkbridge/rules/news';
 import { plainTextOf } from '../../platform/richText.js';
+import { moderatorsBut } from '../identity/index.js';
 import { findFollowerIds } from './followQueries.js';
 import { notificationKinds } from './notificationKinds.js';
-import { findModeratorIds, markReminded } from './queries.js';
+import { markReminded } from './queries.js';
 
 const REMINDER_LEAD_MS = 24 * 3_600_000;
 const TIME_AND_PLACE = ['eventStart', 'eventEnd', 'location'];
@@ -18,19 +19,24 @@ export function createAnnouncer({ db, search, scheduler, notifications }) {
   }
 
   async function submitted({ id: refId, organiserId: actorId }) {
-    const moderatorIds = await findModeratorIds(db);
     await notifications.withdraw({ type: 'eventDeclined', refId });
-    await notifications.notify(moderatorIds, { type: 'eventSubmitted', refId, actorId });
+    await notifications.notifyAll(moderatorsBut(actorId), {
+      type: 'eventSubmitted',
+      refId,
+      actorId,
+    });
   }
 
-  async function published(item) {
-    const { id, kind, title, location, eventStart } = item;
-    await search.index('news', id, {
+  const index = ({ id, kind, title, location, bodyHtml }) =>
+    search.index('news', id, {
       title,
-      description: location ?? '',
-      contents: plainTextOf(item.bodyHtml),
+      description: location,
+      contents: plainTextOf(bodyHtml),
       facets: { kind },
     });
+
+  async function planReminder(item) {
+    const { id, kind, eventStart } = item;
     if (kind !== 'event') return;
     const runAt = new Date(Date.parse(eventStart) - REMINDER_LEAD_MS);
     if (runAt > new Date())
@@ -39,6 +45,11 @@ export function createAnnouncer({ db, search, scheduler, notifications }) {
         { id, eventStart },
         { runAt, key: reminderKey(item) },
       );
+  }
+
+  async function published(item) {
+    await index(item);
+    await planReminder(item);
   }
 
   async function reviewed(item) {
@@ -54,9 +65,11 @@ export function createAnnouncer({ db, search, scheduler, notifications }) {
   async function edited(before, item) {
     if (before.status === 'declined') await submitted(item);
     if (item.status !== 'published') return;
-    await published(item);
-    if (before.eventStart !== item.eventStart)
+    await index(item);
+    if (before.eventStart !== item.eventStart) {
+      await planReminder(item);
       await notifications.withdraw({ type: 'eventReminder', refId: item.id });
+    }
     const hasMoved = TIME_AND_PLACE.some((field) => before[field] !== item[field]);
     if (hasMoved && !isOver(item)) await tellFollowers(item.id, 'eventChanged');
   }

@@ -3,7 +3,6 @@ import { isModerator } from '@chalkbridge/rules/permissions';
 import { fetchPage, ordering } from '../../platform/database/paging.js';
 import { assignments, columnValues, empty, matching, sql } from '../../platform/database/sql.js';
 import { SECTION_SIZE } from '../feed/index.js';
-import { MODERATOR_IDS } from '../identity/index.js';
 import { person } from '../profiles/index.js';
 import { notBlockedBy } from '../visibility/index.js';
 
@@ -123,6 +122,3 @@ export const markReminded = (db, itemId, eventStart) =>
     update news_items set reminded_of = event_start
     where id = ${itemId} and status = 'published' and event_start = ${eventStart}
       and event_start > ${new Date()} and reminded_of is distinct from event_start`);
-
-export const findModeratorIds = async (db) =>
-  (await db.row(sql`select ${MODERATOR_IDS} as ids`)).ids;

@@ -1,6 +1,8 @@
 import { mapPage } from '../../platform/database/paging.js';
 import * as queries from './queries.js';
 
+const isOther = (userId, actorId) => userId && userId !== actorId;
+
 /**
  * Domains declare `notificationKinds`. Each kind has:
  * - `subject(viewer)`: a select of one JSON object about the notification `n`, or of no row when
@@ -40,13 +42,7 @@ export function createNotificationService(context, subjects) {
       realtime.tellEach(copies, 'notification:new', present(shared));
   }
 
-  /**
-   * Each notification is `{ userId, refId, sourceId?, actorId?, detail? }`. `refId` is what it opens;
-   * `sourceId` is what caused it, where that differs; `detail` is a code, such as a new status.
-   */
-  async function notifyEach(type, notifications) {
-    const wanted = notifications.filter(({ userId, actorId }) => userId && userId !== actorId);
-    if (wanted.length === 0) return;
+  async function make(type, wanted) {
     const kind = { type, ...declared('notificationKinds')[type] };
     const insertion = queries.insertion(kind, subjects.of(type), wanted);
     if (!kind.mail) return db.send(insertion, tellOf);
@@ -55,11 +51,23 @@ export function createNotificationService(context, subjects) {
     await queueMail(made, kind.mail);
   }
 
-  const notify = (userIds, { type, ...notification }) =>
-    notifyEach(
-      type,
-      Array.from(new Set(userIds), (userId) => ({ ...notification, userId })),
-    );
+  /**
+   * Each notification is `{ userId, refId, sourceId?, actorId?, detail? }`. `refId` is what it opens;
+   * `sourceId` is what caused it, where that differs; `detail` is a code, such as a new status.
+   */
+  async function notifyEach(type, notifications) {
+    const wanted = notifications.filter(({ userId, actorId }) => isOther(userId, actorId));
+    if (wanted.length > 0) await make(type, queries.wantedEach(wanted));
+  }
+
+  /** `userIds` may be SQL for an array, so that a crowd need not leave the database. */
+  const notifyAll = (userIds, { type, ...notification }) =>
+    make(type, queries.wantedByAll(userIds, notification));
+
+  async function notify(userIds, notification) {
+    const others = [...new Set(userIds)].filter((userId) => isOther(userId, notification.actorId));
+    if (others.length > 0) await notifyAll(others, notification);
+  }
 
   async function markRead(member, ids) {
     const changed = await queries.markRead(db, member.id, ids);
@@ -80,6 +88,7 @@ export function createNotificationService(context, subjects) {
 
   return {
     notify,
+    notifyAll,
     notifyEach,
     mailUnread,
     /** `which` is `{ type, refId, sourceId?, userIds? }`; `type` and `refId` may be lists. */

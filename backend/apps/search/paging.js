@@ -11,7 +11,7 @@ const SAMPLED_PAGES = 3;
 const FEW_MATCHES = 700;
 
 const countHits = (things) => things.reduce((sum, { hits }) => sum + hits, 0);
-const countingIds = (things) => things.flatMap(({ refId, counts }) => (counts ? refId : []));
+const idsOf = (things) => things.map(({ refId }) => refId);
 const positionOf = ({ hitTier, hitId }) => [hitTier, hitId];
 
 /** Takes hits in growing batches until the domain's select has let a page of them through. */
@@ -33,46 +33,47 @@ async function pageByTier(db, source, conditions, { cursor, limit }) {
   };
 }
 
-/** A common word fills its page from the top of the order. Otherwise every match is sorted. */
+/** The newest matches: whether they are `all` that there are, and else whether there seem to be `many`. */
+async function sampleMatches(db, source, conditions, { limit }) {
+  const wanted = limit * SAMPLED_PAGES;
+  const things = await queries.firstThingsHit(db, source, conditions, wanted);
+  const matches = things.filter(({ place }) => place);
+  if (countHits(things) < wanted) return { matches, all: true };
+  const [newest, from] = [things[0].refId, things.at(-1).refId];
+  return { matches, from, many: (countHits(things) * newest) / (newest - from + 1) > FEW_MATCHES };
+}
+
+/**
+ * Gives the `select` of a page in the domain's own order, and the `matches` that were met on the way.
+ * A common word fills its page from the top of the order. Otherwise every match is sorted.
+ */
+async function selectMatches(db, source, conditions, query) {
+  const testingEach = () => ({ select: queries.selectTestingEach(source, conditions) });
+  if (source.fewRows && !(await queries.hasManyRows(db, source))) return testingEach();
+
+  const { matches, from, all, many } = await sampleMatches(db, source, conditions, query);
+  const ids = idsOf(matches);
+  if (all) return { select: queries.selectAmong(source, ids), matches };
+  if (many && source.fewRows) return testingEach();
+  const leading = many
+    ? await queries.leadingMatches(db, source, conditions, query, { ids, from })
+    : [];
+  return leading.length > query.limit
+    ? { select: queries.selectAmong(source, idsOf(leading)), matches: [...matches, ...leading] }
+    : { select: queries.selectEveryMatch(source, conditions), matches };
+}
+
 async function pageInOrder(db, source, conditions, query) {
-  const pageOf = (select) => fetchPage(db, source.order, query, select);
-  const pageAmong = (ids) => pageOf(queries.selectAmong(source, ids));
-
-  const wanted = query.limit * SAMPLED_PAGES;
-  const sample = await queries.firstThingsHit(db, source, conditions, wanted);
-  const ids = countingIds(sample);
-  if (countHits(sample) < wanted) return pageAmong(ids);
-
-  const [newest, from] = [sample[0].refId, sample.at(-1).refId];
-  const likelyMatches = (countHits(sample) * newest) / (newest - from + 1);
-  if (likelyMatches > FEW_MATCHES) {
-    const leading = await queries.leadingMatches(db, source, conditions, query, { ids, from });
-    if (leading.length > query.limit) return pageAmong(leading.map((row) => row.id));
-  }
-  return pageOf(queries.selectEveryMatch(source, conditions));
-}
-
-/** Each row is tested, unless the viewer has unusually many and the matches are few. */
-async function pageRowByRow(db, source, conditions, query) {
-  const pageOf = (select) => fetchPage(db, source.order, query, select);
-  if (await queries.hasManyRows(db, source)) {
-    const things = await queries.firstThingsHit(db, source, conditions, FEW_MATCHES);
-    if (countHits(things) < FEW_MATCHES)
-      return pageOf(queries.selectAmong(source, countingIds(things)));
-  }
-  return pageOf(queries.selectTestingEach(source, conditions));
-}
-
-const addingPieces = (pager) => async (db, source, conditions, query) => {
-  const page = await pager(db, source, conditions, query);
+  const { select, matches = [] } = await selectMatches(db, source, conditions, query);
+  const page = await fetchPage(db, source.order, query, select);
   if (!source.passages || page.items.length === 0) return page;
-  const ids = page.items.map(({ id }) => id);
-  const pieces = await queries.matchingPieces(db, source, conditions, ids);
+  const things = page.items.map(({ id }) => ({
+    id,
+    partId: matches.find(({ refId }) => refId === id)?.partId ?? 0,
+  }));
+  const pieces = await queries.matchingPieces(db, source, conditions, things);
   return mapPage(page, (row) => ({ ...row, ...pieces.find(({ id }) => id === row.id) }));
-};
+}
 
 /** Where the source wants passages, each row comes with the `piece` of its body that matched. */
-export function pagerFor({ fewRows, order }) {
-  if (fewRows) return addingPieces(pageRowByRow);
-  return typeof order === 'object' ? addingPieces(pageInOrder) : pageByTier;
-}
+export const pagerFor = ({ order }) => (typeof order === 'object' ? pageInOrder : pageByTier);

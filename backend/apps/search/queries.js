@@ -22,12 +22,12 @@ export const saveDocument = (db, row) =>
     on conflict (kind, ref_id, part_id) do update set terms = excluded.terms, body = excluded.body
     where (d.terms, d.body) is distinct from (excluded.terms, excluded.body)`);
 
-export const replacePartFacets = (db, kind, id, facetTerms) =>
+export const replaceFacets = (db, kind, id, facetTerms) =>
   db.send(sql`
-    with relabelled as (
+    with relabelled as materialized (
       select part_id, array_to_tsvector(${facetTerms}::text[]) || ts_delete(terms, array(
         select term from unnest(tsvector_to_array(terms)) term where term like '#%')) as terms
-      from search_documents where kind = ${kind} and ref_id = ${id} and part_id > 0)
+      from search_documents where kind = ${kind} and ref_id = ${id})
     update search_documents d set terms = r.terms from relabelled r
     where d.kind = ${kind} and d.ref_id = ${id} and d.part_id = r.part_id and d.terms <> r.terms`);
 
@@ -42,25 +42,35 @@ export const mergePendingEntries = (db) =>
 const hitsAfter = ({ kind }, { tiers }, [tier, beforeId], count) =>
   sql`search_hits(${kind}, ${JSON.stringify(tiers)}, ${tier}, ${beforeId}, ${count}) d`;
 
-/** A hit in a part `counts` if the viewer may see the part and the thing does not match by itself. */
-const thingsHit = (source, conditions, position, count) => sql`
-  select d.tier, d.ref_id, count(*)::integer as hits, bool_or(d.part_id = 0 or (${isVisible(source)} and not (
-    select ts_match_vq(own.terms, ${conditions.inThing}::tsquery) from search_documents own
-    where own.kind = ${source.kind} and own.ref_id = d.ref_id and own.part_id = 0))) as counts
-  from ${hitsAfter(source, conditions, position, count)}
-  group by 1, 2 order by 1, 2 desc`;
+/** For each thing that is hit: how often, its first such part, and the `place` of a row that `counts`. */
+const thingsHit = (hits, counts) => sql`
+  select d.tier, d.ref_id, count(*)::integer as hits, min(d.part_id) as part_id,
+    min(d.place) filter (where ${counts}) as place
+  from ${hits} group by 1, 2 order by 1, 2 desc`;
 
 export const firstThingsHit = (db, source, conditions, count) =>
-  db.rows(thingsHit(source, conditions, START, count));
+  db.rows(thingsHit(hitsAfter(source, conditions, START, count), isVisible(source)));
+
+/** A thing that matches by itself came in an earlier tier than its parts. */
+const countsInItsTier = (
+  source,
+  { inThing },
+) => sql`d.part_id = 0 or (${isVisible(source)} and not (
+  select ts_match_vq(own.terms, ${inThing}::tsquery) from search_documents own
+  where own.kind = ${source.kind} and own.ref_id = d.ref_id and own.part_id = 0))`;
+
+const DOCUMENT_HIT = sql`search_documents where ctid = shown.hit_place and shown.id is not null`;
 
 /** A row for each thing among the next hits. Where the viewer may not see it, it has no `id`. */
 export const nextMatches = (db, source, conditions, position, count) =>
   db.rows(sql`
     select * from (
-      select hit.tier as hit_tier, hit.ref_id as hit_id, hit.hits, thing.*
-      from (${thingsHit(source, conditions, position, count)}) hit left join lateral (
-        ${source.select} and ${raw(source.idColumn)} = hit.ref_id and hit.counts offset 0) thing on true) shown
-    ${source.passages ? sql`left join ${pieceOfShown(source, conditions)} on true` : empty}
+      select hit.tier as hit_tier, hit.ref_id as hit_id, hit.place as hit_place, hit.hits, thing.*
+      from (${thingsHit(hitsAfter(source, conditions, position, count), countsInItsTier(source, conditions))}) hit
+      left join lateral (
+        ${source.select} and ${raw(source.idColumn)} = hit.ref_id and hit.place is not null
+        offset 0) thing on true) shown
+    ${source.passages ? sql`left join ${pieceOf(DOCUMENT_HIT, conditions)} on true` : empty}
     order by hit_tier, hit_id desc`);
 
 export const selectAmong = ({ select, idColumn }, ids) =>
@@ -79,16 +89,17 @@ export const whichFind = (db, kind, id, searches) =>
       and ts_match_vq(d.terms, search.condition)`);
 
 /** One matching document of a thing. A long thread's later replies are found through the index. */
-function matchingDocument(source, { anywhere }, idColumn) {
+function matchingDocument(source, { anywhere }, idColumn, firstPart = '0') {
   const ofThing = sql`d.kind = ${source.kind} and d.ref_id = ${raw(idColumn)}`;
-  const inOrder = sql`from search_documents d where ${ofThing} order by d.part_id`;
+  const inOrder = sql`
+    from search_documents d where ${ofThing} and d.part_id >= ${raw(firstPart)} order by d.part_id`;
   const amongLaterParts = sql`
-    union all select d.terms, d.body from search_documents d
+    union all select d.part_id, d.terms, d.body from search_documents d
     where (select true ${inOrder} offset ${FIRST_PARTS} limit 1) and d.shelf = 0
       and d.terms @@ format('@%s/8/%s', ${source.kind}::text, ${raw(idColumn)} >> 8)::tsquery
       and d.terms @@ ${anywhere}::tsquery and (${ofThing}) is true and ${isVisible(source)}`;
   return sql`(
-    select d.terms, d.body from (select * ${inOrder} limit ${FIRST_PARTS}) d
+    select d.part_id, d.terms, d.body from (select * ${inOrder} limit ${FIRST_PARTS}) d
     where ts_match_vq(d.terms, ${anywhere}::tsquery) and ${isVisible(source)}
     ${source.visiblePart ? amongLaterParts : empty} limit 1) matched`;
 }
@@ -103,32 +114,40 @@ export const selectTestingEach = (source, conditions) => sql`
  * The first matches among the rows that come next in the domain's own order. `known.ids` are all the
  * matches from the id `known.from` up, so only older rows need testing.
  */
-export const leadingMatches = (db, source, conditions, { cursor, limit }, known) =>
-  db.rows(sql`
-    select ahead.id from (
-      ${source.select} ${cursor ? source.order.after(cursor) : empty}
-        and (${raw(source.idColumn)} < ${known.from}
-          or ${raw(source.idColumn)} in (select unnest(${known.ids}::bigint[])))
-      order by ${source.order.clause} limit ${LEADING_ROWS}) ahead
-    where ahead.id >= ${known.from}
-      or (select true from ${matchingDocument(source, conditions, 'ahead.id')})
+export function leadingMatches(db, source, conditions, { cursor, limit }, known) {
+  const { select, order, idColumn } = source;
+  const [id, table] = [raw(idColumn), raw(idColumn.split('.')[0])];
+  const inOrder = (condition) =>
+    sql`(${select} ${cursor ? order.after(cursor) : empty} and ${condition} order by ${order.clause})`;
+  return db.rows(sql`
+    select ahead.id as ref_id, matched.part_id from (
+      select ${id} from (
+        ${inOrder(sql`${id} = any(${known.ids}::bigint[])`)}
+        union all ${inOrder(sql`${id} < ${known.from}`)}) ${table}
+      order by ${order.clause} limit ${LEADING_ROWS}) ahead
+    left join lateral (
+      select part_id from ${matchingDocument(source, conditions, 'ahead.id')}
+      where ahead.id < ${known.from} offset 0) matched on true
+    where ahead.id >= ${known.from} or matched.part_id is not null
     limit ${limit + 1}`);
+}
 
 /**
- * The piece of the body of the thing `shown` where the last of the keywords first appears: that is
+ * The piece of a document's body where the last of the keywords first appears: that is
  * the rarest as a rule, and no earlier place can hold them all.
  */
-const pieceOfShown = (source, conditions) => sql`lateral (
+const pieceOf = (document, conditions) => sql`lateral (
   select substr(body, skipped + 1, ${PIECE_BYTES}) as piece,
     skipped > 0 as cut_before, length(body) > skipped + ${PIECE_BYTES} as cut_after
   from (
     select body, (
       select max(greatest(positions[1] - 3, 0)) * ${bytes(STRETCH)}
       from unnest(ts_filter(setweight(terms, 'A', ${conditions.places}::text[]), '{a}'))) as skipped
-    from ${matchingDocument(source, conditions, 'shown.id')} offset 0) best
+    from ${document} offset 0) best
   where skipped is not null) passage`;
 
-export const matchingPieces = (db, source, conditions, ids) =>
-  db.rows(
-    sql`select * from unnest(${ids}::bigint[]) shown (id), ${pieceOfShown(source, conditions)}`,
-  );
+/** Each of `things` has an `id`, and the `partId` from which to look. */
+export const matchingPieces = (db, source, conditions, things) =>
+  db.rows(sql`
+    select shown.id, passage.* from ${tableOf('shown', { id: 'bigint', partId: 'bigint' }, things)},
+      ${pieceOf(matchingDocument(source, conditions, 'shown.id', 'shown.part_id'), conditions)}`);

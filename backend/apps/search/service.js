@@ -13,11 +13,21 @@ export function createSearchService({ db, scheduler }) {
   let mergeAt = 0;
 
   /** Every search reads the entries that are still pending, and merging many at once costs least. */
-  async function save(row) {
-    await queries.saveDocument(db, row);
+  async function planMerge() {
     if (Date.now() < mergeAt) return;
     mergeAt = Date.now() + MERGE_EVERY_MS;
     await scheduler.enqueue('mergeSearchEntries', {}, { runAt: new Date(mergeAt) });
+  }
+
+  async function save(row) {
+    await queries.saveDocument(db, row);
+    await planMerge();
+  }
+
+  /** Changes the facets of a thing and its parts, and leaves their words. */
+  async function setFacets(kind, id, facets) {
+    await queries.replaceFacets(db, kind, id, facetTerms(facets));
+    await planMerge();
   }
 
   /**
@@ -65,8 +75,7 @@ export function createSearchService({ db, scheduler }) {
     /** For a `documentRow` that was made elsewhere, because its text is long. */
     indexRow: save,
     indexPart: (kind, id, partId, part) => save(partRow(kind, id, partId, part)),
-    setPartFacets: (kind, id, facets) =>
-      queries.replacePartFacets(db, kind, id, facetTerms(facets)),
+    setFacets,
     forget: (kind, id) => queries.deleteDocuments(db, kind, id),
   };
 }

@@ -13,6 +13,8 @@ const RUN = new RegExp(`(${UNSPACED}[${UNSPACED}${MARK}]*)|${SPACED}[${SPACED}${
 const SMALL_ALPHABET = new RegExp(`[${SOUTH_EAST_ASIAN}]`, 'v');
 
 const PLAIN = /^[a-z\d]+$/i;
+// Kana, Han and Hangul that are their own normal form.
+const PLAIN_RUN = /^[\u3041-\u3096\u30a1-\u30fa\u30fc\u4e00-\u9fff\uac00-\ud7a3]+$/;
 const UNWRITTEN = /[^\p{L}\p{N}\p{M}\p{sc=Han}]|\p{Default_Ignorable_Code_Point}|\u0640/gu;
 // Marks that writers leave out at will. Those of Indic scripts are vowels, and stay.
 const ACCENT = /[\p{M}&&[\p{sc=Inherited}\p{sc=Hebrew}\p{sc=Arabic}]]/gv;
@@ -57,7 +59,8 @@ export function stemOf(folded) {
   return stem.replace(/zz$/, 'z').replace(/(?<=.)y$/, 'i');
 }
 
-export const readRun = (written) => written.normalize('NFKC').replace(UNWRITTEN, '');
+export const readRun = (written) =>
+  PLAIN_RUN.test(written) ? written : written.normalize('NFKC').replace(UNWRITTEN, '');
 
 /** A text's words without case, accents or punctuation. */
 export const foldedWords = (text) =>
