@@ -28,7 +28,7 @@ export function operationRoutes(routes, { db }) {
     '/openapi.json',
     { summary: 'This description', access: 'public', produces: 'application/json' },
     ({ response }) => {
-      description ??= JSON.stringify(describeApi(routes.declared));
+      description ??= Buffer.from(JSON.stringify(describeApi(routes.declared)));
       response.type('json').send(description);
     },
   );
