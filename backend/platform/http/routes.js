@@ -1,5 +1,6 @@
 import compression from 'compression';
 import express from 'express';
+import { z } from 'zod';
 import { found, validated } from '../refusal.js';
 import { createOncePerKey, idempotencyKey } from './idempotency.js';
 import { sendJson } from './sendJson.js';
@@ -17,8 +18,12 @@ const firstWordOf = (path) => path.split('/', 2)[1]?.toLowerCase();
 const withoutBlanks = (query) =>
   Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
-// Parsing drops every field that the contract does not name.
-const asJson = ({ returns }, result) => returns && JSON.stringify(returns.parse(result));
+/** Drops every field that the contract does not name. Some schemas are whole only once all domains are. */
+function asJson(route, result) {
+  if (!route.returns) return undefined;
+  route.compiled ??= z.compile(route.returns);
+  return JSON.stringify(route.compiled.parse(result));
+}
 
 /**
  * `routes.post(path, contract, handler)` turns a contract into checks and an OpenAPI entry.
