@@ -170,7 +170,8 @@ begin
     loop
       return next;
       wanted := wanted - 1;
-      if all_taken is not null and wanted > 0 then all_taken := all_taken || ref_id; end if;
+      continue when all_taken is null or wanted <= 0 or n = cardinality(tiers);
+      all_taken := all_taken || ref_id;
     end loop;
     before_id := null;
   end loop;

@@ -18,8 +18,10 @@ const sourceFor = (viewer, query) => ({
 });
 
 function orderOf(query) {
-  if (query.show === 'following') return { fewRows: true, order: orderFor(query) };
-  return { order: query.sort === 'active' ? ORDERS.active : query.sort };
+  const order = orderFor(query);
+  if (query.show === 'following') return { fewRows: true, order };
+  if (query.sort !== 'active') return { order: query.sort };
+  return order === ORDERS.newest ? { order: 'newest' } : { order, newestLead: true };
 }
 
 function namedPassage({ text, highlights }, people) {
@@ -50,7 +52,7 @@ export function createThreadSearch({ db, search }) {
     const matches = await search.page(query, {
       ...sourceFor(viewer, query),
       ...orderOf(query),
-      visiblePart: (replyId) => isSearchableReply(viewer, replyId),
+      visiblePart: query.show !== 'unanswered' && ((replyId) => isSearchableReply(viewer, replyId)),
       passages: true,
     });
     // A passage may come from any reply, so only now is it known whom it mentions.

@@ -87,7 +87,7 @@ export const findResource = (db, viewer, resourceId) =>
 /** Makes changes to the resource and its counts take turns. */
 export const lockResource = (db, viewer, resourceId) =>
   db.row(sql`
-    select r.owner_id, r.language, r.proficiency from resources r
+    select r.owner_id from resources r
     where r.id = ${resourceId} and ${sharedWith(viewer)} for no key update`);
 
 /** Selects the resource if the viewer may see it, and keeps it from being deleted meanwhile. */
@@ -101,9 +101,10 @@ export const canSeeResource = (db, viewer, resourceId) =>
 export const insertResource = (db, resource) =>
   db.send(sql`insert into resources ${columnValues(resource)}`);
 
-export const updateResource = (db, owner, resourceId, changes) =>
+export const updateOwnResource = (db, owner, conditions, changes) =>
   db.row(sql`
-    update resources r set ${assignments(changes)} where r.id = ${resourceId}
+    update resources r set ${assignments(changes)}
+    where ${matching({ ...conditions, ownerId: owner.id })}
     returning ${wholeFor(owner)}, r.textbook_key, r.unit_key`);
 
 export const setResourceHidden = (db, resourceId, hidden) =>

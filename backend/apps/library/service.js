@@ -54,8 +54,7 @@ export function createResourceService(
     });
   }
 
-  async function update(member, id, changes) {
-    const resource = await queries.updateResource(db, member, id, changes);
+  async function indexAndPresent(resource) {
     await previews.index('resource', resource, searchDocumentOf(resource));
     return presentResource(resource);
   }
@@ -65,16 +64,24 @@ export function createResourceService(
       const file = await files.uploads.confirm(member, id);
       if (file.purpose !== 'resource') return { ...file, url: files.linkTo(id) };
       if (file.status === 'used') return read(member, id);
-      await files.take(member, id, 'resource');
-      return update(member, id, { ...factsOf(file), ready: true });
+      const [, resource] = await Promise.all([
+        files.take(member, id, 'resource'),
+        queries.updateOwnResource(tx, member, { id }, { ...factsOf(file), ready: true }),
+      ]);
+      return indexAndPresent(resource);
     });
   }
 
   function edit(member, id, changes) {
     return db.transaction(async (tx) => {
-      const stored = ownedBy(member, await queries.lockResource(tx, member, id), 'ownerId');
-      checkScale({ ...stored, ...changes });
-      return update(member, id, { ...withKeys(changes), editedAt: new Date() });
+      const columns = { ...withKeys(changes), editedAt: new Date() };
+      const resource = await queries.updateOwnResource(tx, member, { id, ready: true }, columns);
+      if (!resource)
+        throw new Refusal(
+          (await queries.canSeeResource(tx, member, id)) ? 'forbidden' : 'not_found',
+        );
+      checkScale(resource);
+      return indexAndPresent(resource);
     });
   }
 

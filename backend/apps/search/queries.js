@@ -48,6 +48,8 @@ const thingsHit = (hits, counts) => sql`
     min(d.place) filter (where ${counts}) as place
   from ${hits} group by 1, 2 order by 1, 2 desc`;
 
+export const countHits = (things) => things.reduce((sum, { hits }) => sum + hits, 0);
+
 export const firstThingsHit = (db, source, conditions, count) =>
   db.rows(thingsHit(hitsAfter(source, conditions, START, count), isVisible(source)));
 
@@ -117,8 +119,9 @@ export const selectTestingEach = (source, conditions) => sql`
 export function leadingMatches(db, source, conditions, { cursor, limit }, known) {
   const { select, order, idColumn } = source;
   const [id, table] = [raw(idColumn), raw(idColumn.split('.')[0])];
-  const inOrder = (condition) =>
-    sql`(${select} ${cursor ? order.after(cursor) : empty} and ${condition} order by ${order.clause})`;
+  const inOrder = (condition) => sql`(
+    ${select} ${cursor ? order.after(cursor) : empty} and ${condition}
+    order by ${order.clause} limit ${LEADING_ROWS})`;
   return db.rows(sql`
     select ahead.id as ref_id, matched.part_id from (
       select ${id} from (

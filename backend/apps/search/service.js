@@ -1,7 +1,8 @@
 import { onlyPage } from '../../platform/database/paging.js';
 import { documentRow, partRow } from './documents.js';
 import { conditionsFor, readKeywords } from './keywords.js';
-import { pagerFor } from './paging.js';
+import { pageByTier } from './pageByTier.js';
+import { pageInOrder } from './pageInOrder.js';
 import { findPassage, trimPiece } from './passages.js';
 import * as queries from './queries.js';
 import { conditionsLike } from './resemblance.js';
@@ -16,7 +17,7 @@ export function createSearchService({ db, scheduler }) {
   async function planMerge() {
     if (Date.now() < mergeAt) return;
     mergeAt = Date.now() + MERGE_EVERY_MS;
-    await scheduler.enqueue('mergeSearchEntries', {}, { runAt: new Date(mergeAt) });
+    await scheduler.enqueue('mergeSearchEntries', {}, { runAt: new Date(mergeAt), inTurn: true });
   }
 
   async function save(row) {
@@ -36,6 +37,7 @@ export function createSearchService({ db, scheduler }) {
    * - `select`: ends inside its where clause, and alone decides what the viewer may see.
    * - `facets`: those of the select's filters that were indexed too, which keeps a rare one fast.
    * - `order`: `'relevance'` (the default), `'newest'`, or one of the domain's own orderings.
+   * - `newestLead`: in its ordering, new rows mostly come first.
    * - `fewRows`: the select gives a small share of its kind, so each row is tested, in its ordering.
    * - `titleOnly`: with `fewRows`, nothing but the title is tested.
    * - `visiblePart(idColumn)`: the condition on which a part leads to its thing.
@@ -50,7 +52,8 @@ export function createSearchService({ db, scheduler }) {
       keywords,
       source,
     );
-    const matches = await pagerFor(source)(db, source, conditions, query);
+    const pager = typeof source.order === 'object' ? pageInOrder : pageByTier;
+    const matches = await pager(db, source, conditions, query);
     if (source.passages)
       for (const row of matches.items)
         row.passage = row.piece ? findPassage(trimPiece(row), keywords) : null;

@@ -87,14 +87,16 @@ export const soonestWorkshopsFor = (db, viewer) =>
       and ${suits(sql`(select languages from profiles where user_id = ${viewer.id})`)}
     order by ${SOONEST.clause} limit ${SECTION_SIZE}`);
 
+const selectWhole = (viewer) => sql`
+  select ${CARD}, w.description, w.join_url, w.revision, w.created_at, w.edited_at,
+    ${isPaused()} as paused, ${isVisible(viewer)} as visible,
+    case when w.host_id = ${viewer.id} then (
+      select count(*)::int from registrations r where r.workshop_id = w.id and r.attended)
+    end as attended_count
+  from ${withOwnPlace(viewer)}`;
+
 export const findWorkshop = (db, viewer, workshopId) =>
-  db.row(sql`
-    select ${CARD}, w.description, w.join_url, w.revision, w.created_at, w.edited_at,
-      ${isPaused()} as paused, ${isVisible(viewer)} as visible,
-      case when w.host_id = ${viewer.id} then (
-        select count(*)::int from registrations r where r.workshop_id = w.id and r.attended)
-      end as attended_count
-    from ${withOwnPlace(viewer)} where w.id = ${workshopId}`);
+  db.row(sql`${selectWhole(viewer)} where w.id = ${workshopId}`);
 
 /** Everything that changes a workshop, its seats or its queue takes this lock first. */
 export const lockWorkshop = (db, workshopId) =>
@@ -103,8 +105,12 @@ export const lockWorkshop = (db, workshopId) =>
       w.waiting_count, ${isPaused()} as paused
     from workshops w where w.id = ${workshopId} for no key update`);
 
-export const insertWorkshop = (db, workshop) =>
-  db.row(sql`insert into workshops ${columnValues(workshop)} returning *`);
+// The new row takes the table's name, so the usual select reads it.
+export const insertWorkshop = (db, host, workshop) =>
+  db.row(sql`
+    with workshops as (
+      insert into workshops ${columnValues({ ...workshop, hostId: host.id })} returning *)
+    ${selectWhole(host)}`);
 
 export const reviseWorkshop = (db, workshopId, changes) =>
   db.row(sql`

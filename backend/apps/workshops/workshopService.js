@@ -38,14 +38,13 @@ export function createWorkshopService(context, presenter, timetable, seats) {
     if (!canHostWorkshops(member)) throw new Refusal('cannot_host');
     checkStart(input);
     return db.transaction(async (tx) => {
-      const workshop = await queries.insertWorkshop(tx, {
+      const workshop = await queries.insertWorkshop(tx, member, {
         ...input,
-        hostId: member.id,
         hostRemindedUntil: new Date(),
       });
       await index(workshop);
       await timetable.planNext(workshop);
-      return read(member, workshop.id);
+      return presenter.presentWorkshop(workshop, member);
     });
   }
 
