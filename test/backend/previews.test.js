@@ -5,6 +5,7 @@ import { after, test } from 'node:test';
 import PdfDocument from 'pdfkit';
 import sharp from 'sharp';
 import { runCapped } from '../../backend/apps/previews/cappedProcess.js';
+import { timeSpentMs } from '../../backend/apps/previews/reader/timeSpent.js';
 import { sql } from '../../backend/platform/database/sql.js';
 import { makeEndlessPdf, makeZipBomb } from '../support/heavyFiles.js';
 import { hide } from '../support/moderation.js';
@@ -186,6 +187,17 @@ test('a file that never finishes is cut off at the time limit', async () => {
     fields: { title: 'A' },
   };
   assert.equal((await runCapped(job, { timeMs: 3000 })).problem, 'tooHeavy');
+});
+
+test('a reader’s minute is a minute of work, or five of waiting for the processor', (t) => {
+  function spentAfter({ worked, passed }) {
+    t.mock.method(process, 'cpuUsage', () => ({ user: worked * 1e6, system: 0 }), { times: 1 });
+    t.mock.method(process, 'uptime', () => passed, { times: 1 });
+    return timeSpentMs() / 1000;
+  }
+  assert.equal(spentAfter({ worked: 90, passed: 60 }), 60);
+  assert.equal(spentAfter({ worked: 20, passed: 60 }), 20);
+  assert.equal(spentAfter({ worked: 1, passed: 300 }), 60);
 });
 
 test('an edit keeps the contents in the index, to their last word', async () => {

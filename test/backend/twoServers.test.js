@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { sql } from '../../backend/platform/database/sql.js';
+import { createApiClient } from '../support/apiClient.js';
 import { addColleagues, joinChat } from '../support/chat.js';
 import { eventually } from '../support/eventually.js';
 import { postJob } from '../support/jobs.js';
@@ -74,6 +75,21 @@ test('a suspension binds a socket on the other server at once', async () => {
   await moderator.post(`/reports/${report.id}/suspend`, {});
   assert.equal((await his.offer('hello')).code, 'suspended');
   assert.equal((await his.signal('typing')).code, 'suspended');
+});
+
+test('the limit on writes counts those made through both servers', async () => {
+  const lan = await one.addMember();
+  const clients = [lan, createApiClient(other.url, lan.accessToken)];
+  await one.db.run(sql`delete from rate_limits`);
+  const answers = await Promise.all(
+    Array.from({ length: 125 }, (_, turn) =>
+      clients[turn % 2].send('POST', '/notifications/read', {}),
+    ),
+  );
+  assert.deepEqual(
+    answers.filter(({ status }) => status !== 204).map(({ body }) => body.code),
+    Array(5).fill('too_many_writes'),
+  );
 });
 
 test('signing out closes that sign-in’s socket on the other server, and no other', async () => {
