@@ -34,13 +34,18 @@ create index on resources (type, id);
 create index on resources (language, type, id);
 create index on resources (proficiency, id) where proficiency is not null;
 create index on resources (textbook_key, id) where textbook_key is not null;
+create index on resources (unit_key, id) where unit_key is not null;
 create index on resources (unit_key, textbook_key, id) where unit_key is not null;
 create index on resources using gin (levels);
 create index on resources using gin (skills);
 create index on resources (rating_avg, rating_count, id);
 create index on resources (language, rating_avg, rating_count, id);
+create index on resources (proficiency, rating_avg, rating_count, id) where proficiency is not null;
+create index on resources (unit_key, rating_avg, rating_count, id) where unit_key is not null;
 create index on resources (download_count, id);
 create index on resources (language, download_count, id);
+create index on resources (proficiency, download_count, id) where proficiency is not null;
+create index on resources (unit_key, download_count, id) where unit_key is not null;
 
 create trigger forget_search after delete on resources
   for each row execute function forget_search_document('resource', 'id');

@@ -106,6 +106,12 @@ test('a wrong time is refused beside its field, in an edit too', async () => {
   }
 });
 
+test('a search of upcoming events leaves articles out', async () => {
+  const event = await addEvent(moderator, { title: 'Quokka fair' });
+  await moderator.post('/news', { kind: 'news', title: 'Quokka report', bodyHtml: '<p>Done.</p>' });
+  assert.deepEqual(await idsIn(lan, '/news?q=quokka&when=upcoming'), [event.id]);
+});
+
 test("Home has what is for everyone or in the member's languages", async () => {
   const general = await moderator.post('/news', ARTICLE);
   const english = await moderator.post('/news', { ...ARTICLE, languages: ['fr', 'en'] });

@@ -172,6 +172,10 @@ test('paging reaches each match once, in every order and across blocks of ids', 
   assert.deepEqual(await find('relevance'), [...titled('Phonics games'), ...titled('Games')]);
   assert.deepEqual(await find('newest'), newest);
   assert.deepEqual(await find('active'), [newest.at(-1), ...newest.slice(0, -1)]);
+  assert.deepEqual(
+    await everyPage(author, 'phonics', { sort: 'active', show: 'unanswered', limit: 100 }),
+    newest.slice(0, -1),
+  );
   const leading = await author.find('phonics', { sort: 'active', limit: 3 });
   assert.deepEqual(ids(leading), [newest.at(-1), ...newest.slice(0, 2)]);
 });

@@ -164,6 +164,18 @@ test('blocking a host hides their workshops, but not news of a seat already held
   assert.deepEqual(await noticesAbout(lan, held), ['workshopCancelled']);
 });
 
+test('a search of my own workshops, or of one host’s, keeps the order of that list', async () => {
+  const host = (hours, registered) =>
+    hostWorkshop(centre, { title: 'Jigsaw reading', startsAt: hoursFromNow(hours), registered });
+  const [soon, late, notMine] = [await host(50, [lan]), await host(70, [lan]), await host(60, [])];
+  assert.deepEqual(await idsIn(lan, 'when=mine&q=jigsaw'), [soon.id, late.id]);
+  assert.deepEqual(await idsIn(lan, `hostId=${centre.id}&q=jigsaw`), [
+    soon.id,
+    notMine.id,
+    late.id,
+  ]);
+});
+
 test('a hidden workshop is left to its host and moderators, edited or not', async () => {
   const workshop = await hostWorkshop(centre, { title: 'zebra42', registered: [lan] });
   await centre.patch(workshop.path, { durationMin: 60 });

@@ -55,7 +55,7 @@ export const searchSource = (viewer, query) => ({
   kind: 'news',
   idColumn: 'i.id',
   select: selectPublished(viewer, query),
-  facets: { kind: query.kind },
+  facets: { kind: [query.kind, query.when && 'event'].filter(Boolean) },
   passages: true,
 });
 

@@ -70,15 +70,16 @@ function selectWorkshops(viewer, { when, language, hostId, from, to }) {
     where ${join(conditions.filter(Boolean), ' and ')}`;
 }
 
-export function pageWorkshops(db, viewer, query) {
-  const order = query.from || query.to ? SOONEST : ORDERS[query.when];
-  return fetchPage(db, order, query, selectWorkshops(viewer, query));
-}
+const orderFor = ({ when, from, to }) => (from || to ? SOONEST : ORDERS[when]);
+
+export const pageWorkshops = (db, viewer, query) =>
+  fetchPage(db, orderFor(query), query, selectWorkshops(viewer, query));
 
 export const searchSource = (viewer, query) => ({
   kind: 'workshop',
   idColumn: 'w.id',
   select: selectWorkshops(viewer, query),
+  ...((query.when === 'mine' || query.hostId) && { fewRows: true, order: orderFor(query) }),
 });
 
 export const soonestWorkshopsFor = (db, viewer) =>
