@@ -102,7 +102,7 @@ export const vi = {
     clearFilters: 'Bỏ bộ lọc',
     moreFilters: 'Bộ lọc khác',
     anyOf: '{{name}}: tất cả',
-    unknownFilter: 'Liên kết này có một bộ lọc không tồn tại.',
+    unknownFilter: 'Liên kết này có bộ lọc không tồn tại.',
     dropFilter: 'Bỏ bộ lọc đó',
     noMatches: 'Không có kết quả phù hợp. Hãy thử từ khác hoặc bớt bộ lọc.',
     showPassword: 'Hiện mật khẩu',

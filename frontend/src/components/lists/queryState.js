@@ -11,7 +11,7 @@ export const usableData = (query) => (isWithdrawn(query) ? undefined : query.cur
 
 export function AwaitingData({ query: { error, isFetching, refetch }, Loading = Spinner }) {
   if (!error || isFetching) return <Loading />;
-  if (error.fields) return <UnknownFilter fields={error.fields} />;
+  if (error.fields && !error.fields.q) return <UnknownFilter fields={error.fields} />;
   return <ErrorState error={error} onRetry={refetch} />;
 }
 
