@@ -84,8 +84,8 @@ function wordsOf({ type, name, data, attribs, children = [] }) {
   if (type === 'text') return withoutMarks(data);
   // Readings are left out, so that the characters under them stay one word.
   if (name === 'rt') return '';
-  if (attribs?.['data-mention']) return markFor(attribs['data-mention']);
   const words = children.map(wordsOf).join('');
+  if (attribs?.['data-mention']) return markFor(attribs['data-mention']) + words;
   return name === 'img' || BLOCK_TAGS.includes(name) ? ` ${words} ` : words;
 }
 

@@ -136,6 +136,23 @@ test('a reopened job alerts only those who have not heard of it', async () => {
   for (const member of [early, late]) assert.deepEqual(await toldOf(member, 'jobAlert'), [id]);
 });
 
+test('alerts go on when a server dies while it has their turn', async () => {
+  const watcher = await server.addMember();
+  await watcher.post('/job-alerts', { language: 'ru' });
+  await server.db.transaction(async (tx) => {
+    const { id, jobQueueId } = await tx.row(sql`
+      select * from graphile_worker.add_job('announceJob', '{"jobId":0}', queue_name => 'announceJob')`);
+    const held = sql`locked_by = 'dead server', locked_at = now()`;
+    await tx.run(sql`update graphile_worker._private_jobs set ${held} where id = ${id}`);
+    await tx.run(
+      sql`update graphile_worker._private_job_queues set ${held} where id = ${jobQueueId}`,
+    );
+  });
+  const { id } = await postJob(centre, { language: 'ru' });
+  await server.finishTasks();
+  assert.deepEqual(await toldOf(watcher, 'jobAlert'), [id]);
+});
+
 test('a deadline day ends in the zone of the job', async () => {
   for (const [timeZone, deadline, closesAt] of [
     ['Pacific/Kiritimati', '2099-03-15', '2099-03-15T10:00:00.000Z'],

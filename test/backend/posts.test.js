@@ -145,6 +145,13 @@ test('a mention follows renaming and deletion in the post, the excerpt and searc
   assert.equal((await read(thread, reader)).excerpt, '@Thành viên đã xóa knows zeugma');
 });
 
+test('the opening of a long reported post names whom it mentions', async () => {
+  const { id } = await ask({ bodyHtml: `<p>Ask ${mention(minh)} ${'again '.repeat(100)}</p>` });
+  await report(minh, 'thread', id);
+  const { content } = (await list('/reports', moderator)).at(-1);
+  assert.match(content.opening, /^Ask @Trần Minh again .*…$/);
+});
+
 test('a member hears of a reply once, for the first reason that is switched on', async () => {
   const [follower, quiet, late] = await Promise.all([1, 2, 3].map(() => server.addMember()));
   const thread = await ask({ bodyHtml: mention(minh) });

@@ -39,13 +39,13 @@ export const findNotification = (db, subject, id) =>
 const SHARED_TYPES = { refId: 'bigint', sourceId: 'bigint', actorId: 'bigint', detail: 'text' };
 
 export const wantedEach = (notifications) =>
-  tableOf('given', { userId: 'bigint', ...SHARED_TYPES }, notifications);
+  tableOf('recipient', { userId: 'bigint', ...SHARED_TYPES }, notifications);
 
 export const wantedByAll = (userIds, notification) => sql`
   unnest(${userIds}::bigint[]) recipient (user_id), ${tableOf('given', SHARED_TYPES, [notification])}`;
 
 const hasRoom = (type, mostUnread) => sql`not exists (
-  select from notifications where user_id = wanted.user_id and type = ${type} and not read
+  select from notifications where user_id = recipient.user_id and type = ${type} and not read
   offset ${raw(String(mostUnread - 1))})`;
 
 /** Gives those that their recipients can see. Recipients who see the same share a row. */
@@ -55,7 +55,7 @@ export function insertion({ type, ...kind }, subject, wanted) {
       insert into notifications (user_id, ref_id, source_id, actor_id, detail, type, burst)
       select wanted.*, ${type}, ${Boolean(kind.burst)}
       from (
-        select * from (select * from ${wanted}) wanted
+        select * from ${wanted}
         ${kind.mostUnread ? sql`where ${hasRoom(type, kind.mostUnread)} offset 0` : empty}) wanted
       where exists (
         select from users u where u.id = wanted.user_id and u.status <> 'deleted'
