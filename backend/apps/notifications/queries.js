@@ -41,8 +41,10 @@ const SHARED_TYPES = { refId: 'bigint', sourceId: 'bigint', actorId: 'bigint', d
 export const wantedEach = (notifications) =>
   tableOf('recipient', { userId: 'bigint', ...SHARED_TYPES }, notifications);
 
+// Without the limit the planner expects ten times the rows, and hashes every block that there is.
 export const wantedByAll = (userIds, notification) => sql`
-  unnest(${userIds}::bigint[]) recipient (user_id), ${tableOf('given', SHARED_TYPES, [notification])}`;
+  unnest(${userIds}::bigint[]) recipient (user_id),
+  (select * from ${tableOf('given', SHARED_TYPES, [notification])} limit 1) given`;
 
 const hasRoom = (type, mostUnread) => sql`not exists (
   select from notifications where user_id = recipient.user_id and type = ${type} and not read
