@@ -54,13 +54,12 @@ export const firstThingsHit = (db, source, conditions, count) =>
   db.rows(thingsHit(hitsAfter(source, conditions, START, count), isVisible(source)));
 
 /** A thing that matches by itself came in an earlier tier than its parts. */
-const countsInItsTier = (
-  source,
-  { inThing },
-) => sql`d.part_id = 0 or (${isVisible(source)} and not (
-  select ts_match_vq(own.terms, ${inThing}::tsquery) from search_documents own
-  where own.kind = ${source.kind} and own.ref_id = d.ref_id and own.part_id = 0))`;
+const countsInItsTier = (source, { inThing }) => sql`
+  d.part_id = 0 or (${isVisible(source)} and not (
+    select ts_match_vq(own.terms, ${inThing}::tsquery) from search_documents own
+    where own.kind = ${source.kind} and own.ref_id = d.ref_id and own.part_id = 0))`;
 
+// A row keeps its place only for as long as one statement runs.
 const DOCUMENT_HIT = sql`search_documents where ctid = shown.hit_place and shown.id is not null`;
 
 /** A row for each thing among the next hits. Where the viewer may not see it, it has no `id`. */
