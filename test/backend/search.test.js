@@ -185,8 +185,8 @@ test('a search of followed threads finds only those, however many they are', asy
   const followed = await author.ask('Dictogloss');
   await author.ask('Dictogloss again');
   await follower.put(`/threads/${followed.id}/follow`);
-  const found = async () =>
-    ids((await follower.get('/threads?show=following&q=dictogloss&limit=1')).items);
+  const found = async (paging = '') =>
+    ids((await follower.get(`/threads?show=following&q=dictogloss${paging}`)).items);
   assert.deepEqual(await found(), [followed.id]);
 
   await db.run(sql`
@@ -202,7 +202,7 @@ test('a search of followed threads finds only those, however many they are', asy
       await skipIds(gap);
       await author.ask('Dictogloss once more');
     }
-    assert.deepEqual(await found(), [followed.id]);
+    assert.deepEqual(await found('&limit=1'), [followed.id]);
   }
 });
 

@@ -27,11 +27,8 @@ export function createContentService({ db, declared }, presenter, log) {
 
   async function readAs(member, target) {
     const kind = kindOf(target);
-    const [isVisible, content] = await Promise.all([
-      kind.isVisible(member, target.targetId),
-      findContent(db, kind, target.targetId),
-    ]);
-    return found(isVisible && content);
+    found(await kind.isVisible(member, target.targetId));
+    return found(await findContent(db, kind, target.targetId));
   }
 
   /** Gives nothing when the content is gone. The caller holds the target's lock. */

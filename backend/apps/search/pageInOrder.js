@@ -5,13 +5,16 @@ const SAMPLED_PAGES = 3;
 const FEW_MATCHES = 500;
 // Testing a row fetches its terms, which costs about as much as sorting this many matches.
 const TEST_COST = 3;
+// Among random gaps this one is near the mean, and one long run of unused ids does not move it.
+const USUAL_GAP_RANK = 0.6;
 
 const idsOf = (things) => things.map(({ refId }) => refId);
 
 /** Whether testing rows until a page is full should cost less than sorting every match. */
 function isWorthTesting(things, { newestLead }, { limit }) {
   const gaps = things.slice(1).map(({ refId }, index) => things[index].refId - refId);
-  const usualGap = gaps.sort((one, other) => one - other)[Math.floor(gaps.length * 0.6)] ?? 1;
+  gaps.sort((one, other) => one - other);
+  const usualGap = gaps[Math.floor(gaps.length * USUAL_GAP_RANK)] ?? 1;
   const likelyMatches = things.at(-1).refId / usualGap;
   return likelyMatches > (newestLead ? FEW_MATCHES : TEST_COST * limit * usualGap);
 }
